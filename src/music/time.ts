@@ -1,0 +1,66 @@
+import type { Bar, Key, Note, Score } from './score';
+import { getOpeningKey } from './key';
+
+/** Divisible by 32, 9, 5 and 7, so 128th notes and common tuplets are exact. */
+export const TICKS_PER_QUARTER = 10080;
+
+export interface TimeSignature {
+  numerator: number;
+  denominator: number;
+}
+
+/** A bar with its absolute position and the signatures in force. */
+export interface BarSpan {
+  bar: Bar;
+  startTick: number;
+  endTick: number;
+  timeSig: string;
+  key: Key;
+}
+
+export function convertBeatsToTicks(beats: number): number {
+  return Math.round(beats * TICKS_PER_QUARTER);
+}
+
+export function convertTicksToBeats(ticks: number): number {
+  return ticks / TICKS_PER_QUARTER;
+}
+
+export function parseTimeSignature(timeSig: string): TimeSignature {
+  const [numerator, denominator] = timeSig.split('/').map(Number);
+  return { numerator, denominator };
+}
+
+export function getFullBarTicks(timeSig: string): number {
+  const { numerator, denominator } = parseTimeSignature(timeSig);
+  return (numerator * 4 * TICKS_PER_QUARTER) / denominator;
+}
+
+/** A solfa pulse is the denominator's note value: an eighth note in 6/8. */
+export function getPulseTicks(timeSig: string): number {
+  return (4 * TICKS_PER_QUARTER) / parseTimeSignature(timeSig).denominator;
+}
+
+/** Returns one span per bar, in written order (repeats are not expanded). */
+export function getBarSpans(score: Score): BarSpan[] {
+  let endTick = 0;
+  let timeSig = score.timeSig;
+  let key = getOpeningKey(score);
+  return score.bars.map(bar => {
+    const startTick = endTick;
+    endTick += convertBeatsToTicks(bar.durationBeats);
+    timeSig = bar.timeSig ?? timeSig;
+    key = bar.key ?? key;
+    return { bar, startTick, endTick, timeSig, key };
+  });
+}
+
+export function getNoteBarSpan(barSpans: BarSpan[], note: Note): BarSpan {
+  return barSpans[note.bar - barSpans[0].bar.number];
+}
+
+export function getNoteStartTick(barSpans: BarSpan[], note: Note): number {
+  return (
+    getNoteBarSpan(barSpans, note).startTick + convertBeatsToTicks(note.beat)
+  );
+}
