@@ -1,0 +1,29 @@
+// Package performance describes notes as they were sung or played: in seconds and
+// fractional pitches, before key and rhythm are decoded.
+package performance
+
+import "dohray/server/internal/score"
+
+// NoteEvent is one performed note. Times count from the start of the excerpt.
+type NoteEvent struct {
+	OnsetSec  float64 `json:"onsetSec"`
+	OffsetSec float64 `json:"offsetSec"`
+	// MIDIPitch is fractional and relative to A4 = 440 Hz, with no correction for tuning or drift.
+	MIDIPitch float64 `json:"midiPitch"`
+	// Confidence is the detector's probability that the note exists at this pitch.
+	Confidence float64 `json:"-"`
+	// MelismaProbability is the probability that the note continues the previous note's
+	// syllable. Zero means that the detector does not estimate it.
+	MelismaProbability float64 `json:"-"`
+}
+
+// DurationSec returns the sounding length of the note.
+func (event NoteEvent) DurationSec() float64 {
+	return event.OffsetSec - event.OnsetSec
+}
+
+// Part is one monophonic line. Its events are sorted by onset and do not overlap.
+type Part struct {
+	Name   score.PartName
+	Events []NoteEvent
+}
