@@ -1,0 +1,39 @@
+import type { Pickers, PickResult } from '../../../src/services/pickers';
+import { files, writeBlob } from './files';
+
+const PICKED_FILE_PATH = `${files.cacheDirectory}/picked`;
+
+function chooseFile(accept: string): Promise<File | undefined> {
+  return new Promise(resolve => {
+    const input = document.createElement('input');
+    input.type = 'file';
+    input.accept = accept;
+    input.addEventListener('change', () => resolve(input.files?.[0]));
+    input.addEventListener('cancel', () => resolve(undefined));
+    input.click();
+  });
+}
+
+async function pickFile(
+  accept: string,
+  maxByteCount: number,
+): Promise<PickResult> {
+  const file = await chooseFile(accept);
+  if (!file) {
+    return { status: 'cancelled' };
+  }
+  if (file.size > maxByteCount) {
+    return { status: 'tooLarge' };
+  }
+  await writeBlob(PICKED_FILE_PATH, file);
+  return {
+    status: 'picked',
+    file: { name: file.name, path: PICKED_FILE_PATH },
+  };
+}
+
+export const pickers: Pickers = {
+  pickDocument: (kind, maxByteCount) =>
+    pickFile(kind === 'media' ? 'audio/*,video/*' : '', maxByteCount),
+  pickVideo: maxByteCount => pickFile('video/*', maxByteCount),
+};

@@ -1,0 +1,9 @@
+import type { TokenStore } from '../../../src/services/tokenStore';
+
+const TOKEN_KEY = 'dohray.token';
+
+export const tokenStore: TokenStore = {
+  getToken: async () => localStorage.getItem(TOKEN_KEY),
+  setToken: async token => localStorage.setItem(TOKEN_KEY, token),
+  clearToken: async () => localStorage.removeItem(TOKEN_KEY),
+};

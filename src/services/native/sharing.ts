@@ -1,0 +1,31 @@
+import Share from 'react-native-share';
+import { getSafeFileName, type SharedFile, type Sharing } from '../sharing';
+import { files } from './files';
+
+/** On Android, the library's FileProvider exposes only the cache directory. */
+function getSharedPath(file: SharedFile): string {
+  return `${files.cacheDirectory}/shared/${getSafeFileName(file)}`;
+}
+
+async function openShareSheet(file: SharedFile): Promise<void> {
+  await Share.open({
+    url: encodeURI(`file://${getSharedPath(file)}`),
+    type: file.mimeType,
+    subject: file.title,
+    failOnCancel: false,
+  });
+}
+
+export const sharing: Sharing = {
+  async shareBytes(bytes, file) {
+    await files.writeFile(getSharedPath(file), bytes);
+    await openShareSheet(file);
+  },
+  async shareFile(path, file) {
+    await files.moveFile(path, getSharedPath(file));
+    await openShareSheet(file);
+  },
+  async shareText(text) {
+    await Share.open({ message: text, failOnCancel: false });
+  },
+};
