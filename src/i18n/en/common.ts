@@ -1,0 +1,32 @@
+export const common = {
+  back: 'Back',
+  cancel: 'Cancel',
+  clearSearch: 'Clear search',
+  close: 'Close',
+  delete: 'Delete',
+  done: 'Done',
+  retry: 'Try again',
+  save: 'Save',
+  undo: 'Undo',
+  dohIs: 'Doh is {{doh}}',
+  lahAndDohAre: 'Lah is {{lah}}, Doh is {{doh}}',
+  tonicSyllable: { major: 'doh', minor: 'lah' },
+  partName: {
+    melody: 'Melody',
+    S: 'Soprano',
+    A: 'Alto',
+    T: 'Tenor',
+    B: 'Bass',
+  },
+  tabs: {
+    Library: 'Library',
+    Hymns: 'Hymns',
+    New: 'New',
+    Choir: 'Choir',
+    Account: 'Account',
+  },
+  crash: {
+    title: 'Something went wrong',
+    message: 'Your sheets are safe on this phone.',
+  },
+} as const;

@@ -1,0 +1,66 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useServices } from '../services/ServicesContext';
+import { IconButton } from './IconButton';
+import { radii, sizes, spacing } from './tokens';
+
+interface StepperProps {
+  decrementLabel: string;
+  incrementLabel: string;
+  canDecrement?: boolean;
+  canIncrement?: boolean;
+  onStep: (direction: -1 | 1) => void;
+  /** The value, shown between the buttons. */
+  children: ReactNode;
+}
+
+export function Stepper({
+  decrementLabel,
+  incrementLabel,
+  canDecrement = true,
+  canIncrement = true,
+  onStep,
+  children,
+}: StepperProps): ReactElement {
+  const { haptics } = useServices();
+  function handleStep(direction: -1 | 1): void {
+    haptics.trigger('selection');
+    onStep(direction);
+  }
+  return (
+    <View style={styles.stepper}>
+      <IconButton
+        isOutlined
+        icon={Minus}
+        label={decrementLabel}
+        disabled={!canDecrement}
+        onPress={() => handleStep(-1)}
+        style={styles.button}
+      />
+      <View aria-live="polite" style={styles.value}>
+        {children}
+      </View>
+      <IconButton
+        isOutlined
+        icon={Plus}
+        label={incrementLabel}
+        disabled={!canIncrement}
+        onPress={() => handleStep(1)}
+        style={styles.button}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  stepper: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  button: {
+    flex: 2,
+    maxWidth: 88,
+    height: sizes.button,
+    borderRadius: radii.button,
+  },
+  value: { flex: 3, alignItems: 'center' },
+});

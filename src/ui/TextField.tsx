@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { InputBox, type InputBoxProps } from './InputBox';
+import { Text } from './Text';
+import { spacing } from './tokens';
+
+interface TextFieldProps extends InputBoxProps {
+  label: string;
+  hint?: string;
+  /** Replaces the hint. */
+  error?: string;
+}
+
+export function TextField({
+  label,
+  hint,
+  error,
+  ...inputProps
+}: TextFieldProps): ReactElement {
+  const message = error || hint;
+  return (
+    <View style={styles.field}>
+      <Text variant="label" style={styles.text}>
+        {label}
+      </Text>
+      <InputBox aria-label={label} isInvalid={Boolean(error)} {...inputProps} />
+      {message ? (
+        <Text
+          role={error ? 'alert' : undefined}
+          aria-live="polite"
+          variant="caption"
+          color={error ? 'danger' : 'textSecondary'}
+          style={styles.text}
+        >
+          {message}
+        </Text>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { gap: 6 },
+  text: { marginHorizontal: spacing.xs },
+});
