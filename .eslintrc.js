@@ -47,6 +47,7 @@ module.exports = {
   rules: {
     // Binary file formats and PCM conversion need bitwise operators.
     'no-bitwise': 'off',
+    'react/react-in-jsx-scope': 'off',
     'no-void': ['error', { allowAsStatement: true }],
   },
   overrides: [

@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { usePreference } from '../features/preferences/usePreference';
+import { i18n } from '../i18n/i18n';
+import type { Services } from '../services/services';
+import { ServicesContext } from '../services/ServicesContext';
+import { ToastProvider } from '../ui/Toast';
+import { CrashScreen } from './CrashScreen';
+import { RootNavigation } from './RootNavigation';
+import { StoreProvider } from './StoreProvider';
+import { ThemedRoot } from './ThemedRoot';
+
+export function App({ services }: { services: Services }): ReactElement {
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+        <ServicesContext value={services}>
+          <I18nextProvider i18n={i18n}>
+            <ThemedRoot preference="system">
+              <ErrorBoundary FallbackComponent={CrashScreen}>
+                <StoreProvider>
+                  <Screens />
+                </StoreProvider>
+              </ErrorBoundary>
+            </ThemedRoot>
+          </I18nextProvider>
+        </ServicesContext>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+/** Has its own error boundary, so that a screen's failure leaves sync running. */
+function Screens(): ReactElement {
+  const [theme] = usePreference('theme');
+  return (
+    <ThemedRoot preference={theme}>
+      <ErrorBoundary FallbackComponent={CrashScreen}>
+        <ToastProvider>
+          <RootNavigation />
+        </ToastProvider>
+      </ErrorBoundary>
+    </ThemedRoot>
+  );
+}

@@ -1,0 +1,9 @@
+export type HapticEffect =
+  | 'selection'
+  | 'impactMedium'
+  | 'notificationSuccess'
+  | 'notificationError';
+
+export interface Haptics {
+  trigger(effect: HapticEffect): void;
+}

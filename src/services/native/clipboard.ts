@@ -1,0 +1,9 @@
+import NativeClipboard from '@react-native-clipboard/clipboard';
+import type { Clipboard } from '../clipboard';
+
+export function createNativeClipboard(): Clipboard {
+  return {
+    readText: () => NativeClipboard.getString(),
+    writeText: async text => NativeClipboard.setString(text),
+  };
+}
