@@ -1,0 +1,130 @@
+package lyrics
+
+import (
+	"math"
+	"slices"
+)
+
+// Silence of this length is certainly a breath.
+const breathSec = 0.3
+
+// Costs are negative natural logarithms of probabilities.
+const (
+	// No acoustic evidence for or against a melisma is trusted beyond this probability.
+	minCueProbability = 0.03
+	// sharedNoteCost puts a second syllable under one note, because an onset was missed.
+	sharedNoteCost = 5
+	// The costs of a breath elsewhere than between lines, and of no breath between lines.
+	breathInLineCost    = 1.5
+	breathInWordCost    = 3
+	breathInMelismaCost = 4
+	unbrokenLinesCost   = 1.5
+	// The costs of a recording that stops before the text does, or goes on after it.
+	stopAfterStanzaCost = 1
+	stopAfterLineCost   = 3
+	stopInLineCost      = 7
+	wordlessEndingCost  = 4
+)
+
+// alignmentCell is the best way to have sung some syllables on some notes.
+type alignmentCell struct {
+	cost float64
+	// syllableCount is the number of syllables that start on the last of those notes.
+	syllableCount int
+}
+
+// alignSyllables returns, for each note under which the text runs, how many syllables
+// have started by that note.
+func alignSyllables(syllables []syllable, cues []cue) []int {
+	cells := fillAlignmentCells(syllables[:min(len(syllables), 2*len(cues))], cues)
+	noteCount, sungCount := findAlignmentEnd(cells, syllables, cues)
+	sungCounts := make([]int, noteCount)
+	for ; noteCount > 0; noteCount-- {
+		sungCounts[noteCount-1] = sungCount
+		sungCount -= cells[noteCount][sungCount].syllableCount
+	}
+	return sungCounts
+}
+
+// fillAlignmentCells returns a table indexed by the number of notes and of syllables.
+func fillAlignmentCells(syllables []syllable, cues []cue) [][]alignmentCell {
+	cells := make([][]alignmentCell, len(cues)+1)
+	for index := range cells {
+		cells[index] = slices.Repeat([]alignmentCell{{cost: math.Inf(1)}}, len(syllables)+1)
+	}
+	cells[0][0].cost = 0
+	for noteIndex, cue := range cues {
+		for sungCount, cell := range cells[noteIndex] {
+			previous := syllable{endsLine: true}
+			if sungCount > 0 {
+				previous = syllables[sungCount-1]
+			}
+			startCost := cue.computeSyllableCost(previous)
+			for syllableCount, cost := range [...]float64{cue.computeMelismaCost(), startCost, startCost + sharedNoteCost} {
+				nextCount := sungCount + syllableCount
+				if nextCount > 0 && nextCount <= len(syllables) && cell.cost+cost < cells[noteIndex+1][nextCount].cost {
+					cells[noteIndex+1][nextCount] = alignmentCell{cell.cost + cost, syllableCount}
+				}
+			}
+		}
+	}
+	return cells
+}
+
+// findAlignmentEnd lets either the notes or the syllables run out first.
+func findAlignmentEnd(cells [][]alignmentCell, syllables []syllable, cues []cue) (noteCount, sungCount int) {
+	lowestCost := math.Inf(1)
+	for count := 1; count < len(cells[0]); count++ {
+		if cost := cells[len(cues)][count].cost + computeStopCost(syllables, count); cost < lowestCost {
+			lowestCost, noteCount, sungCount = cost, len(cues), count
+		}
+	}
+	if len(cells[0]) <= len(syllables) {
+		return noteCount, sungCount
+	}
+	endingCost := float64(wordlessEndingCost)
+	for count := len(cues) - 1; count > 0; count-- {
+		cue := cues[count]
+		cost := cells[count][len(syllables)].cost + cue.computeSyllableCost(syllable{endsLine: true}) + endingCost
+		if cost < lowestCost {
+			lowestCost, noteCount, sungCount = cost, count, len(syllables)
+		}
+		endingCost += min(cue.computeMelismaCost(), cue.computeSyllableCost(syllable{}))
+	}
+	return noteCount, sungCount
+}
+
+func computeStopCost(syllables []syllable, sungCount int) float64 {
+	switch last := syllables[sungCount-1]; {
+	case sungCount == len(syllables):
+		return 0
+	case last.endsStanza:
+		return stopAfterStanzaCost
+	case last.endsLine:
+		return stopAfterLineCost
+	default:
+		return stopInLineCost
+	}
+}
+
+func (cue cue) getBreathShare() float64 {
+	share := min(1, cue.silenceBeforeSec/breathSec)
+	return share * share
+}
+
+func (cue cue) computeMelismaCost() float64 {
+	return -math.Log(max(minCueProbability, cue.melismaProbability)) + cue.getBreathShare()*breathInMelismaCost
+}
+
+// computeSyllableCost returns the cost of starting the syllable after previous on this note.
+func (cue cue) computeSyllableCost(previous syllable) float64 {
+	cost := -math.Log(max(minCueProbability, 1-cue.melismaProbability))
+	switch {
+	case previous.endsLine:
+		return cost + (1-cue.getBreathShare())*unbrokenLinesCost
+	case previous.endsWord():
+		return cost + cue.getBreathShare()*breathInLineCost
+	default:
+		return cost + cue.getBreathShare()*breathInWordCost
+	}
+}

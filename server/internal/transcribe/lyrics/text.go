@@ -1,0 +1,85 @@
+package lyrics
+
+import (
+	"regexp"
+	"slices"
+	"strings"
+
+	"dohray/server/internal/score"
+)
+
+// syllable keeps its trailing hyphen when the word continues.
+type syllable struct {
+	text                 string
+	endsLine, endsStanza bool
+}
+
+func (syllable syllable) endsWord() bool {
+	return !strings.HasSuffix(syllable.text, "-")
+}
+
+var (
+	stanzaSeparator = regexp.MustCompile(`\n\s*\n`)
+	// A syllable has a letter or digit, and takes any punctuation that stands alone after it.
+	syllablePattern = regexp.MustCompile(`[^\s-]*[\pL\pN][^\s-]*(?:-|\s+[^\s\pL\pN-]+(?:\s|$))?`)
+)
+
+func parseSyllables(text string) []syllable {
+	var syllables []syllable
+	for _, stanza := range stanzaSeparator.Split(text, -1) {
+		for line := range strings.Lines(stanza) {
+			matches := syllablePattern.FindAllString(line, -1)
+			for index, match := range matches {
+				syllables = append(syllables, syllable{text: strings.TrimSpace(match), endsLine: index == len(matches)-1})
+			}
+		}
+		if len(syllables) > 0 {
+			syllables[len(syllables)-1].endsStanza = true
+		}
+	}
+	return syllables
+}
+
+// joinSyllables restores running text. Only a hyphen at the very end remains.
+func joinSyllables(syllables []syllable) string {
+	var text strings.Builder
+	for index, syllable := range syllables {
+		switch {
+		case index == len(syllables)-1:
+			text.WriteString(syllable.text)
+		case syllable.endsStanza:
+			text.WriteString(syllable.text + "\n\n")
+		case syllable.endsLine:
+			text.WriteString(syllable.text + "\n")
+		case syllable.endsWord():
+			text.WriteString(syllable.text + " ")
+		default:
+			text.WriteString(strings.TrimSuffix(syllable.text, "-"))
+		}
+	}
+	return text.String()
+}
+
+// SetText returns the score with hyphenated text under the melody. Text that remains after
+// the last note is kept in ExtraVerses.
+func (melody Melody) SetText(text string) score.Score {
+	syllables := parseSyllables(text)
+	if len(syllables) == 0 {
+		return melody.MarkSlurs()
+	}
+	sounds := slices.Clone(melody.sounds)
+	sungCounts := alignSyllables(syllables, melody.cues)
+	previousCount := 0
+	for index, sungCount := range sungCounts {
+		sounds[index].Syllable = joinSyllables(syllables[previousCount:sungCount])
+		sounds[index].Slur = index+1 < len(sungCounts) && sungCounts[index+1] == sungCount
+		sounds[index].LineEnd = !sounds[index].Slur && syllables[sungCount-1].endsLine
+		previousCount = sungCount
+	}
+
+	result := melody.replaceSounds(sounds)
+	if previousCount < len(syllables) {
+		result.ExtraVerses = strings.Split(joinSyllables(syllables[previousCount:]), "\n\n")
+	}
+	return result
+}

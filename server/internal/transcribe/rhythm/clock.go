@@ -1,0 +1,69 @@
+package rhythm
+
+import "dohray/server/internal/transcribe/prior"
+
+// Standard deviations of a typical amateur's timing.
+const (
+	// onsetJitterSec displaces one onset and leaves the pulse where it was.
+	onsetJitterSec = 0.025
+	// lengthErrorRatio stretches one note, and so shifts every later onset.
+	lengthErrorRatio = 0.07
+	// tempoChangeRatio is the relative change of tempo over one second.
+	tempoChangeRatio = 0.02
+	// openingTempoErrorRatio is the uncertainty of each opening tempo that the search tries.
+	openingTempoErrorRatio = 0.12
+)
+
+// clock is a Kalman filter over the performer's pulse: the time of the latest onset and the tempo.
+type clock struct {
+	timeSec, stepSec                       float64
+	timeVariance, covariance, stepVariance float64
+	errorScale                             prior.ErrorScale
+}
+
+func square(value float64) float64 {
+	return value * value
+}
+
+func newClock(onsetSec, stepSec float64) clock {
+	return clock{stepSec: stepSec, stepVariance: square(openingTempoErrorRatio * stepSec)}.restart(onsetSec)
+}
+
+// predict advances the clock by a written length.
+func (clock clock) predict(steps float64) clock {
+	lengthSec := steps * clock.stepSec
+	clock.timeSec += lengthSec
+	clock.timeVariance += steps*(2*clock.covariance+steps*clock.stepVariance) + square(lengthErrorRatio*lengthSec)
+	clock.covariance += steps * clock.stepVariance
+	clock.stepVariance += square(tempoChangeRatio*clock.stepSec) * lengthSec
+	return clock
+}
+
+// computeOnsetCost returns the cost of observing the predicted onset at onsetSec.
+func (clock clock) computeOnsetCost(onsetSec float64) float64 {
+	return prior.ComputeErrorCost(onsetSec-clock.timeSec, (clock.timeVariance+square(onsetJitterSec))*clock.errorScale.Value())
+}
+
+// correct moves the predicted clock towards an observed onset. An outlier shifts the pulse
+// but changes the tempo little.
+func (clock clock) correct(onsetSec float64) clock {
+	deviation := onsetSec - clock.timeSec
+	typicalVariance := clock.timeVariance + square(onsetJitterSec)
+	variance := typicalVariance / min(1, prior.ComputeInlierWeight(deviation, typicalVariance*clock.errorScale.Value()))
+	clock.timeVariance += variance - typicalVariance
+	timeGain, stepGain := clock.timeVariance/variance, clock.covariance/variance
+
+	clock.timeSec += timeGain * deviation
+	clock.stepSec += stepGain * deviation
+	clock.stepVariance -= stepGain * clock.covariance
+	clock.covariance *= 1 - timeGain
+	clock.timeVariance *= 1 - timeGain
+	clock.errorScale = clock.errorScale.AddError(deviation, typicalVariance)
+	return clock
+}
+
+// restart resumes the same tempo at onsetSec, after a breath or a fermata.
+func (clock clock) restart(onsetSec float64) clock {
+	clock.timeSec, clock.timeVariance, clock.covariance = onsetSec, square(onsetJitterSec), 0
+	return clock
+}

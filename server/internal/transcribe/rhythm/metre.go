@@ -1,0 +1,94 @@
+package rhythm
+
+import (
+	"math"
+
+	"dohray/server/internal/score"
+)
+
+// The decoder's grid has 12 steps per quarter note, which covers sixteenths and triplet eighths.
+const (
+	quarterSteps   = 12
+	eighthSteps    = 6
+	tripletSteps   = 4
+	sixteenthSteps = 3
+	ticksPerStep   = score.TicksPerQuarter / quarterSteps
+	// maxLengthSteps limits the written time between two onsets, so a long silence becomes a short rest.
+	maxLengthSteps = 8 * quarterSteps
+)
+
+// metre is a time signature on the grid.
+type metre struct {
+	timeSig   string
+	barSteps  int
+	beatSteps int
+}
+
+var (
+	quadruple = metre{"4/4", 4 * quarterSteps, quarterSteps}
+	triple    = metre{"3/4", 3 * quarterSteps, quarterSteps}
+	compound  = metre{"6/8", 6 * eighthSteps, 3 * eighthSteps}
+)
+
+// level is the metrical strength of a position, from strong to weak.
+type level int
+
+const (
+	barLevel level = iota
+	beatLevel
+	eighthLevel
+	sixteenthLevel
+	tripletLevel
+	offGrid
+)
+
+func (metre metre) getLevel(position int) level {
+	switch {
+	case position%metre.barSteps == 0:
+		return barLevel
+	case position%metre.beatSteps == 0:
+		return beatLevel
+	case position%eighthSteps == 0:
+		return eighthLevel
+	case position%sixteenthSteps == 0:
+		return sixteenthLevel
+	case position%tripletSteps == 0 && metre != compound:
+		return tripletLevel
+	default:
+		return offGrid
+	}
+}
+
+// isWritable excludes the lengths that a musician would not write from this position.
+func (metre metre) isWritable(position, length int) bool {
+	start, end := metre.getLevel(position), metre.getLevel(position+length)
+	switch {
+	case start == offGrid || end == offGrid || length < sixteenthSteps || length > maxLengthSteps:
+		return false
+	case start == tripletLevel || end == tripletLevel:
+		return position%tripletSteps == 0 && length%tripletSteps == 0 && length < quarterSteps
+	case start == sixteenthLevel || end == sixteenthLevel:
+		return length < 2*quarterSteps
+	default:
+		return true
+	}
+}
+
+var onsetWeightByLevel = [...]float64{barLevel: 2, beatLevel: 1, eighthLevel: 0.5, sixteenthLevel: 0.08, tripletLevel: 0.08}
+
+const (
+	typicalLengthSteps  = 9
+	lengthSpreadOctaves = 1.3
+)
+
+// computeGenericWeights weighs each length from a position without reference to any repertoire.
+func (metre metre) computeGenericWeights(position int) []float64 {
+	weights := make([]float64, maxLengthSteps+1)
+	for length := range weights {
+		if metre.isWritable(position, length) {
+			distance := math.Log2(float64(length)/typicalLengthSteps) / lengthSpreadOctaves
+			weights[length] = onsetWeightByLevel[metre.getLevel(position+length)] * math.Exp(-distance*distance/2)
+		}
+	}
+	return weights
+}

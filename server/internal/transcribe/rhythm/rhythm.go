@@ -1,0 +1,81 @@
+// Package rhythm decodes tempo, metre, bar lines and written lengths together from onset times.
+package rhythm
+
+import (
+	"math"
+	"slices"
+)
+
+// A style is abandoned when its best hypothesis falls this far behind another style's.
+const styleCostMargin = 40
+
+// Onset is a moment at which one or more notes start.
+type Onset struct {
+	TimeSec float64
+	// ReleaseSec is when the last sounding note stops.
+	ReleaseSec float64
+}
+
+// Position is the written position of an Onset.
+type Position struct {
+	// Tick counts from the bar line at or before the first onset.
+	Tick int
+	// TickSec is the local tempo, as the duration of one tick.
+	TickSec float64
+	// FollowsFreeNote means that the pulse stopped between the previous onset and this one.
+	FollowsFreeNote bool
+}
+
+// Rhythm is the written form of a sequence of onsets.
+type Rhythm struct {
+	TimeSig             string
+	BarTicks, BeatTicks int
+	// TempoBPM counts quarter notes per minute.
+	TempoBPM  int
+	Positions []Position
+}
+
+// Decode returns the most probable rhythm of at least one onset. Times must strictly increase.
+func Decode(onsets []Onset) Rhythm {
+	var searches []*search
+	for _, style := range getStyles() {
+		searches = append(searches, startSearch(style, onsets[0]))
+	}
+	for index := 1; index < len(onsets); index++ {
+		lowestCost := math.Inf(1)
+		for _, search := range searches {
+			search.advance(onsets[index-1], onsets[index])
+			lowestCost = min(lowestCost, search.hypotheses[0].Cost)
+		}
+		searches = slices.DeleteFunc(searches, func(search *search) bool {
+			return search.hypotheses[0].Cost > lowestCost+styleCostMargin
+		})
+	}
+
+	var best Rhythm
+	lowestCost := math.Inf(1)
+	for _, search := range searches {
+		if hypothesis, cost := search.finish(); cost < lowestCost {
+			best, lowestCost = createRhythm(search.style.metre, hypothesis.TracePath()), cost
+		}
+	}
+	return best
+}
+
+func createRhythm(metre metre, path []state) Rhythm {
+	positions := make([]Position, len(path))
+	step, stepSecSum := path[0].position, 0.0
+	for index, state := range path {
+		step += state.length
+		stepSecSum += state.clock.stepSec
+		positions[index] = Position{step * ticksPerStep, state.clock.stepSec / ticksPerStep, state.followsFreeNote}
+	}
+	quarterSec := quarterSteps * stepSecSum / float64(len(path))
+	return Rhythm{
+		TimeSig:   metre.timeSig,
+		BarTicks:  metre.barSteps * ticksPerStep,
+		BeatTicks: metre.beatSteps * ticksPerStep,
+		TempoBPM:  min(maxTempoBPM, max(minTempoBPM, int(math.Round(60/quarterSec)))),
+		Positions: positions,
+	}
+}
