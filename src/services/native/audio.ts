@@ -1,0 +1,61 @@
+import { AppState } from 'react-native';
+import { AudioContext, AudioManager } from 'react-native-audio-api';
+import type { AudioService } from '../audio';
+import {
+  acquireAudioSession,
+  addSessionInterruptionListener,
+  releaseAudioSession,
+} from './audioSession';
+
+function addInterruptionListener(listener: () => void): () => void {
+  const removeSessionListener = addSessionInterruptionListener(listener);
+  const routeSubscription = AudioManager.addSystemEventListener(
+    'routeChange',
+    event => {
+      if (event.reason === 'OldDeviceUnavailable') {
+        listener();
+      }
+    },
+  );
+  // The timers that schedule notes do not run in the background.
+  const appStateSubscription = AppState.addEventListener('change', state => {
+    if (state === 'background') {
+      listener();
+    }
+  });
+  return () => {
+    removeSessionListener();
+    routeSubscription.remove();
+    appStateSubscription.remove();
+  };
+}
+
+export function createNativeAudio(): AudioService {
+  let context: AudioContext | undefined;
+
+  function getContext(): AudioContext {
+    context ??= new AudioContext();
+    return context;
+  }
+
+  return {
+    async startOutput() {
+      await acquireAudioSession('playback');
+      try {
+        await getContext().resume();
+      } catch (error) {
+        await releaseAudioSession('playback');
+        throw error;
+      }
+      return getContext();
+    },
+    stopOutput: () =>
+      getContext()
+        .suspend()
+        .finally(() => releaseAudioSession('playback')),
+    // Without the scheme, an Android release build looks for a bundled asset.
+    decodeFile: path =>
+      getContext().decodeAudioData(`file://${encodeURI(path)}`),
+    addInterruptionListener,
+  };
+}
