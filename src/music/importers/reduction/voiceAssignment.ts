@@ -1,0 +1,89 @@
+import { VOICE_NAMES, type VoiceName } from '../../score';
+import { findMinimum } from '../findMinimum';
+import { getNamedVoices } from './trackNames';
+import { MAX_PART_COUNT, type TrackProfile } from './trackProfile';
+import { VOICE_RANGES } from './voiceRanges';
+
+export interface TrackVoices {
+  trackIndex: number;
+  /** Highest first. */
+  voices: VoiceName[];
+}
+
+/** Staves keep their printed order unless a lower one lies this much above its neighbour. */
+const ORDER_TOLERANCE_SEMITONES = 3;
+
+function assignByName(tracks: TrackProfile[]): TrackVoices[] | undefined {
+  const assignments = tracks.map(track => ({
+    trackIndex: track.index,
+    voices: getNamedVoices(track.name),
+  }));
+  const voices = assignments.flatMap(assignment => assignment.voices);
+  // A closed score may label its two staves only "Soprano" and "Bass".
+  const namesEveryLine = assignments.every(
+    (assignment, index) =>
+      assignment.voices.length >=
+      (voices.length === MAX_PART_COUNT ? 1 : tracks[index].linePitches.length),
+  );
+  return namesEveryLine && new Set(voices).size === voices.length
+    ? assignments
+    : undefined;
+}
+
+function orderByPitch(tracks: TrackProfile[]): TrackProfile[] {
+  const isDescending = tracks.every(
+    (track, index) =>
+      index === 0 ||
+      track.linePitches[0] <=
+        tracks[index - 1].linePitches[0] + ORDER_TOLERANCE_SEMITONES,
+  );
+  return isDescending
+    ? tracks
+    : [...tracks].sort(
+        (first, second) => second.linePitches[0] - first.linePitches[0],
+      );
+}
+
+/** Takes lines away from the fullest tracks until four remain. */
+function limitLines(tracks: TrackProfile[]): number[][] {
+  const linePitches = tracks.map(track => [...track.linePitches]);
+  while (linePitches.flat().length > MAX_PART_COUNT) {
+    findMinimum(linePitches, pitches => -pitches.length).pop();
+  }
+  return linePitches;
+}
+
+/** Returns the voices, in order, whose ranges best fit lines with these mean pitches. */
+function findNearestVoices(pitches: number[]): VoiceName[] {
+  const subsets = VOICE_NAMES.reduce<VoiceName[][]>(
+    (smaller, voice) => [
+      ...smaller,
+      ...smaller.map(subset => [...subset, voice]),
+    ],
+    [[]],
+  );
+  return findMinimum(
+    subsets.filter(subset => subset.length === pitches.length),
+    subset =>
+      subset.reduce(
+        (sum, voice, index) =>
+          sum + Math.abs(VOICE_RANGES[voice].centre - pitches[index]),
+        0,
+      ),
+  );
+}
+
+/** Decides which of S, A, T and B each of up to four tracks carries. */
+export function assignVoices(tracks: TrackProfile[]): TrackVoices[] {
+  const namedAssignments = assignByName(tracks);
+  if (namedAssignments) {
+    return namedAssignments;
+  }
+  const orderedTracks = orderByPitch(tracks);
+  const linePitches = limitLines(orderedTracks);
+  const voices = findNearestVoices(linePitches.flat());
+  return orderedTracks.map((track, index) => ({
+    trackIndex: track.index,
+    voices: voices.splice(0, linePitches[index].length),
+  }));
+}

@@ -1,0 +1,59 @@
+import { createKeyFromFifths } from '../key';
+import type { Key, Mode } from '../score';
+import { ImportError } from './importError';
+
+export const DEFAULT_TIME_SIG = '4/4';
+
+const MAX_NUMERATOR = 32;
+const DENOMINATORS = [1, 2, 4, 8, 16, 32];
+const MAX_KEY_FIFTHS = 7;
+const ENHARMONIC_FIFTHS = 12;
+const MINOR_MODE_PATTERN = /^(m$|min|aeo|dor|phr|loc)/i;
+
+export function isValidTimeSig(
+  numerator: number,
+  denominator: number,
+): boolean {
+  return (
+    Number.isInteger(numerator) &&
+    numerator >= 1 &&
+    numerator <= MAX_NUMERATOR &&
+    DENOMINATORS.includes(denominator)
+  );
+}
+
+export function createTimeSig(numerator: number, denominator: number): string {
+  const timeSig = `${numerator}/${denominator}`;
+  if (!isValidTimeSig(numerator, denominator)) {
+    throw new ImportError(
+      'invalidTimeSignature',
+      `unsupported time signature ${timeSig}`,
+    );
+  }
+  return timeSig;
+}
+
+/** Adds up a numerator such as "2+2+3". */
+export function sumBeatGroups(numerator: string): number {
+  return numerator.split('+').reduce((sum, group) => sum + Number(group), 0);
+}
+
+/** Doh follows the signature in every mode; a mode with a minor third counts as minor. */
+export function classifyMode(modeName: string): Mode {
+  return MINOR_MODE_PATTERN.test(modeName) ? 'minor' : 'major';
+}
+
+/** A theoretical key, such as G♯ major, becomes its enharmonic equivalent. */
+export function createKey(fifths: number, mode: Mode): Key {
+  if (!Number.isInteger(fifths) || Math.abs(fifths) > 2 * MAX_KEY_FIFTHS) {
+    throw new ImportError(
+      'invalidKey',
+      `invalid key signature of ${fifths} fifths`,
+    );
+  }
+  const isTheoretical = Math.abs(fifths) > MAX_KEY_FIFTHS;
+  return createKeyFromFifths(
+    isTheoretical ? fifths - Math.sign(fifths) * ENHARMONIC_FIFTHS : fifths,
+    mode,
+  );
+}
