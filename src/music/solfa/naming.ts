@@ -1,0 +1,109 @@
+import { getDohPitchClass } from '../key';
+import type { Key, Part } from '../score';
+import { getDegree, getFifthsAboveDoh, type MelodicPitch } from '../spelling';
+
+export const SOLFA_NAMINGS = ['standard', 'asSpelled', 'diRi'] as const;
+export type SolfaNaming = (typeof SOLFA_NAMINGS)[number];
+
+export interface SolfaName {
+  syllable: string;
+  /** Octave marks: positive above, negative below. */
+  octave: number;
+}
+
+const STANDARD_SYLLABLES = 'd de r ma m f fe s se l ta t'.split(' ');
+const RAISED_SYLLABLES = 'd de r re m f fe s se l le t'.split(' ');
+const LOWERED_SYLLABLES = 'd ra r ma m f fe s la l ta t'.split(' ');
+const DI_RI_SYLLABLES = 'd di r ri m f fi s si l ta t'.split(' ');
+
+const SPOKEN_SYLLABLES: Record<string, string | undefined> = {
+  d: 'doh',
+  r: 'ray',
+  m: 'me',
+  f: 'fah',
+  s: 'soh',
+  l: 'lah',
+  t: 'te',
+};
+
+const MIDI_C4 = 60;
+const MIDI_G3 = 55;
+
+function getStandardSyllable(pitch: MelodicPitch, key: Key): string {
+  const syllable = STANDARD_SYLLABLES[getDegree(pitch.midiPitch, key)];
+  if (pitch.resolution === -1 && syllable === 'de') {
+    return 'ra';
+  }
+  if (pitch.resolution === -1 && syllable === 'se' && key.mode === 'major') {
+    return 'lo';
+  }
+  return syllable;
+}
+
+function getSpelledSyllable(pitch: MelodicPitch, key: Key): string {
+  const syllables =
+    getFifthsAboveDoh(pitch, key) > 0 ? RAISED_SYLLABLES : LOWERED_SYLLABLES;
+  const syllable = syllables[getDegree(pitch.midiPitch, key)];
+  return syllable === 'fe' && key.mode === 'minor' ? 'ba' : syllable;
+}
+
+export function getSyllable(
+  pitch: MelodicPitch,
+  key: Key,
+  naming: SolfaNaming,
+): string {
+  switch (naming) {
+    case 'standard':
+      return getStandardSyllable(pitch, key);
+    case 'asSpelled':
+      return getSpelledSyllable(pitch, key);
+    case 'diRi':
+      return DI_RI_SYLLABLES[getDegree(pitch.midiPitch, key)];
+  }
+}
+
+/** `octaveShift` is the part's `getOctaveShift`. Unmarked doh lies in C4–B4. */
+export function getSolfaName(
+  pitch: MelodicPitch,
+  key: Key,
+  naming: SolfaNaming,
+  octaveShift: number,
+): SolfaName {
+  const unmarkedDoh = MIDI_C4 + getDohPitchClass(key);
+  return {
+    syllable: getSyllable(pitch, key, naming),
+    octave: Math.floor((pitch.midiPitch - unmarkedDoh) / 12) + octaveShift,
+  };
+}
+
+/** A man's range averages below middle C and reaches below G3. */
+function isInMaleRange(part: Part): boolean {
+  let semitonesAboveC4 = 0;
+  let reachesBelowG3 = false;
+  for (const { midiPitch } of part.notes) {
+    if (midiPitch !== null) {
+      semitonesAboveC4 += midiPitch - MIDI_C4;
+      reachesBelowG3 ||= midiPitch < MIDI_G3;
+    }
+  }
+  return semitonesAboveC4 < 0 && reachesBelowG3;
+}
+
+/** Returns 1 for a part whose solfa prints an octave above its sound, else 0. */
+export function getOctaveShift(part: Part): number {
+  const isMaleVoice =
+    part.name === 'melody'
+      ? isInMaleRange(part)
+      : part.name === 'T' || part.name === 'B';
+  return isMaleVoice ? 1 : 0;
+}
+
+/** Returns the text form, such as "s₁" or "d¹". */
+export function formatSolfaName({ syllable, octave }: SolfaName): string {
+  return syllable + (octave < 0 ? '₁' : '¹').repeat(Math.abs(octave));
+}
+
+/** Returns "doh" for "d". Chromatic syllables are spoken as they are written. */
+export function getSpokenSyllable(syllable: string): string {
+  return SPOKEN_SYLLABLES[syllable] ?? syllable;
+}

@@ -1,0 +1,102 @@
+import { getDohPitchClass, getKeyFifths, transposeKey } from './key';
+import {
+  getPitchClass,
+  LETTERS_BY_FIFTHS,
+  spellFifths,
+  spellPitch,
+  type SpelledPitch,
+} from './pitch';
+import type { Key, Note, NoteLetter } from './score';
+
+/** A pitch with the context that decides its spelling and its solfa name. */
+export interface MelodicPitch {
+  midiPitch: number;
+  spelling?: NoteLetter;
+  /** Semitones to the next different pitch of the part. */
+  resolution?: number;
+}
+
+/** Fifths above doh of d, de, r, ma, m, f, fe, s, se, l, ta and t. */
+const DEGREE_FIFTHS = [0, 7, 2, -3, 4, -1, 6, 1, 8, 3, -2, 5];
+const FAH_FIFTHS = -1;
+const FE_FIFTHS = 6;
+const SE_FIFTHS = 8;
+const ENHARMONIC_FIFTHS = 12;
+const MAX_ALTERATION = 2;
+
+/** Returns the semitones above doh, from 0 to 11. */
+export function getDegree(midiPitch: number, key: Key): number {
+  return getPitchClass(midiPitch - getDohPitchClass(key));
+}
+
+/** Returns null when `notes[noteIndex]` is a rest. */
+export function getMelodicPitch(
+  notes: Note[],
+  noteIndex: number,
+): MelodicPitch | null {
+  const { midiPitch, spelling } = notes[noteIndex];
+  if (midiPitch === null) {
+    return null;
+  }
+  for (let index = noteIndex + 1; index < notes.length; index++) {
+    const nextPitch = notes[index].midiPitch;
+    if (nextPitch !== null && nextPitch !== midiPitch) {
+      return { midiPitch, spelling, resolution: nextPitch - midiPitch };
+    }
+  }
+  return { midiPitch, spelling };
+}
+
+/** Returns the spelling as fifths above doh, which transposition leaves unchanged. */
+export function getFifthsAboveDoh(pitch: MelodicPitch, key: Key): number {
+  if (pitch.spelling) {
+    const { letter, alteration } = spellPitch(pitch.midiPitch, pitch.spelling);
+    if (Math.abs(alteration) <= MAX_ALTERATION) {
+      const fifths = LETTERS_BY_FIFTHS.indexOf(letter) - 1 + alteration * 7;
+      return fifths - getKeyFifths(key);
+    }
+  }
+  const fifths = DEGREE_FIFTHS[getDegree(pitch.midiPitch, key)];
+  const isLeadingNote = key.mode === 'minor' && fifths === SE_FIFTHS;
+  if (pitch.resolution === 1 && fifths < FAH_FIFTHS) {
+    return fifths + ENHARMONIC_FIFTHS;
+  }
+  if (pitch.resolution === -1 && fifths > FE_FIFTHS && !isLeadingNote) {
+    return fifths - ENHARMONIC_FIFTHS;
+  }
+  return fifths;
+}
+
+/**
+ * Returns the transposed staff spelling of `notes[noteIndex]`, or null for a
+ * rest. `key` is the key of the note's bar before transposition.
+ */
+export function spellNote(
+  notes: Note[],
+  noteIndex: number,
+  key: Key,
+  transposeSemitones = 0,
+): SpelledPitch | null {
+  const pitch = getMelodicPitch(notes, noteIndex);
+  if (!pitch) {
+    return null;
+  }
+  let fifths =
+    getFifthsAboveDoh(pitch, key) +
+    getKeyFifths(transposeKey(key, transposeSemitones));
+  if (Math.abs(spellFifths(fifths).alteration) > MAX_ALTERATION) {
+    fifths -= Math.sign(fifths) * ENHARMONIC_FIFTHS;
+  }
+  return spellPitch(
+    pitch.midiPitch + transposeSemitones,
+    spellFifths(fifths).letter,
+  );
+}
+
+/** Returns the alteration that a key signature of `keyFifths` gives `letter`. */
+export function getSignatureAlteration(
+  letter: NoteLetter,
+  keyFifths: number,
+): number {
+  return Math.floor((keyFifths + 6 - LETTERS_BY_FIFTHS.indexOf(letter)) / 7);
+}
