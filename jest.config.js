@@ -1,7 +1,7 @@
 const shared = {
   roots: ['src', 'dev', 'scripts', 'eval'].map(name => `<rootDir>/${name}`),
   transformIgnorePatterns: [
-    'node_modules/(?!(@?react-native|@react-navigation|@shopify|lucide-react-native|react-redux|@reduxjs|immer|uuid))',
+    'node_modules/(?!(@?react-native|@react-navigation|@shopify|lucide-react-native|react-redux|@reduxjs|immer|uuid|saxen|@exodus|entities))',
   ],
 };
 
