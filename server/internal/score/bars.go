@@ -1,17 +1,10 @@
 package score
 
-import (
-	"strconv"
-	"strings"
-)
-
 // GetFullBarTicks returns the length of a bar in the opening time signature,
 // or 0 when that signature is not a fraction.
 func (score Score) GetFullBarTicks() int {
-	upper, lower, _ := strings.Cut(score.TimeSig, "/")
-	numerator, numeratorErr := strconv.Atoi(upper)
-	denominator, denominatorErr := strconv.Atoi(lower)
-	if numeratorErr != nil || denominatorErr != nil || denominator == 0 {
+	numerator, denominator := ParseTimeSignature(score.TimeSig)
+	if denominator == 0 {
 		return 0
 	}
 	return numerator * 4 * TicksPerQuarter / denominator

@@ -32,22 +32,35 @@ func (tune Tune) Melody() []score.Sound {
 	return score.ListSounds(tune.Parts[0].Notes)
 }
 
-// Load returns the first setting of each tune. A checksum of the opening intervals decides
-// the split, so it does not change when the collection grows.
-func Load(path string) (training, heldOut []Tune, err error) {
+// LoadAll returns every hymn, including those that share a melody.
+func LoadAll(path string) ([]Tune, error) {
 	file, err := os.Open(path)
 	if err != nil {
-		return nil, nil, fmt.Errorf("open hymn collection (run `npm run hymns:build` first): %w", err)
+		return nil, fmt.Errorf("open hymn collection (run `npm run hymns:build` first): %w", err)
 	}
 	defer file.Close()
 
-	isLoaded := map[string]bool{}
+	var tunes []Tune
 	for decoder := json.NewDecoder(file); decoder.More(); {
 		var tune Tune
 		if err := decoder.Decode(&tune); err != nil {
-			return nil, nil, fmt.Errorf("decode %s: %w", path, err)
+			return nil, fmt.Errorf("decode %s: %w", path, err)
 		}
 		tune.Parts = slices.DeleteFunc(tune.Parts, func(part score.Part) bool { return part.Generated })
+		tunes = append(tunes, tune)
+	}
+	return tunes, nil
+}
+
+// Load returns the first setting of each tune. A checksum of the opening intervals decides
+// the split, so it does not change when the collection grows.
+func Load(path string) (training, heldOut []Tune, err error) {
+	tunes, err := LoadAll(path)
+	if err != nil {
+		return nil, nil, err
+	}
+	isLoaded := map[string]bool{}
+	for _, tune := range tunes {
 		opening := formatOpening(tune.Melody())
 		switch {
 		case isLoaded[opening]:
