@@ -1,9 +1,6 @@
-import {
-  combineSlices,
-  configureStore,
-  createListenerMiddleware,
-  type Store,
-} from '@reduxjs/toolkit';
+import { addListener, combineReducers, type Store } from '@reduxjs/toolkit';
+import { AppState } from 'react-native';
+import { paywallSlice } from '../features/paywall/paywallSlice';
 import {
   changePreferences,
   loadPreferences,
@@ -11,22 +8,39 @@ import {
   savePreferences,
 } from '../features/preferences/preferencesSlice';
 import type { Services } from '../services/services';
+import { startBackgroundSync } from '../sync/backgroundSync';
+import { dataReducers, openDataStore } from '../sync/dataStore';
+import { changeStatus } from '../sync/statusSlice';
 
-const reducer = combineSlices(preferencesSlice);
+const reducer = combineReducers({
+  ...dataReducers,
+  paywall: paywallSlice.reducer,
+  preferences: preferencesSlice.reducer,
+});
+
 type RootState = ReturnType<typeof reducer>;
 
-/** Creates the store and restores what the first screen needs. */
+/** Creates the store, restores what the first screen needs and starts syncing. */
 export async function openStore(services: Services): Promise<Store<RootState>> {
-  const listeners = createListenerMiddleware<RootState>();
-  const store = configureStore({
-    reducer,
-    middleware: getDefault => getDefault().prepend(listeners.middleware),
-  });
-  store.dispatch(changePreferences(await loadPreferences(services.storage)));
-  listeners.startListening({
-    actionCreator: changePreferences,
-    effect: (_, { getState }) =>
-      savePreferences(services.storage, getState().preferences),
-  });
+  const [store, preferences] = await Promise.all([
+    openDataStore<RootState>(reducer, services),
+    loadPreferences(services.storage),
+  ]);
+  store.dispatch(changePreferences(preferences));
+  store.dispatch(
+    addListener({
+      actionCreator: changePreferences,
+      effect: () =>
+        savePreferences(services.storage, store.getState().preferences),
+    }),
+  );
+
+  services.network.watchConnectivity(isOnline =>
+    store.dispatch(changeStatus({ isOnline })),
+  );
+  AppState.addEventListener('change', appState =>
+    store.dispatch(changeStatus({ isForeground: appState !== 'background' })),
+  );
+  store.dispatch(startBackgroundSync());
   return store;
 }

@@ -11,7 +11,10 @@ function setUp() {
   return { calls, startCapture };
 }
 
-const createListener = () => ({ onSamples: jest.fn(), onPreempted: jest.fn() });
+const createListener = () => ({
+  onSamples: jest.fn(),
+  onInterrupted: jest.fn(),
+});
 
 test('closes the input before a second owner opens it', async () => {
   const { calls, startCapture } = setUp();
@@ -27,7 +30,7 @@ test('notifies the preempted owner', async () => {
   const firstListener = createListener();
   await startCapture(firstListener);
   await startCapture(createListener());
-  expect(firstListener.onPreempted).toHaveBeenCalledTimes(1);
+  expect(firstListener.onInterrupted).toHaveBeenCalledTimes(1);
 });
 
 test('a preempted owner cannot stop the new capture', async () => {

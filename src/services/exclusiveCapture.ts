@@ -1,14 +1,14 @@
 import { Mutex } from 'async-mutex';
 import type { CaptureListener, Microphone } from './microphone';
 
-/** Opens the input device and returns a function that closes it. */
-export type OpenInput = (
-  onSamples: (samples: Int16Array) => void,
-) => Promise<() => Promise<void>>;
+type CloseInput = () => Promise<void>;
+
+/** Opens the input device, which reports a phone call through `onInterrupted`. */
+export type OpenInput = (listener: CaptureListener) => Promise<CloseInput>;
 
 interface Owner {
   listener: CaptureListener;
-  closeInput(): Promise<void>;
+  closeInput: CloseInput;
 }
 
 /** Gives the input one owner at a time, and never overlaps opening with closing. */
@@ -25,17 +25,22 @@ export function createExclusiveCapture(
     }
   }
 
+  async function interruptOwner(): Promise<void> {
+    const owner = currentOwner;
+    if (owner) {
+      await releaseInput(owner);
+      owner.listener.onInterrupted();
+    }
+  }
+
   return listener =>
     mutex.runExclusive(async () => {
-      const previousOwner = currentOwner;
-      if (previousOwner) {
-        await releaseInput(previousOwner);
-        previousOwner.listener.onPreempted();
-      }
-      const owner = {
-        listener,
-        closeInput: await openInput(listener.onSamples),
-      };
+      await interruptOwner();
+      const closeInput = await openInput({
+        onSamples: listener.onSamples,
+        onInterrupted: () => mutex.runExclusive(interruptOwner),
+      });
+      const owner = { listener, closeInput };
       currentOwner = owner;
       return { stop: () => mutex.runExclusive(() => releaseInput(owner)) };
     });

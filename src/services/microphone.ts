@@ -4,20 +4,19 @@ export const MICROPHONE_SAMPLE_RATE = 16000;
 export interface CaptureListener {
   /** Receives consecutive blocks of mono PCM, typically 40 to 130 ms long. */
   onSamples(samples: Int16Array): void;
-  /** Another caller of `startCapture` has taken the microphone. */
-  onPreempted(): void;
+  /** A phone call or another caller of `startCapture` has ended the capture. */
+  onInterrupted(): void;
 }
 
 export interface Capture {
-  /** Has no effect once the capture has been stopped or preempted. */
+  /** Has no effect once the capture has been stopped or interrupted. */
   stop(): Promise<void>;
 }
 
-/** The caller activates the audio session through the audio service. */
 export interface Microphone {
   /** Shows the system's prompt when it can, and resolves whether access is granted. */
   requestPermission(): Promise<boolean>;
   openSettings(): Promise<void>;
-  /** Requires permission. Preempts the capture in progress, if any. */
+  /** Requires permission. Interrupts the capture in progress, if any. */
   startCapture(listener: CaptureListener): Promise<Capture>;
 }

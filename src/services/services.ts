@@ -1,12 +1,26 @@
+import type { AudioService } from './audio';
 import type { Clipboard } from './clipboard';
+import type { Files } from './files';
 import type { Haptics } from './haptics';
+import type { Microphone } from './microphone';
+import type { Network } from './network';
+import type { Pickers } from './pickers';
+import type { Sharing } from './sharing';
 import type { Storage } from './storage';
+import type { TokenStore } from './tokenStore';
 
 /** Everything that an entry point hands to the app. */
 export interface Services {
   /** The server's base address, without a trailing slash. */
   apiUrl: string;
+  audio: AudioService;
   clipboard: Clipboard;
+  files: Files;
   haptics: Haptics;
+  microphone: Microphone;
+  network: Network;
+  pickers: Pickers;
+  sharing: Sharing;
   storage: Storage;
+  tokenStore: TokenStore;
 }

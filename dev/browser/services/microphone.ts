@@ -36,7 +36,7 @@ function stopStream(stream: MediaStream): void {
   stream.getTracks().forEach(track => track.stop());
 }
 
-const openInput: OpenInput = async onSamples => {
+const openInput: OpenInput = async ({ onSamples }) => {
   const context = new AudioContext({ sampleRate: MICROPHONE_SAMPLE_RATE });
   await context.audioWorklet.addModule(
     `data:text/javascript,${encodeURIComponent(WORKLET_SOURCE)}`,
@@ -54,16 +54,18 @@ const openInput: OpenInput = async onSamples => {
   };
 };
 
-export const microphone: Microphone = {
-  requestPermission: () =>
-    navigator.mediaDevices
-      .getUserMedia(UNPROCESSED_AUDIO)
-      .then(stopStream)
-      .then(
-        () => true,
-        () => false,
-      ),
-  openSettings: async () =>
-    console.info("Allow the microphone in the browser's site settings."),
-  startCapture: createExclusiveCapture(openInput),
-};
+export function createBrowserMicrophone(): Microphone {
+  return {
+    requestPermission: () =>
+      navigator.mediaDevices
+        .getUserMedia(UNPROCESSED_AUDIO)
+        .then(stopStream)
+        .then(
+          () => true,
+          () => false,
+        ),
+    openSettings: async () =>
+      console.info("Allow the microphone in the browser's site settings."),
+    startCapture: createExclusiveCapture(openInput),
+  };
+}

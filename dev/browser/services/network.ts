@@ -1,14 +1,16 @@
 import type { Network } from '../../../src/services/network';
 
-export const network: Network = {
-  watchConnectivity(listener) {
-    const reportConnectivity = (): void => listener(navigator.onLine);
-    window.addEventListener('online', reportConnectivity);
-    window.addEventListener('offline', reportConnectivity);
-    reportConnectivity();
-    return () => {
-      window.removeEventListener('online', reportConnectivity);
-      window.removeEventListener('offline', reportConnectivity);
-    };
-  },
-};
+export function createBrowserNetwork(): Network {
+  return {
+    watchConnectivity(listener) {
+      const reportConnectivity = (): void => listener(navigator.onLine);
+      window.addEventListener('online', reportConnectivity);
+      window.addEventListener('offline', reportConnectivity);
+      reportConnectivity();
+      return () => {
+        window.removeEventListener('online', reportConnectivity);
+        window.removeEventListener('offline', reportConnectivity);
+      };
+    },
+  };
+}

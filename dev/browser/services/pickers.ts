@@ -1,7 +1,7 @@
 import type { Pickers, PickResult } from '../../../src/services/pickers';
-import { files, writeBlob } from './files';
+import { CACHE_DIRECTORY, writeBlob } from './files';
 
-const PICKED_FILE_PATH = `${files.cacheDirectory}/picked`;
+const PICKED_FILE_PATH = `${CACHE_DIRECTORY}/picked`;
 
 function chooseFile(accept: string): Promise<File | undefined> {
   return new Promise(resolve => {
@@ -32,8 +32,10 @@ async function pickFile(
   };
 }
 
-export const pickers: Pickers = {
-  pickDocument: (kind, maxByteCount) =>
-    pickFile(kind === 'media' ? 'audio/*,video/*' : '', maxByteCount),
-  pickVideo: maxByteCount => pickFile('video/*', maxByteCount),
-};
+export function createBrowserPickers(): Pickers {
+  return {
+    pickDocument: (kind, maxByteCount) =>
+      pickFile(kind === 'media' ? 'audio/*,video/*' : '', maxByteCount),
+    pickVideo: maxByteCount => pickFile('video/*', maxByteCount),
+  };
+}

@@ -19,9 +19,12 @@ function downloadContent(content: BlobPart, file: SharedFile): void {
 }
 
 /** Stands in for the share sheet with a download. */
-export const sharing: Sharing = {
-  shareBytes: async (bytes, file) =>
-    downloadContent(new Uint8Array(bytes), file),
-  shareFile: async (path, file) => downloadContent(await readBlob(path), file),
-  shareText: async text => downloadContent(text, SHARED_TEXT),
-};
+export function createBrowserSharing(): Sharing {
+  return {
+    shareBytes: async (bytes, file) =>
+      downloadContent(new Uint8Array(bytes), file),
+    shareFile: async (path, file) =>
+      downloadContent(await readBlob(path), file),
+    shareText: async text => downloadContent(text, SHARED_TEXT),
+  };
+}

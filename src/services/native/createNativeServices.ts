@@ -1,7 +1,14 @@
 import type { Services } from '../services';
+import { createNativeAudio } from './audio';
 import { createNativeClipboard } from './clipboard';
+import { createNativeFiles } from './files';
 import { createNativeHaptics } from './haptics';
+import { createNativeMicrophone } from './microphone';
+import { createNativeNetwork } from './network';
+import { createNativePickers } from './pickers';
+import { createNativeSharing } from './sharing';
 import { createNativeStorage } from './storage';
+import { createNativeTokenStore } from './tokenStore';
 
 export interface NativeSettings {
   apiUrl: string;
@@ -12,8 +19,15 @@ export interface NativeSettings {
 export function createNativeServices({ apiUrl }: NativeSettings): Services {
   return {
     apiUrl,
+    audio: createNativeAudio(),
     clipboard: createNativeClipboard(),
+    files: createNativeFiles(),
     haptics: createNativeHaptics(),
+    microphone: createNativeMicrophone(),
+    network: createNativeNetwork(),
+    pickers: createNativePickers(),
+    sharing: createNativeSharing(),
     storage: createNativeStorage(),
+    tokenStore: createNativeTokenStore(),
   };
 }

@@ -4,7 +4,12 @@ import { AudioManager } from 'react-native-audio-api';
 import AudioRecord from 'react-native-audio-record';
 import { createExclusiveCapture, type OpenInput } from '../exclusiveCapture';
 import { MICROPHONE_SAMPLE_RATE, type Microphone } from '../microphone';
-import { files } from './files';
+import {
+  acquireAudioSession,
+  addSessionInterruptionListener,
+  releaseAudioSession,
+} from './audioSession';
+import { deletePath } from './files';
 
 /** Android's VOICE_RECOGNITION source has no gain control or noise suppression. */
 const ANDROID_AUDIO_SOURCE = 6;
@@ -14,7 +19,10 @@ function decodeSamples(base64: string): Int16Array {
   return new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
 }
 
-const openInput: OpenInput = async onSamples => {
+const openInput: OpenInput = async ({ onSamples, onInterrupted }) => {
+  await acquireAudioSession('recording');
+  const removeInterruptionListener =
+    addSessionInterruptionListener(onInterrupted);
   AudioRecord.init({
     sampleRate: MICROPHONE_SAMPLE_RATE,
     channels: 1,
@@ -24,13 +32,23 @@ const openInput: OpenInput = async onSamples => {
   });
   AudioRecord.on('data', base64 => onSamples(decodeSamples(base64)));
   AudioRecord.start();
-  // The library's own file is complete only after `stop`, so callers keep the stream instead.
-  return async () => files.deletePath(await AudioRecord.stop());
+  return async () => {
+    removeInterruptionListener();
+    const wavPath = await AudioRecord.stop();
+    // The library's file is complete only after `stop`, so callers store the stream instead.
+    // The input is closed even if iOS refuses to deactivate the session during a call.
+    await Promise.allSettled([
+      deletePath(wavPath),
+      releaseAudioSession('recording'),
+    ]);
+  };
 };
 
-export const microphone: Microphone = {
-  requestPermission: async () =>
-    (await AudioManager.requestRecordingPermissions()) === 'Granted',
-  openSettings: () => Linking.openSettings(),
-  startCapture: createExclusiveCapture(openInput),
-};
+export function createNativeMicrophone(): Microphone {
+  return {
+    requestPermission: async () =>
+      (await AudioManager.requestRecordingPermissions()) === 'Granted',
+    openSettings: () => Linking.openSettings(),
+    startCapture: createExclusiveCapture(openInput),
+  };
+}

@@ -8,9 +8,11 @@ import {
 } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
 import type { DocumentKind, Pickers, PickResult } from '../pickers';
-import { files } from './files';
+import { CACHE_DIRECTORY, createNativeFiles } from './files';
 
-const PICKED_FILE_PATH = `${files.cacheDirectory}/picked`;
+const files = createNativeFiles();
+
+const PICKED_FILE_PATH = `${CACHE_DIRECTORY}/picked`;
 
 const DOCUMENT_TYPES: Record<DocumentKind, string[]> = {
   media: [types.audio, types.video],
@@ -49,38 +51,42 @@ async function chooseDocument(
   }
 }
 
-export const pickers: Pickers = {
-  async pickDocument(kind, maxByteCount) {
-    const document = await chooseDocument(kind);
-    if (!document) {
-      return { status: 'cancelled' };
-    }
-    if (document.size !== null && document.size > maxByteCount) {
-      return { status: 'tooLarge' };
-    }
-    const [copy] = await keepLocalCopy({
-      files: [{ uri: document.uri, fileName: 'picked' }],
-      destination: 'cachesDirectory',
-    });
-    if (copy.status === 'error') {
-      throw new Error(`Cannot copy the picked document: ${copy.copyError}`);
-    }
-    return adoptFile(copy.localUri, document.name ?? '', maxByteCount);
-  },
+export function createNativePickers(): Pickers {
+  return {
+    async pickDocument(kind, maxByteCount) {
+      const document = await chooseDocument(kind);
+      if (!document) {
+        return { status: 'cancelled' };
+      }
+      if (document.size !== null && document.size > maxByteCount) {
+        return { status: 'tooLarge' };
+      }
+      const [copy] = await keepLocalCopy({
+        files: [{ uri: document.uri, fileName: 'picked' }],
+        destination: 'cachesDirectory',
+      });
+      if (copy.status === 'error') {
+        throw new Error(`Cannot copy the picked document: ${copy.copyError}`);
+      }
+      return adoptFile(copy.localUri, document.name ?? '', maxByteCount);
+    },
 
-  async pickVideo(maxByteCount) {
-    const response = await launchImageLibrary({
-      mediaType: 'video',
-      // Without this, iOS transcodes the whole video before it returns.
-      assetRepresentationMode: 'current',
-    });
-    if (response.didCancel) {
-      return { status: 'cancelled' };
-    }
-    const video = response.assets?.[0];
-    if (!video?.uri) {
-      throw new Error(`Video picker failed with code "${response.errorCode}"`);
-    }
-    return adoptFile(video.uri, video.fileName ?? '', maxByteCount);
-  },
-};
+    async pickVideo(maxByteCount) {
+      const response = await launchImageLibrary({
+        mediaType: 'video',
+        // Without this, iOS transcodes the whole video before it returns.
+        assetRepresentationMode: 'current',
+      });
+      if (response.didCancel) {
+        return { status: 'cancelled' };
+      }
+      const video = response.assets?.[0];
+      if (!video?.uri) {
+        throw new Error(
+          `Video picker failed with code "${response.errorCode}"`,
+        );
+      }
+      return adoptFile(video.uri, video.fileName ?? '', maxByteCount);
+    },
+  };
+}

@@ -10,19 +10,23 @@ import type { TokenStore } from '../tokenStore';
 const KEYCHAIN_SERVICE = 'dohray.session';
 const KEYCHAIN_ACCOUNT = 'session';
 
-export const tokenStore: TokenStore = {
-  async getToken() {
-    const credentials = await getGenericPassword({ service: KEYCHAIN_SERVICE });
-    return credentials ? credentials.password : null;
-  },
-  async setToken(token) {
-    await setGenericPassword(KEYCHAIN_ACCOUNT, token, {
-      service: KEYCHAIN_SERVICE,
-      accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
-      storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
-    });
-  },
-  async clearToken() {
-    await resetGenericPassword({ service: KEYCHAIN_SERVICE });
-  },
-};
+export function createNativeTokenStore(): TokenStore {
+  return {
+    async getToken() {
+      const credentials = await getGenericPassword({
+        service: KEYCHAIN_SERVICE,
+      });
+      return credentials ? credentials.password : null;
+    },
+    async setToken(token) {
+      await setGenericPassword(KEYCHAIN_ACCOUNT, token, {
+        service: KEYCHAIN_SERVICE,
+        accessible: ACCESSIBLE.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+        storage: STORAGE_TYPE.AES_GCM_NO_AUTH,
+      });
+    },
+    async clearToken() {
+      await resetGenericPassword({ service: KEYCHAIN_SERVICE });
+    },
+  };
+}

@@ -1,0 +1,115 @@
+import type { Page } from '@playwright/test';
+import type { Session } from '../../src/api/endpoints.generated';
+import type { Preferences } from '../../src/features/preferences/preferencesSlice';
+import type { Sheet } from '../../src/music/sheet';
+import { startSession } from '../../src/sync/session/sessionActions';
+import { queueEdit } from '../../src/sync/sheets/sheetsSlice';
+import { flushLibrary } from '../../src/sync/storage/persistence';
+import {
+  startDevice,
+  type TestDevice,
+} from '../../src/sync/testing/testDevice';
+import { API_URL } from './environment';
+import { pressButton } from './fixtures';
+import { readMailedCode } from './server';
+
+const STARTUP_TIMEOUT_MS = 90_000;
+
+interface AppState {
+  /** From `createSession`. Without it, the app is signed out. */
+  session?: Session;
+  /** Sheets on the device. With a session they sync, so each needs a random id. */
+  sheets?: Sheet[];
+  preferences?: Partial<Preferences>;
+  /** Dispatches anything else that the device should hold. */
+  prepareDevice?: (device: TestDevice) => unknown;
+}
+
+/** Writes the device's storage and token where the preview's adapters read them. */
+async function copyToBrowser(page: Page, device: TestDevice): Promise<void> {
+  await page.route(
+    '/blank',
+    route => route.fulfill({ contentType: 'text/html' }),
+    { times: 1 },
+  );
+  await page.goto('/blank');
+  await page.evaluate(
+    ({ entries, token }) => {
+      if (token) {
+        localStorage.setItem('dohray.token', token);
+      }
+      const request = indexedDB.open('dohray-preview');
+      request.onupgradeneeded = () => {
+        const store = request.result.createObjectStore('entries');
+        entries.forEach(([key, value]) => store.put(value, key));
+      };
+      return new Promise<void>(resolve =>
+        request.addEventListener('success', () => resolve()),
+      );
+    },
+    {
+      entries: [...device.storage.values],
+      token: await device.tokenStore.getToken(),
+    },
+  );
+}
+
+/** Loads the app on Library. Stored data is kept, as it is when a phone restarts the app. */
+export async function restartApp(page: Page): Promise<void> {
+  await page.goto('/');
+  await page
+    .getByRole('tab', { name: 'Library' })
+    .waitFor({ timeout: STARTUP_TIMEOUT_MS });
+}
+
+/** Opens the app on Library, past onboarding. */
+export async function openApp(
+  page: Page,
+  { session, sheets = [], preferences, prepareDevice }: AppState = {},
+): Promise<void> {
+  const device = await startDevice(API_URL);
+  if (session) {
+    await device.dispatch(startSession(session));
+  }
+  sheets.forEach(sheet => device.dispatch(queueEdit({ sheet, fields: [] })));
+  await prepareDevice?.(device);
+  await device.dispatch(flushLibrary());
+  await device.storage.setItem(
+    'preferences',
+    JSON.stringify({ hasFinishedOnboarding: true, ...preferences }),
+  );
+  await copyToBrowser(page, device);
+  await restartApp(page);
+}
+
+/** Presses a row of Library. */
+export async function openSheet(page: Page, title: string): Promise<void> {
+  await page.getByRole('button', { name: title }).first().click();
+}
+
+/** Completes the SignIn screen, which must be open. */
+export async function signInByEmail(page: Page, email: string): Promise<void> {
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await pressButton(page, 'Send my code');
+  const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
+  await codeField.waitFor();
+  await codeField.fill(await readMailedCode(email));
+}
+
+/**
+ * Turns the network off or on. The preview's own files still load, because a
+ * phone has the app's code whether or not it is online.
+ */
+export async function setAirplaneMode(
+  page: Page,
+  isEnabled: boolean,
+): Promise<void> {
+  if (isEnabled) {
+    await page.route('/**', async route =>
+      route.fulfill({ response: await route.fetch() }),
+    );
+  } else {
+    await page.unroute('/**');
+  }
+  await page.context().setOffline(isEnabled);
+}

@@ -1,0 +1,99 @@
+import BookOpen from 'lucide-react-native/icons/book-open';
+import Headphones from 'lucide-react-native/icons/headphones';
+import Mic from 'lucide-react-native/icons/mic';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BrandMark } from '../../ui/BrandMark';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { ListRow } from '../../ui/ListRow';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { IconTile } from '../../ui/Tile';
+import { spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
+import { usePreference } from '../preferences/usePreference';
+import { useRequireSignIn } from './useRequireSignIn';
+
+const HIGHLIGHTS = [
+  { name: 'sing', icon: Mic },
+  { name: 'learn', icon: Headphones },
+  { name: 'hymns', icon: BookOpen },
+] as const;
+
+export function OnboardingScreen(): ReactElement {
+  const { t } = useTranslation();
+  const { isNarrow, isShort } = useBreakpoints();
+  const requireSignIn = useRequireSignIn();
+  const [, setHasFinishedOnboarding] = usePreference('hasFinishedOnboarding');
+
+  const footer = (
+    <View style={[styles.actions, isShort && styles.actionRow]}>
+      <Button
+        label={t('auth.signIn')}
+        style={isShort && styles.rowButton}
+        onPress={async () => setHasFinishedOnboarding(await requireSignIn())}
+      />
+      <Button
+        variant="plain"
+        label={t('auth.onboarding.continueAsGuest')}
+        style={isShort && styles.rowButton}
+        onPress={() => setHasFinishedOnboarding(true)}
+      />
+    </View>
+  );
+
+  return (
+    <Screen footer={footer}>
+      <View style={styles.content}>
+        <View style={styles.brand}>
+          <BrandMark barWidth={isNarrow || isShort ? 32 : 48} />
+          <Text
+            role="heading"
+            variant="display"
+            size={46}
+            maxFontScale={1.2}
+            align="center"
+          >
+            {t('auth.onboarding.appName')}
+          </Text>
+          <Text
+            size={18}
+            maxFontScale={1.5}
+            color="textSecondary"
+            align="center"
+            style={styles.tagline}
+          >
+            {t('auth.onboarding.tagline')}
+          </Text>
+        </View>
+        <Card isPadded={false} style={styles.highlights}>
+          {HIGHLIGHTS.map(({ name, icon }) => (
+            <ListRow
+              key={name}
+              leading={<IconTile icon={icon} />}
+              title={t(`auth.onboarding.${name}.title`)}
+              subtitle={t(`auth.onboarding.${name}.message`)}
+            />
+          ))}
+        </Card>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: spacing.xl,
+    paddingTop: spacing.gap,
+  },
+  brand: { gap: spacing.gap },
+  tagline: { marginTop: -spacing.gap },
+  highlights: { paddingVertical: spacing.xs },
+  actions: { gap: spacing.xs },
+  actionRow: { flexDirection: 'row-reverse' },
+  rowButton: { flex: 1 },
+});

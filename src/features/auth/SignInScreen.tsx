@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRequestSignInCodeMutation } from '../../api/endpoints.generated';
+import { getErrorCode, type AppErrorCode } from '../../api/errors';
+import { useSession } from '../../sync/session/useSession';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+
+const MAX_EMAIL_LENGTH = 254;
+/** Catches a slip without a request. The server decides what is an address. */
+const EMAIL_PATTERN = /^\S+@\S+$/;
+
+export function SignInScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const session = useSession();
+  const [isReturning] = useState(session.isExpired);
+  const [emailText, setEmailText] = useState(session.account?.email ?? '');
+  const [errorCode, setErrorCode] = useState<AppErrorCode>();
+  const [requestSignInCode, { isLoading }] = useRequestSignInCodeMutation();
+
+  async function sendCode(): Promise<void> {
+    const email = emailText.trim();
+    if (!EMAIL_PATTERN.test(email)) {
+      setErrorCode('email_invalid');
+      return;
+    }
+    try {
+      setErrorCode(undefined);
+      const { resendAfterSec } = await requestSignInCode({ email }).unwrap();
+      navigation.navigate('VerifyCode', { email, resendAfterSec });
+    } catch (error) {
+      setErrorCode(getErrorCode(error));
+    }
+  }
+
+  return (
+    <Screen
+      header={<Header title={t('auth.signIn')} onBack={navigation.goBack} />}
+    >
+      <Card>
+        <Text role="heading" variant="display" maxFontScale={1.4}>
+          {t(isReturning ? 'auth.email.expiredTitle' : 'auth.email.title')}
+        </Text>
+        <Text color="textSecondary">
+          {t(isReturning ? 'auth.email.expiredMessage' : 'auth.email.message')}
+        </Text>
+        <TextField
+          label={t('auth.email.label')}
+          placeholder={t('auth.email.placeholder')}
+          hint={t('auth.email.hint')}
+          error={errorCode && t(`errors.${errorCode}`)}
+          value={emailText}
+          maxLength={MAX_EMAIL_LENGTH}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="send"
+          onChangeText={text => {
+            setEmailText(text);
+            setErrorCode(undefined);
+          }}
+          onSubmitEditing={isLoading ? undefined : sendCode}
+        />
+        <Button
+          label={t('auth.email.submit')}
+          isBusy={isLoading}
+          onPress={sendCode}
+        />
+      </Card>
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+export const auth = {
+  onboarding: {
+    appName: 'Dohray',
+    tagline: 'Sing it. Read it in solfa.',
+    sing: {
+      title: 'Hum, sing or play',
+      message: 'Get it back in tonic solfa and staff.',
+    },
+    learn: {
+      title: 'Learn your part',
+      message: 'Hear it loud, slow it down, loop the hard bars.',
+    },
+    hymns: {
+      title: 'Carry the hymnbook',
+      message: 'Hymns in four parts, even with no connection.',
+    },
+    continueAsGuest: 'Continue without an account',
+  },
+  signIn: 'Sign in',
+  email: {
+    title: 'Three free songs a week',
+    message:
+      'No card and no password. Your sheets are kept safe and follow you to any phone.',
+    expiredTitle: 'Welcome back',
+    expiredMessage:
+      'Sign in again, and everything you changed on this phone will be sent.',
+    label: 'Email address',
+    placeholder: 'you@example.com',
+    hint: 'We’ll email you a six-digit code.',
+    submit: 'Send my code',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a six-digit code to',
+    label: 'Six-digit code',
+    paste: 'Paste code',
+    nothingToPaste: 'Copy the code from the email first.',
+    checking: 'Checking the code…',
+    resend: 'Send a new code',
+    resendIn:
+      'Not there? Look in your spam folder, or ask for a new code in {{time}}.',
+    resent: 'A new code is on its way',
+  },
+} as const;

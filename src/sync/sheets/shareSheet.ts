@@ -1,0 +1,18 @@
+import { callApi } from '../../api/callApi';
+import { api } from '../../api/endpoints.generated';
+import type { AppThunk } from '../dataStore';
+import { pushSheet } from './pushSheet';
+import { syncSheets } from './syncSheets';
+
+/** Shares a sheet with the user's choir, or removes it from the choir. Needs a connection. */
+export function setSheetShared(
+  sheetId: string,
+  isShared: boolean,
+): AppThunk<Promise<void>> {
+  return async dispatch => {
+    await dispatch(pushSheet(sheetId));
+    const { shareSheet, unshareSheet } = api.endpoints;
+    await dispatch(callApi(isShared ? shareSheet : unshareSheet, sheetId));
+    await dispatch(syncSheets());
+  };
+}
