@@ -48,6 +48,19 @@ export class ImportError extends Error {
   }
 }
 
+/** Adds `location` to an `ImportError`. Any other error is returned unchanged. */
+export function addErrorLocation(
+  error: unknown,
+  location: SourceLocation,
+): unknown {
+  return error instanceof ImportError
+    ? new ImportError(error.code, error.detail, {
+        ...location,
+        ...error.location,
+      })
+    : error;
+}
+
 /** Calls `parse`, and adds `location` to an `ImportError` that it throws. */
 export function parseAtLocation<Result>(
   location: SourceLocation,
@@ -56,12 +69,6 @@ export function parseAtLocation<Result>(
   try {
     return parse();
   } catch (error) {
-    if (error instanceof ImportError) {
-      throw new ImportError(error.code, error.detail, {
-        ...location,
-        ...error.location,
-      });
-    }
-    throw error;
+    throw addErrorLocation(error, location);
   }
 }

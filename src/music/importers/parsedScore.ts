@@ -8,6 +8,8 @@ export type ImportWarning =
   | 'unreadableText'
   /** Chords have more notes than there are parts. */
   | 'extraNotes'
+  /** Drums and other unpitched notes have been left out. */
+  | 'percussionOmitted'
   /** The voices of the source disagree about the length of a bar. */
   | 'unevenVoices'
   /** The rhythm was played in, and has been rounded to note values. */

@@ -1,6 +1,7 @@
 import { createKeyFromFifths, getKeyFifths } from '../../key';
 import type { Bar, Key } from '../../score';
 import { convertTicksToBeats, getFullBarTicks } from '../../time';
+import { sortByTick } from '../collections';
 import { assertWithinLimit } from '../limits';
 import type {
   BarMark,
@@ -108,14 +109,7 @@ function isSameKey(first: Key, second: Key): boolean {
 
 /** Builds the source's bars, extended if necessary to reach `endTick`. */
 export function buildBars(structure: BarStructure, endTick: number): Barring {
-  // Hermes does not sort stably, and the later of two marks on one tick must win.
-  const marks = structure.marks
-    .map((mark, index) => ({ mark, index }))
-    .sort(
-      (first, second) =>
-        first.mark.tick - second.mark.tick || first.index - second.index,
-    )
-    .map(({ mark }) => mark);
+  const marks = sortByTick(structure.marks);
   const ranges = listBarRanges([...structure.barlineTicks, endTick], marks);
   const readTimeSig = createValueReader(
     marks,

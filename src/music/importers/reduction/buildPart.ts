@@ -1,5 +1,6 @@
 import { fillBars, type UnbarredNote } from '../../barring';
 import type { Bar, Part, PartName } from '../../score';
+import { assertWithinLimit } from '../limits';
 import type { ParsedNote, ParsedRest } from '../parsedScore';
 
 function convertNote(note: ParsedNote): UnbarredNote {
@@ -56,5 +57,7 @@ export function buildPart(
     unbarredNotes.push(convertNote(note));
     tick = note.endTick;
   }
-  return { name, generated: false, notes: fillBars(unbarredNotes, bars) };
+  const barredNotes = fillBars(unbarredNotes, bars);
+  assertWithinLimit('tooManyNotes', barredNotes.length);
+  return { name, generated: false, notes: barredNotes };
 }

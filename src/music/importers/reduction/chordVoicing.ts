@@ -1,5 +1,5 @@
 import type { VoiceName } from '../../score';
-import { findMinimum } from '../findMinimum';
+import { findMinimum } from '../collections';
 import type { ParsedNote } from '../parsedScore';
 import { VOICE_RANGES } from './voiceRanges';
 

@@ -27,6 +27,7 @@ import {
   type TrackProfile,
 } from './trackProfile';
 import { selectTracks } from './trackSelection';
+import { alignVerses } from './verses';
 import { assignVoices } from './voiceAssignment';
 import { writeOutCoda } from './writeOutCoda';
 
@@ -66,11 +67,23 @@ function extractLines(
         VOICE_NAMES.indexOf(first.voice) - VOICE_NAMES.indexOf(second.voice),
     );
 
-  lines.forEach(line => resolveTies(line.notes));
-  if (!lines.some(line => line.notes.some(note => note.lineEnd))) {
-    lines.forEach(line => inferLineEnds(line.notes));
+  if (lines.length === 0) {
+    throw new ImportError('noNotes', 'the selected tracks have no sung notes');
   }
-  shareWords(splitTracks.map(split => split.lines));
+
+  lines.forEach(line => resolveTies(line.notes));
+  shareWords(
+    lines[0],
+    splitTracks.map(split => split.lines),
+  );
+  alignVerses(lines.map(line => line.notes));
+  if (
+    !lines.some(line =>
+      [...line.notes, ...line.printedRests].some(note => note.lineEnd),
+    )
+  ) {
+    inferLineEnds(lines[0].notes);
+  }
   lines.forEach(line => resolveSlurs(line.notes));
   lines.forEach(line => resolveLineEnds(line.notes));
   return {
@@ -145,9 +158,6 @@ export function reduceScore(
     );
   }
   const { lines, hasExtraNotes } = extractLines(parsed, selection.tracks);
-  if (lines.length === 0) {
-    throw new ImportError('noNotes', 'the selected tracks have no sung notes');
-  }
   const barring = buildBars(
     parsed,
     getEndTick(lines.flatMap(line => line.notes)),

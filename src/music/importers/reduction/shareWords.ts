@@ -1,4 +1,4 @@
-import { findMinimum } from '../findMinimum';
+import { findMinimum } from '../collections';
 import type { ParsedNote } from '../parsedScore';
 import type { Line } from './chordVoicing';
 
@@ -39,7 +39,7 @@ function findBorrowableNotes(
 
 /** Each syllable goes to the receiver's first new note before the next syllable. */
 function copyWords(donor: Line, receiver: Line): void {
-  if (donor === receiver) {
+  if (donor.notes === receiver.notes) {
     return;
   }
   const donorNotes = getSungNotes(donor);
@@ -65,13 +65,28 @@ function findMostWorded(lines: Line[]): Line {
   return findMinimum(lines, line => -getSungNotes(line).length);
 }
 
-/** A score prints the words once for all the voices that share them. This gives each line its copy. */
-export function shareWords(linesByTrack: Line[][]): void {
-  const scoreDonor = findMostWorded(linesByTrack.flat());
+/**
+ * A score prints words once for all the voices that share them, under any one
+ * of those voices. This moves them to the top line, which wordless parts follow,
+ * and completes the words of a staff that has only a few of its own.
+ */
+export function shareWords(topLine: Line, linesByTrack: Line[][]): void {
+  copyWords(findMostWorded(linesByTrack.flat()), topLine);
+  const topSyllables = new Set(
+    getSungNotes(topLine).map(note => note.syllables),
+  );
+  const hasOwnWords = (line: Line): boolean =>
+    getSungNotes(line).some(note => !topSyllables.has(note.syllables));
   for (const lines of linesByTrack) {
-    const trackDonor = findMostWorded(lines);
-    const donor = getSungNotes(trackDonor).length > 0 ? trackDonor : scoreDonor;
-    copyWords(scoreDonor, donor);
-    lines.forEach(line => copyWords(donor, line));
+    const lowerLines = lines.filter(line => line.notes !== topLine.notes);
+    const staffDonor = lowerLines.find(hasOwnWords);
+    for (const line of lowerLines) {
+      if (staffDonor) {
+        copyWords(staffDonor, line);
+        copyWords(topLine, line);
+      } else {
+        line.notes.forEach(note => (note.syllables = undefined));
+      }
+    }
   }
 }

@@ -1,5 +1,5 @@
 import { VOICE_NAMES, type VoiceName } from '../../score';
-import { findMinimum } from '../findMinimum';
+import { findMinimum } from '../collections';
 import { getNamedVoices } from './trackNames';
 import { MAX_PART_COUNT, type TrackProfile } from './trackProfile';
 import { VOICE_RANGES } from './voiceRanges';

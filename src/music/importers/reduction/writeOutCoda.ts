@@ -1,5 +1,6 @@
 import type { Bar, Note, Score } from '../../score';
 import { getBarSpans, type BarSpan } from '../../time';
+import { groupBy } from '../collections';
 import { assertWithinLimit } from '../limits';
 import type { ImportedBar } from './buildBars';
 
@@ -10,16 +11,6 @@ function isSungAfterJump(spans: BarSpan[], index: number): boolean {
     .slice(index)
     .find(span => span.bar.endings !== endings);
   return !endings || !nextSection?.bar.endings;
-}
-
-function groupNotesByBar(notes: Note[]): Map<number, Note[]> {
-  const notesByBar = new Map<number, Note[]>();
-  for (const note of notes) {
-    const barNotes = notesByBar.get(note.bar) ?? [];
-    barNotes.push(note);
-    notesByBar.set(note.bar, barNotes);
-  }
-  return notesByBar;
 }
 
 function copyBars(
@@ -37,7 +28,7 @@ function copyBars(
     };
   });
   const parts = score.parts.map(part => {
-    const notesByBar = groupNotesByBar(part.notes);
+    const notesByBar = groupBy(part.notes, note => note.bar);
     const notes = spans.flatMap((span, index) =>
       (notesByBar.get(span.bar.number) ?? []).map(note => ({
         ...note,

@@ -1,0 +1,117 @@
+import { getDohPitchClass } from '../../key';
+import { getPitchClass } from '../../pitch';
+import type { Key, KeyCandidate, Mode } from '../../score';
+import { findMinimum, groupBy } from '../collections';
+import { getEndTick, type ParsedNote } from '../parsedScore';
+import type { KeyChange } from './metaEvents';
+
+/** The share of a hymn's sounding time on each semitone above the tonic. */
+const KEY_PROFILES: Record<Mode, number[]> = {
+  major: [
+    0.23, 0.004, 0.11, 0.005, 0.15, 0.09, 0.012, 0.24, 0.005, 0.08, 0.006,
+    0.068,
+  ],
+  minor: [
+    0.23, 0.004, 0.09, 0.14, 0.008, 0.11, 0.004, 0.22, 0.06, 0.015, 0.08, 0.039,
+  ],
+};
+const MODES: Mode[] = ['major', 'minor'];
+const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
+/** Neighbouring notes are not independent evidence, so a piece counts as at most this many. */
+const MAX_EVIDENCE_NOTE_COUNT = 16;
+const FINAL_NOTE_LOG_ODDS = 2.5;
+const MAX_CANDIDATE_COUNT = 3;
+/** A signature is wrong when another leaves this much less of the music chromatic. */
+const MIN_CONTRADICTING_SHARE = 0.02;
+
+function sumValues(values: number[]): number {
+  return values.reduce((sum, value) => sum + value, 0);
+}
+
+function measurePitchClassShares(notes: ParsedNote[]): number[] {
+  const ticks = new Array<number>(12).fill(0);
+  notes.forEach(
+    note => (ticks[note.midiPitch % 12] += note.endTick - note.startTick),
+  );
+  const totalTicks = sumValues(ticks);
+  return ticks.map(value => value / totalTicks);
+}
+
+function findFinalBassPitchClass(notes: ParsedNote[]): number {
+  const lastOnsetTick = findMinimum(notes, note => -note.startTick).startTick;
+  const finalChord = notes.filter(note => note.endTick > lastOnsetTick);
+  return findMinimum(finalChord, note => note.midiPitch).midiPitch % 12;
+}
+
+/** Returns the likeliest dohs, each in its likelier mode. */
+function rankKeys(notes: ParsedNote[], shares: number[]): KeyCandidate[] {
+  const evidenceCount = Math.min(notes.length, MAX_EVIDENCE_NOTE_COUNT);
+  const finalPitchClass = findFinalBassPitchClass(notes);
+  const keys = MODES.flatMap(mode =>
+    shares.map((_, tonic) => {
+      const logLikelihood = sumValues(
+        shares.map(
+          (share, pitch) =>
+            share * Math.log(KEY_PROFILES[mode][getPitchClass(pitch - tonic)]),
+        ),
+      );
+      const finalNoteBonus =
+        tonic === finalPitchClass ? FINAL_NOTE_LOG_ODDS : 0;
+      return {
+        tonic,
+        mode,
+        weight: Math.exp(evidenceCount * logLikelihood + finalNoteBonus),
+      };
+    }),
+  );
+  const totalWeight = sumValues(keys.map(key => key.weight));
+  return [...groupBy(keys, getDohPitchClass).values()]
+    .map(relativeKeys => {
+      const { tonic, mode } = findMinimum(relativeKeys, key => -key.weight);
+      const confidence =
+        sumValues(relativeKeys.map(key => key.weight)) / totalWeight;
+      return { tonic, mode, confidence: Math.min(confidence, 1) };
+    })
+    .sort((first, second) => second.confidence - first.confidence)
+    .slice(0, MAX_CANDIDATE_COUNT);
+}
+
+function measureDiatonicShare(shares: number[], key: Key): number {
+  const doh = getDohPitchClass(key);
+  return sumValues(MAJOR_SCALE.map(degree => shares[(doh + degree) % 12]));
+}
+
+function isContradicted(
+  statedKey: Key,
+  inferredKey: Key,
+  shares: number[],
+): boolean {
+  // Sequencers write C major by default, and a pentatonic tune in G fits its scale.
+  const isUnusedDefault =
+    statedKey.tonic === 0 && statedKey.mode === 'major' && shares[0] === 0;
+  const gainedShare =
+    measureDiatonicShare(shares, inferredKey) -
+    measureDiatonicShare(shares, statedKey);
+  return isUnusedDefault || gainedShare >= MIN_CONTRADICTING_SHARE;
+}
+
+/** Keeps the file's key signatures, unless it has none or its only one contradicts the notes. */
+export function resolveKeys(
+  notes: ParsedNote[],
+  statedKeys: KeyChange[],
+): { keys: KeyChange[]; keyCandidates: KeyCandidate[] } {
+  const shares = measurePitchClassShares(notes);
+  const keyCandidates = rankKeys(notes, shares);
+  const [{ tonic, mode }] = keyCandidates;
+  const endTick = getEndTick(notes);
+  const keys = statedKeys.filter(change => change.tick < endTick);
+  const signatureCount = new Set(keys.map(change => change.key.fifths)).size;
+  if (
+    signatureCount > 1 ||
+    (signatureCount === 1 &&
+      !isContradicted(keys[0].key, { tonic, mode }, shares))
+  ) {
+    return { keys, keyCandidates: [] };
+  }
+  return { keys: [{ tick: 0, key: { tonic, mode } }], keyCandidates };
+}
