@@ -1,4 +1,5 @@
 import type { Score } from '../music/score';
+import { getMetricOffsetTicks } from '../music/solfa/pulses';
 import {
   convertTicksToBeats,
   getBarSpans,
@@ -28,13 +29,12 @@ function getBeatTicks(timeSig: string): number {
 /** Counts from a downbeat up to `entryTick`, so that a pickup enters on its own beat. */
 export function createCountIn(score: Score, entryTick: number): CountInClick[] {
   const barSpans = getBarSpans(score);
-  const span =
-    barSpans.find(({ endTick }) => entryTick < endTick) ?? barSpans[0];
-  const barTicks = getFullBarTicks(span.timeSig);
-  const beatTicks = getBeatTicks(span.timeSig);
-  const downbeatTick =
-    span.bar.number === 0 ? span.endTick - barTicks : span.startTick;
-  let leadTicks = entryTick - downbeatTick;
+  const barIndex = barSpans.findIndex(({ endTick }) => entryTick < endTick);
+  const { timeSig, startTick } = barSpans[barIndex];
+  const barTicks = getFullBarTicks(timeSig);
+  const beatTicks = getBeatTicks(timeSig);
+  let leadTicks =
+    getMetricOffsetTicks(barSpans, barIndex) + entryTick - startTick;
   if (leadTicks < MIN_CLICK_COUNT * beatTicks) {
     leadTicks += barTicks;
   }

@@ -6,7 +6,7 @@ import { startVoice, type Voice } from './tone';
 const PEAK_LEVEL = 0.95;
 /** Keeps a single part from being much louder than a chord. */
 const MIN_GAIN_SUM = 1.5;
-const GAIN_TIME_CONSTANT_SEC = 0.02;
+const GAIN_RAMP_SEC = 0.05;
 const CLICK_SEC = 0.05;
 const CLICK_LEVEL = 0.6;
 const DOWNBEAT_CLICK_PITCH = 96;
@@ -25,7 +25,7 @@ export class Mixer {
   constructor(
     private readonly graph: AudioGraph,
     private readonly partNames: PartName[],
-    gains: PartGains,
+    private gains: PartGains,
   ) {
     this.master = graph.createGain();
     this.master.connect(graph.destination);
@@ -36,13 +36,15 @@ export class Mixer {
   }
 
   setGains(gains: PartGains): void {
-    this.partNodes.forEach((node, name) =>
-      node.gain.setTargetAtTime(
+    const { currentTime } = this.graph;
+    this.partNodes.forEach(({ gain }, name) => {
+      gain.setValueAtTime(this.getLevel(name, this.gains), currentTime);
+      gain.linearRampToValueAtTime(
         this.getLevel(name, gains),
-        this.graph.currentTime,
-        GAIN_TIME_CONSTANT_SEC,
-      ),
-    );
+        currentTime + GAIN_RAMP_SEC,
+      );
+    });
+    this.gains = gains;
   }
 
   playNote(
@@ -75,7 +77,12 @@ export class Mixer {
   }
 
   stop(): void {
-    const stopTime = fadeOut(this.graph, this.master);
+    const startTimes = this.voices.map(voice => voice.startTime);
+    const stopTime = fadeOut(
+      this.graph,
+      this.master,
+      Math.max(0, ...startTimes),
+    );
     for (const voice of this.voices) {
       voice.oscillator.stop(Math.min(stopTime, voice.endTime));
     }

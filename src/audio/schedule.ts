@@ -1,10 +1,10 @@
+import { getPerformanceOrder } from '../music/barOrder';
 import type { Note, PartName, Score } from '../music/score';
 import {
   convertBeatsToTicks,
   getBarSpans,
   TICKS_PER_QUARTER,
 } from '../music/time';
-import { getPerformanceOrder } from './barOrder';
 
 /** A fermata adds the note's own length, within these bounds. */
 const MIN_FERMATA_BEATS = 1;

@@ -30,6 +30,7 @@ const REGISTERS = [
 export interface Voice {
   oscillator: OscillatorGraphNode;
   envelope: GraphNode;
+  startTime: number;
   endTime: number;
 }
 
@@ -76,5 +77,5 @@ export function startVoice(
   oscillator.connect(envelope);
   oscillator.start(startTime);
   oscillator.stop(endTime);
-  return { oscillator, envelope, endTime };
+  return { oscillator, envelope, startTime, endTime };
 }

@@ -1,4 +1,4 @@
-import type { Bar } from '../music/score';
+import type { Bar } from './score';
 
 const PLAIN_PASS_COUNT = 2;
 const MAX_PASS_COUNT = 12;
