@@ -1,0 +1,140 @@
+/** Edits that can move the notes after them. Each returns `score` itself when it cannot apply. */
+import type { Score } from '../score';
+import { getNoteBarSpan, getPulseTicks } from '../time';
+import { locateNote, type NotePosition } from './position';
+import { resizeScore } from './reflow';
+import {
+  createRest,
+  splitSound,
+  isRest,
+  readSounds,
+  type Sound,
+} from './sounds';
+import {
+  passOnWords,
+  replaceSounds,
+  selectSound,
+  type SoundSelection,
+} from './soundSelection';
+import { locateTick } from './timeline';
+
+function readLines(score: Score, selection: SoundSelection): Sound[][] {
+  return score.parts.map(part =>
+    part === selection.part ? selection.sounds : readSounds(part.notes),
+  );
+}
+
+function isSilentDuring(line: Sound[], selection: SoundSelection): boolean {
+  const firstIndex = locateTick(line, selection.startTick).index;
+  const lastIndex = locateTick(line, selection.endTick - 1).index;
+  return line.slice(firstIndex, lastIndex + 1).every(isRest);
+}
+
+function hasSameSpan(line: Sound[], selection: SoundSelection): boolean {
+  const { startTick, endTick } = locateTick(line, selection.startTick);
+  return startTick === selection.startTick && endTick === selection.endTick;
+}
+
+/** Negative `ticks` go to the next sound, or become a rest at the end of the part. */
+function takeTimeFromNext<S extends Score>(
+  score: S,
+  selection: SoundSelection,
+  ticks: number,
+): S {
+  const [sound, next = createRest(0)] = selection.sounds.slice(selection.index);
+  return replaceSounds(score, selection, 2, [
+    { ...sound, durationTicks: sound.durationTicks + ticks },
+    { ...next, durationTicks: next.durationTicks - ticks },
+  ]);
+}
+
+/**
+ * Sets the length of a note or rest. A rest after a note absorbs the change.
+ * Otherwise a melody note or a whole chord moves all that follows, while a note
+ * with a rhythm of its own exchanges time with the next note of its part.
+ */
+export function setNoteLength<S extends Score>(
+  score: S,
+  position: NotePosition,
+  durationTicks: number,
+): S {
+  const selection = selectSound(score, position);
+  const sound = selection.sounds[selection.index];
+  const next: Sound | undefined = selection.sounds[selection.index + 1];
+  const deltaTicks = durationTicks - sound.durationTicks;
+  if (deltaTicks === 0) {
+    return score;
+  }
+  if (next && isRest(next) && !isRest(sound)) {
+    return setNoteLength(
+      takeTimeFromNext(
+        score,
+        selection,
+        Math.min(deltaTicks, next.durationTicks),
+      ),
+      { ...position, tick: selection.startTick },
+      durationTicks,
+    );
+  }
+  const lines = readLines(score, selection);
+  const isChord = lines.every(
+    line => hasSameSpan(line, selection) || isSilentDuring(line, selection),
+  );
+  return !isChord && deltaTicks < (next?.durationTicks ?? 0)
+    ? takeTimeFromNext(score, selection, deltaTicks)
+    : resizeScore(score, lines, selection.endTick, deltaTicks);
+}
+
+/** Repeats the selected note after itself, for at most one pulse. */
+export function insertNote<S extends Score>(
+  score: S,
+  position: NotePosition,
+): S {
+  const { part, noteIndex, barSpans } = locateNote(score, position);
+  const { timeSig } = getNoteBarSpan(barSpans, part.notes[noteIndex]);
+  const { sounds, index, startTick } = selectSound(score, position);
+  if (isRest(sounds[index])) {
+    return score;
+  }
+  const { durationTicks } = sounds[index];
+  const start = { ...position, tick: startTick };
+  const addedTicks = Math.min(durationTicks, getPulseTicks(timeSig));
+  const lengthened = setNoteLength(score, start, durationTicks + addedTicks);
+  const selection = selectSound(lengthened, start);
+  const sound = selection.sounds[selection.index];
+  return replaceSounds(
+    lengthened,
+    selection,
+    1,
+    splitSound(sound, durationTicks),
+  );
+}
+
+/**
+ * Removes a note or rest and closes the gap. While another part sings, the
+ * previous note is held through the gap instead.
+ */
+export function deleteNote<S extends Score>(
+  score: S,
+  position: NotePosition,
+): S {
+  const selection = passOnWords(selectSound(score, position));
+  if (!selection) {
+    return score;
+  }
+  const { sounds, index, endTick } = selection;
+  const { durationTicks } = sounds[index];
+  const lines = readLines(score, selection);
+  if (lines.every(line => line === sounds || isSilentDuring(line, selection))) {
+    return resizeScore(score, lines, endTick, -durationTicks);
+  }
+  if (index === 0) {
+    return isRest(sounds[0])
+      ? score
+      : replaceSounds(score, selection, 1, [createRest(durationTicks)]);
+  }
+  const previous = sounds[index - 1];
+  return replaceSounds(score, { ...selection, index: index - 1 }, 2, [
+    { ...previous, durationTicks: previous.durationTicks + durationTicks },
+  ]);
+}

@@ -1,0 +1,173 @@
+/** Rhythm edits work on sounds, which ignore bar lines, and then bar them again. */
+import {
+  getSyllable,
+  getSyllables,
+  hasSyllable,
+  joinSyllables,
+  setSyllables,
+} from '../lyrics/syllables';
+import type { Bar, Note } from '../score';
+import { convertBeatsToTicks, convertTicksToBeats } from '../time';
+
+/** A rest, or a note together with the notes tied to it. */
+export interface Sound {
+  /** Supplies every field except the position and length. */
+  note: Note;
+  durationTicks: number;
+}
+
+const NO_ONSET_FIELDS = {
+  syllable: undefined,
+  laterSyllables: undefined,
+  recordingSec: undefined,
+};
+const NO_RELEASE_FIELDS = {
+  slur: undefined,
+  fermata: undefined,
+  lineEnd: undefined,
+};
+
+export function createRest(durationTicks: number): Sound {
+  return {
+    note: { bar: 0, beat: 0, durationBeats: 0, midiPitch: null, tie: false },
+    durationTicks,
+  };
+}
+
+export function isRest(sound: Sound): boolean {
+  return sound.note.midiPitch === null;
+}
+
+/** Returns, verse by verse, the syllables of both notes as the text of one. */
+export function combineSyllables(first: Note, second: Note): string[] {
+  const length = Math.max(
+    getSyllables(first).length,
+    getSyllables(second).length,
+  );
+  return Array.from({ length }, (_, verseIndex) =>
+    joinSyllables([first, second].map(note => getSyllable(note, verseIndex))),
+  );
+}
+
+/** Makes one sound of two, at the pitch of the first that is not a rest. */
+export function mergeSounds(first: Sound, second: Sound): Sound {
+  const note = {
+    ...(isRest(first) ? second : first).note,
+    tie: second.note.tie,
+    slur: second.note.slur,
+    fermata: first.note.fermata || second.note.fermata,
+    lineEnd: first.note.lineEnd || second.note.lineEnd,
+  };
+  return {
+    note: hasSyllable(second.note)
+      ? setSyllables(note, combineSyllables(first.note, second.note))
+      : note,
+    durationTicks: first.durationTicks + second.durationTicks,
+  };
+}
+
+function mergeNeighbours(
+  sounds: Sound[],
+  shouldMerge: (first: Sound, second: Sound) => boolean,
+): Sound[] {
+  const merged: Sound[] = [];
+  for (const sound of sounds) {
+    const lastIndex = merged.length - 1;
+    if (lastIndex >= 0 && shouldMerge(merged[lastIndex], sound)) {
+      merged[lastIndex] = mergeSounds(merged[lastIndex], sound);
+    } else {
+      merged.push(sound);
+    }
+  }
+  return merged;
+}
+
+export function mergeRests(sounds: Sound[]): Sound[] {
+  return mergeNeighbours(
+    sounds,
+    (first, second) => isRest(second) && isRest(first),
+  );
+}
+
+/** A tied note that has a syllable in some verse stays a sound of its own. */
+export function readSounds(notes: Note[]): Sound[] {
+  return mergeNeighbours(
+    notes.map(note => ({
+      note,
+      durationTicks: convertBeatsToTicks(note.durationBeats),
+    })),
+    (first, second) => first.note.tie && !hasSyllable(second.note),
+  );
+}
+
+/** The head keeps what belongs to the onset, and the tail what belongs to the release. */
+export function splitSound(
+  { note, durationTicks }: Sound,
+  headTicks: number,
+  { isTied }: { isTied: boolean } = { isTied: false },
+): [Sound, Sound] {
+  const tie = isTied && note.midiPitch !== null;
+  return [
+    { note: { ...note, ...NO_RELEASE_FIELDS, tie }, durationTicks: headTicks },
+    {
+      note: { ...note, ...NO_ONSET_FIELDS },
+      durationTicks: durationTicks - headTicks,
+    },
+  ];
+}
+
+/** Returns `sound.note` itself when it already stands there. */
+function positionSound(sound: Sound, bar: number, offsetTicks: number): Note {
+  const { note } = sound;
+  const beat = convertTicksToBeats(offsetTicks);
+  const durationBeats = convertTicksToBeats(sound.durationTicks);
+  return note.bar === bar &&
+    note.beat === beat &&
+    note.durationBeats === durationBeats
+    ? note
+    : { ...note, bar, beat, durationBeats };
+}
+
+/** Drops a tie to another pitch, and a slur to a rest. */
+function removeBrokenLinks(notes: Note[]): Note[] {
+  return notes.map((note, index) => {
+    if (!note.tie && !note.slur) {
+      return note;
+    }
+    const nextPitch = notes[index + 1]?.midiPitch ?? null;
+    if (nextPitch === null) {
+      return { ...note, tie: false, slur: undefined };
+    }
+    return note.tie && nextPitch !== note.midiPitch
+      ? { ...note, tie: false }
+      : note;
+  });
+}
+
+/**
+ * Positions `sounds`, which must fill `bars` exactly. Unlike `fillBars`, it
+ * keeps the identity of each note that does not move.
+ */
+export function writeSounds(sounds: Sound[], bars: Bar[]): Note[] {
+  const notes: Note[] = [];
+  const pending = [...sounds];
+  let soundIndex = 0;
+  for (const bar of bars) {
+    const barTicks = convertBeatsToTicks(bar.durationBeats);
+    for (let offsetTicks = 0; offsetTicks < barTicks; ) {
+      let sound = pending[soundIndex];
+      if (offsetTicks + sound.durationTicks > barTicks) {
+        [sound, pending[soundIndex]] = splitSound(
+          sound,
+          barTicks - offsetTicks,
+          { isTied: true },
+        );
+      } else {
+        soundIndex += 1;
+      }
+      notes.push(positionSound(sound, bar.number, offsetTicks));
+      offsetTicks += sound.durationTicks;
+    }
+  }
+  return removeBrokenLinks(notes);
+}

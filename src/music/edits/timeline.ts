@@ -1,0 +1,54 @@
+/** Operations on consecutive spans of time: the sounds of a part, or the sections of a score. */
+
+export interface Timed {
+  durationTicks: number;
+}
+
+export interface TimedLocation {
+  index: number;
+  startTick: number;
+  endTick: number;
+}
+
+export function getTotalTicks(items: Timed[]): number {
+  return items.reduce((sum, item) => sum + item.durationTicks, 0);
+}
+
+/** Finds the item that contains `tick`, or the last item. */
+export function locateTick(items: Timed[], tick: number): TimedLocation {
+  let index = 0;
+  let endTick = items[0].durationTicks;
+  while (endTick <= tick && index < items.length - 1) {
+    index += 1;
+    endTick += items[index].durationTicks;
+  }
+  return { index, startTick: endTick - items[index].durationTicks, endTick };
+}
+
+/**
+ * Adds `deltaTicks` just before `endTick`, or removes them when negative.
+ * An item that is left with no time is dropped.
+ */
+export function resizeBefore<Item extends Timed>(
+  items: Item[],
+  endTick: number,
+  deltaTicks: number,
+): Item[] {
+  const resized = [...items];
+  const location = locateTick(items, endTick - 1);
+  let remainingTicks = deltaTicks;
+  for (let index = location.index; remainingTicks !== 0; index -= 1) {
+    const item = items[index];
+    const availableTicks =
+      index === location.index
+        ? endTick - location.startTick
+        : item.durationTicks;
+    const changeTicks = Math.max(remainingTicks, -availableTicks);
+    resized[index] = {
+      ...item,
+      durationTicks: item.durationTicks + changeTicks,
+    };
+    remainingTicks -= changeTicks;
+  }
+  return resized.filter(item => item.durationTicks > 0);
+}
