@@ -87,7 +87,7 @@ export function getBarPulses(barSpans: BarSpan[], barIndex: number): Pulse[] {
   return pulses;
 }
 
-function getGreatestCommonDivisor(a: number, b: number): number {
+export function getGreatestCommonDivisor(a: number, b: number): number {
   return b === 0 ? a : getGreatestCommonDivisor(b, a % b);
 }
 
