@@ -22,10 +22,10 @@ func main() {
 	if err != nil {
 		log.Fatal(err)
 	}
-	if err := writeCounts("internal/transcribe/key/counts.json", tunes, key.CountTune); err != nil {
+	if err := writeCounts("internal/transcribe/key/counts.generated.json", tunes, key.CountTune); err != nil {
 		log.Fatal(err)
 	}
-	if err := writeCounts("internal/transcribe/rhythm/counts.json", tunes, rhythm.CountTune); err != nil {
+	if err := writeCounts("internal/transcribe/rhythm/counts.generated.json", tunes, rhythm.CountTune); err != nil {
 		log.Fatal(err)
 	}
 }

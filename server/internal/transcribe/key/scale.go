@@ -13,7 +13,7 @@ import (
 
 // countsJSON is written by `go run ./training/priors`.
 //
-//go:embed counts.json
+//go:embed counts.generated.json
 var countsJSON []byte
 
 // A degree is a number of semitones above doh, from 0 to 11.

@@ -10,7 +10,7 @@ import (
 
 // countsJSON is written by `go run ./training/priors`.
 //
-//go:embed counts.json
+//go:embed counts.generated.json
 var countsJSON []byte
 
 const (
