@@ -2,6 +2,9 @@ import { ImportError } from './importError';
 
 export const BYTES_PER_MEGABYTE = 1024 * 1024;
 
+/** Titles, credits and syllables are cut to this length, the most that the server stores. */
+export const MAX_TEXT_LENGTH = 500;
+
 /** The largest accepted values, by the error code that a larger value raises. */
 export const IMPORT_LIMITS = {
   fileTooLarge: { maximum: 16 * BYTES_PER_MEGABYTE, unit: 'bytes' },

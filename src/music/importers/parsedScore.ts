@@ -52,6 +52,8 @@ export interface ParsedTrack {
   /** Empty when the source gives none. */
   name: string;
   voices: ParsedVoice[];
+  /** Recorded from a keyboard, so its note lengths are approximate. */
+  isPlayedIn?: boolean;
 }
 
 export interface BarSigns

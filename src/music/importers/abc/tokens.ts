@@ -172,8 +172,8 @@ const TOKEN_RULES: TokenRule[] = [
   ],
   [/&/y, () => ({ type: 'overlay' })],
   [/[H-Wh-w~]/y, ([symbol]) => ({ type: 'symbol', symbol })],
-  // Grace notes, spacers, staccato dots, line breaks and reserved characters.
-  [/\{[^{}]*\}|y[\d/]*|[\s.\\$!`\]:#*;?@]/y, () => undefined],
+  // Grace notes, spacers, staccato dots, line breaks and stray punctuation.
+  [/\{[^{}]*\}|y[\d/]*|[\s.\\$!`\]:,'#*;?@]/y, () => undefined],
 ];
 
 /** Calls `onToken` for each token of one line of music. */

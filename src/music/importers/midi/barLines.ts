@@ -1,5 +1,5 @@
 import { getFullBarTicks, TICKS_PER_QUARTER } from '../../time';
-import { findMinimum } from '../collections';
+import { findMinimum } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import { getEndTick, type ParsedNote } from '../parsedScore';
 import { DEFAULT_TIME_SIG } from '../signatures';

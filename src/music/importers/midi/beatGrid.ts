@@ -1,5 +1,5 @@
 import { TICKS_PER_QUARTER } from '../../time';
-import { findMinimum, groupBy } from '../collections';
+import { findMinimum, groupBy } from '../../collections';
 
 /** Divisions of a quarter note that notation programs write, simplest first. */
 const WRITTEN_DIVISIONS = [1, 2, 4, 3, 8, 6, 16, 12, 5, 7];

@@ -1,7 +1,7 @@
 import { getDohPitchClass } from '../../key';
 import { getPitchClass } from '../../pitch';
 import type { Key, KeyCandidate, Mode } from '../../score';
-import { findMinimum, groupBy } from '../collections';
+import { findMinimum, groupBy } from '../../collections';
 import { getEndTick, type ParsedNote } from '../parsedScore';
 import type { KeyChange } from './metaEvents';
 

@@ -1,5 +1,6 @@
+import { joinSyllables } from '../../lyrics/syllables';
 import { META_TYPE } from '../../midiEvents';
-import { findFirstIndexAbove, findMinimum, groupBy } from '../collections';
+import { findFirstIndexAbove, findMinimum, groupBy } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import type { ParsedNote } from '../parsedScore';
 import { stripVerseNumber } from '../verseNumbers';
@@ -75,12 +76,7 @@ function addVerse(track: NoteTrack, syllables: TimedSyllable[]): void {
       { length: verseIndex },
       (_, index) => chord[0].syllables?.[index] ?? '',
     );
-    verses.push(
-      chordSyllables
-        .map(syllable => syllable.text)
-        .join(' ')
-        .replace(/- /g, ''),
-    );
+    verses.push(joinSyllables(chordSyllables.map(syllable => syllable.text)));
     for (const note of chord) {
       note.syllables = verses;
       note.lineEnd ??= chordSyllables.some(syllable => syllable.endsLine);

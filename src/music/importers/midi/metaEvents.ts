@@ -1,7 +1,7 @@
 import { createKeyFromFifths } from '../../key';
 import { META_TYPE, MICROSECONDS_PER_MINUTE } from '../../midiEvents';
 import type { Key } from '../../score';
-import { findMinimum, sortByTick } from '../collections';
+import { findMinimum, sortByTick } from '../../collections';
 import { isValidTimeSig, MAX_KEY_FIFTHS } from '../signatures';
 
 export interface MetaEvent {

@@ -1,4 +1,4 @@
-import { groupBy } from '../collections';
+import { groupBy } from '../../collections';
 import { ImportError } from '../importError';
 import { assertWithinLimit } from '../limits';
 import {
@@ -92,8 +92,8 @@ export function parseMidi(bytes: Uint8Array, encoding?: string): ParsedScore {
     note.endTick -= startTick;
   }
 
-  const warnings: ImportWarning[] =
-    timeMap.timing === 'sequenced' ? [] : ['quantised'];
+  const isPlayedIn = timeMap.timing !== 'sequenced';
+  const warnings: ImportWarning[] = isPlayedIn ? ['quantised'] : [];
   if (pitchedNotes.length < file.notes.length) {
     warnings.push('percussionOmitted');
   }
@@ -113,6 +113,7 @@ export function parseMidi(bytes: Uint8Array, encoding?: string): ParsedScore {
     tracks: tracks.map(track => ({
       name: findChunkName(textEvents, track.chunkIndex),
       voices: [{ notes: track.notes, rests: [] }],
+      isPlayedIn,
     })),
     warnings,
   };

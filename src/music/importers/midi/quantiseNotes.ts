@@ -1,5 +1,5 @@
 import { TICKS_PER_QUARTER } from '../../time';
-import { findFirstIndexAbove } from '../collections';
+import { findFirstIndexAbove } from '../../collections';
 import type { ParsedNote } from '../parsedScore';
 import { snapSequencedTick } from './beatGrid';
 import type { MidiNote } from './readMidiFile';

@@ -1,5 +1,5 @@
 import { TICKS_PER_QUARTER } from '../../time';
-import { findFirstIndexAbove } from '../collections';
+import { findFirstIndexAbove } from '../../collections';
 import {
   isSequenced,
   measureClickLatency,

@@ -1,7 +1,7 @@
 import { createKeyFromFifths, getKeyFifths } from '../../key';
 import type { Bar, Key } from '../../score';
 import { convertTicksToBeats, getFullBarTicks } from '../../time';
-import { sortByTick } from '../collections';
+import { sortByTick } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import type {
   BarMark,

@@ -1,5 +1,5 @@
 import type { VoiceName } from '../../score';
-import { findMinimum } from '../collections';
+import { findMinimum } from '../../collections';
 import type { ParsedNote } from '../parsedScore';
 import { VOICE_RANGES } from './voiceRanges';
 
@@ -7,6 +7,8 @@ import { VOICE_RANGES } from './voiceRanges';
 export interface Line {
   voice: VoiceName;
   notes: ParsedNote[];
+  /** The furthest, in semitones, that the line leaps to join another in unison. */
+  maxUnisonLeap: number;
 }
 
 /** A position in a chord. Undefined is a printed rest. */
@@ -32,12 +34,16 @@ function getLeapCost({ voice, notes }: Line, slot: ChordSlot): number {
   return slot ? Math.abs(slot.midiPitch - (previousPitch + centre) / 2) : 0;
 }
 
-function isInRange({ voice }: Line, note: ParsedNote): boolean {
-  const { lowest, highest } = VOICE_RANGES[voice];
-  return note.midiPitch >= lowest && note.midiPitch <= highest;
+function canJoinUnison(line: Line, note: ParsedNote): boolean {
+  const { lowest, highest } = VOICE_RANGES[line.voice];
+  return (
+    note.midiPitch >= lowest &&
+    note.midiPitch <= highest &&
+    getLeapCost(line, note) <= line.maxUnisonLeap
+  );
 }
 
-/** Neighbouring lines sing in unison, except one for which the note is out of range. */
+/** Neighbouring lines sing in unison, except one for which the note is out of reach. */
 function doubleSlots(lines: Line[], slots: ChordSlot[]): ChordSlot[] {
   const voicing = findMinimum(
     listDoublings(lines.length, slots.length),
@@ -49,7 +55,7 @@ function doubleSlots(lines: Line[], slots: ChordSlot[]): ChordSlot[] {
       ),
   ).map(slotIndex => slots[slotIndex]);
   return voicing.map((note, index) => {
-    if (!note || isInRange(lines[index], note)) {
+    if (!note || canJoinUnison(lines[index], note)) {
       return note;
     }
     const sharingLines = lines.filter((_, other) => voicing[other] === note);

@@ -1,10 +1,14 @@
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../edits/sheetEdits';
+import { getSyllables } from '../../lyrics/syllables';
 import type { TitledScore } from '../../sheet';
+import { MAX_TEXT_LENGTH } from '../limits';
 import type { ParsedScore } from '../parsedScore';
 
 const DEFAULT_TEMPO_BPM = 100;
-const MIN_TEMPO_BPM = 20;
-const MAX_TEMPO_BPM = 400;
 const UNDETERMINED_LANGUAGE = 'und';
+const LANGUAGE_TAG_PATTERN = /^[a-z\d-]{2,35}$/i;
+const MAX_LIST_LENGTH = 100;
+const MAX_STANZA_LENGTH = 10000;
 const REPLACEMENT_CHARACTER = '\ufffd';
 
 type Headings = Pick<
@@ -18,10 +22,21 @@ type Headings = Pick<
   | 'extraVerses'
 >;
 
+function limitTexts(texts: string[], maxLength: number): string[] {
+  return texts
+    .filter(Boolean)
+    .slice(0, MAX_LIST_LENGTH)
+    .map(text => text.slice(0, maxLength));
+}
+
 /** Returns everything of a score that is not notes or bars, with defaults filled in. */
 export function createHeadings(parsed: ParsedScore): Headings {
-  const { title, tune, metre, extraVerses } = parsed;
-  const credits = [...new Set(parsed.credits.filter(Boolean))];
+  const { lyricsLang = '' } = parsed;
+  const [title, tune, metre] = [parsed.title, parsed.tune, parsed.metre].map(
+    (text = '') => text.slice(0, MAX_TEXT_LENGTH),
+  );
+  const credits = limitTexts([...new Set(parsed.credits)], MAX_TEXT_LENGTH);
+  const extraVerses = limitTexts(parsed.extraVerses, MAX_STANZA_LENGTH);
   const tempoBpm = Math.round(parsed.tempoBpm || DEFAULT_TEMPO_BPM);
   return {
     title,
@@ -30,16 +45,16 @@ export function createHeadings(parsed: ParsedScore): Headings {
     ...(credits.length > 0 && { credits }),
     ...(extraVerses.length > 0 && { extraVerses }),
     tempoBpm: Math.min(Math.max(tempoBpm, MIN_TEMPO_BPM), MAX_TEMPO_BPM),
-    lyricsLang: parsed.lyricsLang ?? UNDETERMINED_LANGUAGE,
+    lyricsLang: LANGUAGE_TAG_PATTERN.test(lyricsLang)
+      ? lyricsLang
+      : UNDETERMINED_LANGUAGE,
   };
 }
 
 /** Returns every text of a score, the sung words before the credits. */
 export function listTexts(score: TitledScore): string[] {
   const syllables = score.parts.flatMap(part =>
-    part.notes.flatMap(note =>
-      [note.syllable ?? ''].concat(note.laterSyllables ?? []),
-    ),
+    part.notes.flatMap(getSyllables),
   );
   return [score.title].concat(
     syllables,

@@ -1,6 +1,6 @@
 import { createKeyFromFifths, getKeyFifths } from '../../key';
 import { getPitchClass } from '../../pitch';
-import { VOICE_NAMES, type Key } from '../../score';
+import { VOICE_NAMES, type Key, type PartName } from '../../score';
 import type { TitledScore } from '../../sheet';
 import { ImportError } from '../importError';
 import {
@@ -31,11 +31,16 @@ import { alignVerses } from './verses';
 import { assignVoices } from './voiceAssignment';
 import { writeOutCoda } from './writeOutCoda';
 
+export interface ImportedTrack extends TrackProfile {
+  /** The parts of the score that came from this track. */
+  partNames: PartName[];
+}
+
 export interface ImportResult {
   score: TitledScore;
   warnings: ImportWarning[];
   /** Every track of the source. */
-  tracks: TrackProfile[];
+  tracks: ImportedTrack[];
   /** The tracks that are not in `score`, such as an accompaniment. */
   omittedTracks: TrackProfile[];
   /** The file does not make clear which tracks are sung. */
@@ -43,6 +48,7 @@ export interface ImportResult {
 }
 
 interface SungLine extends Line {
+  trackIndex: number;
   printedRests: ParsedRest[];
 }
 
@@ -55,12 +61,14 @@ function extractLines(
   const splitTracks = assignVoices(tracks).map(({ trackIndex, voices }) => {
     const track = parsed.tracks[trackIndex];
     const printedRests = track.voices.flatMap(voice => voice.rests);
-    return { ...splitTrack(track, voices), printedRests };
+    const split = splitTrack(track, voices);
+    return {
+      ...split,
+      lines: split.lines.map(line => ({ ...line, trackIndex, printedRests })),
+    };
   });
   const lines = splitTracks
-    .flatMap(split =>
-      split.lines.map(line => ({ ...line, printedRests: split.printedRests })),
-    )
+    .flatMap(split => split.lines)
     .filter(line => line.notes.length > 0)
     .sort(
       (first, second) =>
@@ -178,7 +186,12 @@ export function reduceScore(
   return {
     score: { ...score, ...writtenOutCoda },
     warnings,
-    tracks,
+    tracks: tracks.map(track => ({
+      ...track,
+      partNames: score.parts
+        .filter((_, index) => lines[index].trackIndex === track.index)
+        .map(part => part.name),
+    })),
     omittedTracks: tracks.filter(track => !selection.tracks.includes(track)),
     isSelectionUncertain: selection.isUncertain,
   };

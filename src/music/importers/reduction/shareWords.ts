@@ -1,4 +1,4 @@
-import { findMinimum } from '../collections';
+import { findMinimum } from '../../collections';
 import type { ParsedNote } from '../parsedScore';
 import type { Line } from './chordVoicing';
 
@@ -39,7 +39,7 @@ function findBorrowableNotes(
 
 /** Each syllable goes to the receiver's first new note before the next syllable. */
 function copyWords(donor: Line, receiver: Line): void {
-  if (donor.notes === receiver.notes) {
+  if (donor === receiver) {
     return;
   }
   const donorNotes = getSungNotes(donor);
@@ -78,7 +78,7 @@ export function shareWords(topLine: Line, linesByTrack: Line[][]): void {
   const hasOwnWords = (line: Line): boolean =>
     getSungNotes(line).some(note => !topSyllables.has(note.syllables));
   for (const lines of linesByTrack) {
-    const lowerLines = lines.filter(line => line.notes !== topLine.notes);
+    const lowerLines = lines.filter(line => line !== topLine);
     const staffDonor = lowerLines.find(hasOwnWords);
     for (const line of lowerLines) {
       if (staffDonor) {

@@ -1,4 +1,5 @@
 import type { VoiceName } from '../../score';
+import { TICKS_PER_QUARTER } from '../../time';
 import type { ParsedNote, ParsedTrack, ParsedVoice } from '../parsedScore';
 import { voiceChord, type ChordSlot, type Line } from './chordVoicing';
 
@@ -6,6 +7,9 @@ import { voiceChord, type ChordSlot, type Line } from './chordVoicing';
 const MIN_MAIN_VOICE_SHARE = 0.5;
 /** Bounds the work per onset on a file whose notes never end. */
 const MAX_SOUNDING_NOTES = 16;
+/** Among three or four lines on one track, a thin chord more often means a rest than a unison. */
+const MAX_KEYBOARD_UNISON_LEAP = 5;
+const MAX_PLAYED_GAP_TICKS = TICKS_PER_QUARTER;
 
 export interface SplitTrack {
   lines: Line[];
@@ -122,6 +126,15 @@ function distributeSlots(
   return voicing;
 }
 
+/** A singer holds a note that a keyboard player lets go of early. */
+function closeShortGaps({ notes }: Line): void {
+  notes.slice(1).forEach((next, index) => {
+    if (next.startTick - notes[index].endTick <= MAX_PLAYED_GAP_TICKS) {
+      notes[index].endTick = next.startTick;
+    }
+  });
+}
+
 function getMeanPitch(notes: ParsedNote[]): number {
   return (
     notes.reduce((sum, note) => sum + note.midiPitch, 0) /
@@ -134,7 +147,12 @@ export function splitTrack(
   track: ParsedTrack,
   voices: VoiceName[],
 ): SplitTrack {
-  const lines: Line[] = voices.map(voice => ({ voice, notes: [] }));
+  const maxUnisonLeap = voices.length > 2 ? MAX_KEYBOARD_UNISON_LEAP : Infinity;
+  const lines: Line[] = voices.map(voice => ({
+    voice,
+    notes: [],
+    maxUnisonLeap,
+  }));
   const cursors = track.voices.map(voice => new VoiceCursor(voice));
   const mainCursors = findMainCursors(cursors, lines.length);
   const onsets = new Set(cursors.flatMap(cursor => [...cursor.onsets]));
@@ -151,13 +169,16 @@ export function splitTrack(
       !voicing.some(slot => slot?.midiPitch === note.midiPitch);
     hasExtraNotes ||= cursors.some(cursor => cursor.sounding.some(isDropped));
   }
+  if (track.isPlayedIn) {
+    lines.forEach(closeShortGaps);
+  }
   // Some scores write the lower voice of a staff first.
   const notesByPitch = lines
     .map(line => line.notes)
     .sort((first, second) => getMeanPitch(second) - getMeanPitch(first));
   return {
-    lines: voices.map((voice, index) => ({
-      voice,
+    lines: lines.map((line, index) => ({
+      ...line,
       notes: notesByPitch[index],
     })),
     hasExtraNotes,

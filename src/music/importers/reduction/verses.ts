@@ -1,3 +1,4 @@
+import { MAX_TEXT_LENGTH } from '../limits';
 import type { ParsedNote } from '../parsedScore';
 
 /** Fewer consecutive syllables in verse 1 alone are extra syllables of that verse, not a refrain. */
@@ -27,7 +28,9 @@ export function alignVerses(notesByLine: ParsedNote[][]): void {
   for (const notes of notesByLine) {
     const sungNotes = notes.filter(note => note.syllables);
     const rows = sungNotes.map(note =>
-      verseIndexes.map(index => note.syllables?.[index] ?? ''),
+      verseIndexes.map(
+        index => note.syllables?.[index]?.slice(0, MAX_TEXT_LENGTH) ?? '',
+      ),
     );
     const hasLaterVerses = rows.map(row => row.slice(1).some(Boolean));
     sungNotes.forEach((note, index) => {

@@ -1,5 +1,5 @@
 import { VOICE_NAMES, type VoiceName } from '../../score';
-import { findMinimum } from '../collections';
+import { findMinimum } from '../../collections';
 import { getNamedVoices } from './trackNames';
 import { MAX_PART_COUNT, type TrackProfile } from './trackProfile';
 import { VOICE_RANGES } from './voiceRanges';
@@ -12,6 +12,8 @@ export interface TrackVoices {
 
 /** Staves keep their printed order unless a lower one lies this much above its neighbour. */
 const ORDER_TOLERANCE_SEMITONES = 3;
+/** A top line around middle C or above is the soprano, however low it lies for one. */
+const MIN_SOPRANO_MEAN_PITCH = 60;
 
 function assignByName(tracks: TrackProfile[]): TrackVoices[] | undefined {
   const assignments = tracks.map(track => ({
@@ -63,7 +65,11 @@ function findNearestVoices(pitches: number[]): VoiceName[] {
     [[]],
   );
   return findMinimum(
-    subsets.filter(subset => subset.length === pitches.length),
+    subsets.filter(
+      subset =>
+        subset.length === pitches.length &&
+        (subset[0] === 'S' || pitches[0] < MIN_SOPRANO_MEAN_PITCH),
+    ),
     subset =>
       subset.reduce(
         (sum, voice, index) =>

@@ -1,6 +1,6 @@
 import type { Bar, Note, Score } from '../../score';
 import { getBarSpans, type BarSpan } from '../../time';
-import { groupBy } from '../collections';
+import { groupBy } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import type { ImportedBar } from './buildBars';
 
