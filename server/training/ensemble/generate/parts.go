@@ -1,0 +1,152 @@
+package main
+
+import (
+	"slices"
+
+	"dohray/server/internal/transcribe/ensemble/synth"
+	"dohray/server/training/soundbank"
+)
+
+type performedLines = [synth.VoiceCount]synth.Line
+
+// arrangePartsScene labels soprano, alto, tenor and bass.
+func arrangePartsScene(scene *scene) []label {
+	piece := scene.choosePiece()
+	reduced := addRests(scene.random, reduceVoices(scene.random, piece))
+	var lines performedLines
+	if scene.random.Bernoulli(0.72) {
+		lines = scene.addChoir(reduced)
+		scene.addChoirAccompaniment(piece)
+	} else {
+		lines = scene.addInstruments(reduced)
+	}
+	labels := make([]label, len(lines))
+	for voice, line := range lines {
+		labels[voice].notes = line
+	}
+	return labels
+}
+
+// choosePiece returns an excerpt of a hymn or of a generated chorale, in a drifting tuning.
+func (scene *scene) choosePiece() synth.Piece {
+	random := scene.random
+	var piece synth.Piece
+	if len(scene.hymns) > 0 && random.Bernoulli(0.5) {
+		piece = synth.ConvertHymn(random, synth.Choose(random, scene.hymns...).Score, random.LogUniform(0.35, 1.2))
+		piece = piece.Detune(random.Uniform(-5, 3.5), 0)
+	} else {
+		piece = synth.ComposeChorale(random, random.Uniform(0, 12), random.LogUniform(0.35, 1.4), 3*durationSec)
+	}
+	const maxSilenceSec = 2.5
+	startSec := random.Uniform(-maxSilenceSec, piece.DurationSec()-durationSec+maxSilenceSec)
+	return piece.Crop(startSec, durationSec).Detune(0, random.Normal(0.012))
+}
+
+// reduceVoices leaves some pieces with one, two or three parts, or with the tune in octaves.
+func reduceVoices(random synth.Random, piece synth.Piece) synth.Piece {
+	if random.Bernoulli(0.78) {
+		return piece
+	}
+	const soprano, alto, tenor, bass = synth.Soprano, synth.Alto, synth.Tenor, synth.Bass
+	lines := piece.Lines
+	piece.Lines = performedLines{}
+	for _, voice := range synth.Choose(random, [][]int{
+		{soprano}, {soprano}, {soprano}, {soprano, alto}, {soprano, alto}, {soprano, tenor}, {soprano, bass}, {tenor, bass},
+		{soprano, alto, tenor}, {soprano, alto, tenor}, {soprano, alto, tenor}, {soprano, alto, bass}, {soprano, alto, bass},
+	}...) {
+		piece.Lines[voice] = lines[voice]
+	}
+	isUnison := len(slices.Concat(piece.Lines[alto:]...)) == 0
+	if isUnison && random.Bernoulli(0.6) {
+		piece.Lines[tenor] = lines[soprano].Transpose(-12)
+		if random.Bernoulli(0.3) {
+			piece.Lines[soprano] = nil
+		}
+	}
+	return piece
+}
+
+// addRests silences single voices for a few seconds, as in music with separate entries.
+func addRests(random synth.Random, piece synth.Piece) synth.Piece {
+	probability := synth.Choose(random, 0, 0, 0, 0, 0.3, 0.8)
+	centreSec := random.Uniform(0, durationSec)
+	for voice, line := range piece.Lines {
+		if random.Bernoulli(probability) {
+			startSec, endSec := centreSec-random.Uniform(0, 3), centreSec+random.Uniform(0, 3)
+			piece.Lines[voice] = slices.DeleteFunc(slices.Clone(line), func(note synth.Note) bool {
+				return startSec < note.OnsetSec && note.OnsetSec < endSec
+			})
+		}
+	}
+	return piece
+}
+
+// addChoir adds unbalanced sections of synthetic singers, or sometimes of the SoundFont's.
+func (scene *scene) addChoir(piece synth.Piece) (lines performedLines) {
+	random := scene.random
+	style, imbalanceDB, isSampled := synth.ChooseChoirStyle(random), random.Uniform(1.5, 5.5), random.Bernoulli(0.08)
+	for voice, line := range piece.Lines {
+		var samples []float32
+		if isSampled {
+			samples, lines[voice] = synth.Play(random, line, scene.chooseInstrument(soundbank.ChoirPrograms), synth.ChooseLegatoArticulation(random), durationSec)
+		} else {
+			samples, lines[voice] = synth.Sing(random, line, style, durationSec)
+		}
+		synth.Mix(scene.mix, samples, random.Normal(imbalanceDB)-0.5*float64(voice))
+	}
+	return lines
+}
+
+func (scene *scene) addChoirAccompaniment(piece synth.Piece) {
+	random := scene.random
+	levelDB := random.Uniform(-10, 4)
+	switch kind := random.Float64(); {
+	case kind < 0.18:
+		samples, _ := synth.PlayOrgan(random, piece, durationSec)
+		synth.Mix(scene.mix, samples, levelDB)
+	case kind < 0.26:
+		samples, _ := synth.PlayAllVoices(random, piece, scene.chooseInstrument(soundbank.KeyboardPrograms, soundbank.KeyboardPrograms, soundbank.PadPrograms), synth.StruckArticulation, durationSec)
+		synth.Mix(scene.mix, samples, levelDB)
+	case kind < 0.35:
+		scene.addBand(piece, levelDB-2)
+	case kind < 0.43:
+		synth.Mix(scene.mix, scene.playDrums(piece), levelDB+5)
+	}
+}
+
+// addInstruments plays piece on an organ, a keyboard or a quartet of winds and strings.
+func (scene *scene) addInstruments(piece synth.Piece) (lines performedLines) {
+	random := scene.random
+	var samples []float32
+	switch kind := random.Float64(); {
+	case kind < 0.13:
+		samples, lines = synth.PlayOrgan(random, piece, durationSec)
+	case kind < 0.35:
+		samples, lines = synth.PlayAllVoices(random, piece, scene.chooseInstrument(soundbank.KeyboardPrograms), synth.StruckArticulation, durationSec)
+	default:
+		samples, lines = scene.playQuartet(piece)
+	}
+	synth.Mix(scene.mix, samples, 0)
+	return lines
+}
+
+func (scene *scene) playQuartet(piece synth.Piece) (quartet []float32, lines performedLines) {
+	quartet = synth.CreateSilence(durationSec)
+	for voice, programs := range [][]int{soundbank.HighPrograms, soundbank.HighPrograms, soundbank.MiddlePrograms, soundbank.LowPrograms} {
+		var samples []float32
+		samples, lines[voice] = scene.playLegato(piece.Lines[voice], programs)
+		synth.Mix(quartet, samples, scene.random.Normal(3.5))
+	}
+	return quartet, lines
+}
+
+func (scene *scene) playLegato(line synth.Line, programs []int) ([]float32, synth.Line) {
+	random := scene.random
+	instrument := scene.chooseInstrument(programs)
+	if random.Bernoulli(0.35) {
+		instrument = synth.CreateWind(random)
+	}
+	samples, performed := synth.Play(random, line, instrument, synth.ChooseLegatoArticulation(random), durationSec)
+	synth.Equalise(random, samples, 4)
+	return samples, performed
+}
