@@ -1,9 +1,13 @@
 import type { Services } from '../../src/services/services';
 import { createBrowserAudio } from './services/audio';
 import { createBrowserFiles } from './services/files';
+import { createBrowserFonts } from './services/fonts';
 import { createBrowserHaptics } from './services/haptics';
+import { createBrowserKeepAwake } from './services/keepAwake';
+import { createBrowserMediaPlayback } from './services/mediaPlayback';
 import { createBrowserMicrophone } from './services/microphone';
 import { createBrowserNetwork } from './services/network';
+import { createBrowserPdf } from './services/pdf';
 import { createBrowserPickers } from './services/pickers';
 import { createBrowserSharing } from './services/sharing';
 import { createBrowserStorage } from './services/storage';
@@ -15,9 +19,13 @@ export function createBrowserServices(apiUrl: string): Services {
     audio: createBrowserAudio(),
     clipboard: navigator.clipboard,
     files: createBrowserFiles(),
+    fonts: createBrowserFonts(),
     haptics: createBrowserHaptics(),
+    keepAwake: createBrowserKeepAwake(),
+    mediaPlayback: createBrowserMediaPlayback(),
     microphone: createBrowserMicrophone(),
     network: createBrowserNetwork(),
+    pdf: createBrowserPdf(),
     pickers: createBrowserPickers(),
     sharing: createBrowserSharing(),
     storage: createBrowserStorage(),

@@ -1,9 +1,13 @@
 import type { AudioService } from './audio';
 import type { Clipboard } from './clipboard';
 import type { Files } from './files';
+import type { Fonts } from './fonts';
 import type { Haptics } from './haptics';
+import type { KeepAwake } from './keepAwake';
+import type { MediaPlayback } from './mediaPlayback';
 import type { Microphone } from './microphone';
 import type { Network } from './network';
+import type { Pdf } from './pdf';
 import type { Pickers } from './pickers';
 import type { Sharing } from './sharing';
 import type { Storage } from './storage';
@@ -16,9 +20,13 @@ export interface Services {
   audio: AudioService;
   clipboard: Clipboard;
   files: Files;
+  fonts: Fonts;
   haptics: Haptics;
+  keepAwake: KeepAwake;
+  mediaPlayback: MediaPlayback;
   microphone: Microphone;
   network: Network;
+  pdf: Pdf;
   pickers: Pickers;
   sharing: Sharing;
   storage: Storage;

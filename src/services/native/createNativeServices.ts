@@ -2,9 +2,13 @@ import type { Services } from '../services';
 import { createNativeAudio } from './audio';
 import { createNativeClipboard } from './clipboard';
 import { createNativeFiles } from './files';
+import { createNativeFonts } from './fonts';
 import { createNativeHaptics } from './haptics';
+import { createNativeKeepAwake } from './keepAwake';
+import { createNativeMediaPlayback } from './mediaPlayback';
 import { createNativeMicrophone } from './microphone';
 import { createNativeNetwork } from './network';
+import { createNativePdf } from './pdf';
 import { createNativePickers } from './pickers';
 import { createNativeSharing } from './sharing';
 import { createNativeStorage } from './storage';
@@ -22,9 +26,13 @@ export function createNativeServices({ apiUrl }: NativeSettings): Services {
     audio: createNativeAudio(),
     clipboard: createNativeClipboard(),
     files: createNativeFiles(),
+    fonts: createNativeFonts(),
     haptics: createNativeHaptics(),
+    keepAwake: createNativeKeepAwake(),
+    mediaPlayback: createNativeMediaPlayback(),
     microphone: createNativeMicrophone(),
     network: createNativeNetwork(),
+    pdf: createNativePdf(),
     pickers: createNativePickers(),
     sharing: createNativeSharing(),
     storage: createNativeStorage(),

@@ -1,0 +1,21 @@
+export const notation = {
+  timing: '{{timeSig}} · {{tempo}} beats a minute',
+  pageNumber: 'Page {{page}} of {{pageCount}}',
+  fontsFailed: {
+    title: 'The music couldn’t be drawn',
+    message: 'Your sheet is safe. The phone may be short of memory.',
+  },
+  spoken: {
+    part: '{{part}}, from bar {{bar}}: {{notes}}',
+    partFromPickup: '{{part}}, from the pickup: {{notes}}',
+    words: 'Words: {{words}}',
+    terms: {
+      high: 'high',
+      low: 'low',
+      hold: 'hold',
+      rest: 'rest',
+      sharp: 'sharp',
+      flat: 'flat',
+    },
+  },
+} as const;

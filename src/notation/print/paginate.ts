@@ -1,0 +1,40 @@
+import { getBottom, type Block, type PlacedBlock } from '../drawing';
+import { System } from '../layout/System';
+
+const MAX_EXTRA_SYSTEM_GAP = 12;
+
+/** Places `blocks` one under the other, with `systemGap` after each system. */
+export function stackBlocks(blocks: Block[], systemGap = 0): PlacedBlock[] {
+  let top = 0;
+  return blocks.map(block => {
+    const placed = { block, top };
+    top = getBottom(placed) + (block instanceof System ? systemGap : 0);
+    return placed;
+  });
+}
+
+function getTotalHeight(blocks: Block[]): number {
+  return blocks.reduce((height, block) => height + block.height, 0);
+}
+
+/** Fills pages with whole blocks, and uses spare height to open the gaps between systems. */
+export function paginate(blocks: Block[], pageHeight: number): PlacedBlock[][] {
+  const pages: Block[][] = [];
+  let usedHeight = Infinity;
+  for (const block of blocks) {
+    if (usedHeight + block.height > pageHeight) {
+      pages.push([]);
+      usedHeight = 0;
+    }
+    pages[pages.length - 1].push(block);
+    usedHeight += block.height;
+  }
+  return pages.map(page => {
+    const systemCount = page.filter(block => block instanceof System).length;
+    const spareHeight = pageHeight - getTotalHeight(page);
+    return stackBlocks(
+      page,
+      Math.min(MAX_EXTRA_SYSTEM_GAP, spareHeight / systemCount),
+    );
+  });
+}

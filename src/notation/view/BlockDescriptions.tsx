@@ -1,0 +1,56 @@
+import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { System } from '../layout/System';
+import type { TextBlock } from '../layout/textBlocks';
+import { describeSystem, type Description } from './describeSystem';
+import type { FlowBlock } from './ScoreFlow';
+import { PAGE_PADDING, type Viewport } from './viewport';
+
+function describeTextBlock(
+  { texts, height }: TextBlock,
+  pageWidth: number,
+): Description[] {
+  const width = pageWidth / texts.length;
+  return texts.map((text, index) => ({
+    text,
+    box: { x: index * width, y: 0, width, height },
+  }));
+}
+
+type BlockDescriptionsProps = FlowBlock & Pick<Viewport, 'scale' | 'pageWidth'>;
+
+/** Invisible views over a drawn block, through which a screen reader reads it. */
+export const BlockDescriptions = memo(
+  ({
+    block,
+    top,
+    scale,
+    pageWidth,
+  }: BlockDescriptionsProps): ReactElement[] => {
+    const { t } = useTranslation();
+    const descriptions =
+      block instanceof System
+        ? describeSystem(block, t)
+        : describeTextBlock(block, pageWidth);
+    return descriptions.map(({ text, box }, index) => (
+      <View
+        key={index}
+        accessible
+        role="group"
+        aria-label={text}
+        style={[
+          styles.description,
+          {
+            left: PAGE_PADDING + box.x * scale,
+            top: PAGE_PADDING + (top + box.y) * scale,
+            width: box.width * scale,
+            height: box.height * scale,
+          },
+        ]}
+      />
+    ));
+  },
+);
+
+const styles = StyleSheet.create({ description: { position: 'absolute' } });

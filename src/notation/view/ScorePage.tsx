@@ -1,0 +1,150 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
+import type { SharedValue } from 'react-native-reanimated';
+import type { PartName } from '../../music/score';
+import { getNoteStartTick } from '../../music/time';
+import { useTheme } from '../../ui/theme';
+import { getBottom } from '../drawing';
+import type { SkiaRenderer } from '../renderers/SkiaRenderer';
+import { BlockDescriptions } from './BlockDescriptions';
+import {
+  findNoteAt,
+  resolveLocation,
+  type NoteLocation,
+  type PressedNote,
+} from './noteLocation';
+import { ScoreCanvas } from './ScoreCanvas';
+import { ScorePainter, type ScoreMarks } from './ScorePainter';
+import { ScoreScrollView } from './ScoreScrollView';
+import { useCursorPicture } from './useCursorPicture';
+import { useScoreFlow, type ScoreContentProps } from './useScoreFlow';
+import { useScoreScroll, type ScrollDirection } from './useScoreScroll';
+import {
+  clampZoom,
+  getViewport,
+  PAGE_PADDING,
+  type ViewSize,
+} from './viewport';
+
+export interface ScoreViewProps extends ScoreContentProps, ScoreMarks {
+  /** 1 is the normal size. A pinch changes it only when `onZoomChange` is given. */
+  zoom?: number;
+  onZoomChange?: (zoom: number) => void;
+  /** A tick in written order. A negative value hides the cursor. */
+  cursorTick?: SharedValue<number>;
+  /** Outlined, and scrolled into view. */
+  selectedNote?: NoteLocation | null;
+  /** Drawn in its voice colour, with the other parts muted. */
+  emphasisedPart?: PartName;
+  onNotePress?: (note: PressedNote) => void;
+  /** Called repeatedly while the user scrolls. */
+  onScrollDirectionChange?: (direction: ScrollDirection) => void;
+}
+
+interface ScorePageProps extends ScoreViewProps {
+  renderer: SkiaRenderer;
+  size: ViewSize;
+}
+
+/** A canvas behind a transparent scroll view, which takes the touches and holds the descriptions. */
+export function ScorePage(props: ScorePageProps): ReactElement {
+  const {
+    score,
+    renderer,
+    size,
+    zoom = 1,
+    selectedNote,
+    emphasisedPart,
+  } = props;
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const [pinchZoom, setPinchZoom] = useState<number | null>(null);
+  const shownZoom = pinchZoom ?? zoom;
+  const viewport = useMemo(
+    () => getViewport(size, shownZoom, fontScale),
+    [size, shownZoom, fontScale],
+  );
+  const { scale, pageWidth } = viewport;
+  const painter = useMemo(
+    () => new ScorePainter(renderer, colors, emphasisedPart),
+    [renderer, colors, emphasisedPart],
+  );
+  const flow = useScoreFlow(props, pageWidth, renderer.measureText);
+  const { scrollRef, scrollOffset, drawnTop, drawnBottom, revealRange } =
+    useScoreScroll(flow, viewport, props.onScrollDirectionChange);
+  const cursorPicture = useCursorPicture(
+    props.cursorTick,
+    flow,
+    painter,
+    revealRange,
+  );
+
+  const selection = selectedNote
+    ? resolveLocation(score, selectedNote)
+    : undefined;
+  const selectedSystem =
+    selection &&
+    flow.findSystemAtTick(
+      getNoteStartTick(flow.layout.context.barSpans, selection.note),
+    );
+  useEffect(() => {
+    if (selectedSystem) {
+      revealRange(selectedSystem.top, getBottom(selectedSystem));
+    }
+  }, [selection?.note, selectedSystem, revealRange]);
+
+  function handleTap(x: number, y: number): void {
+    const note = findNoteAt(
+      score,
+      flow,
+      (x - PAGE_PADDING) / scale,
+      (y - PAGE_PADDING) / scale,
+    );
+    if (note) {
+      props.onNotePress?.(note);
+    }
+  }
+
+  function handlePinch(pinchScale: number): void {
+    if (props.onZoomChange) {
+      setPinchZoom(clampZoom(zoom * pinchScale, size, fontScale));
+    }
+  }
+
+  function handlePinchEnd(pinchScale: number): void {
+    props.onZoomChange?.(clampZoom(zoom * pinchScale, size, fontScale));
+    setPinchZoom(null);
+  }
+
+  const blocks = flow.getBlocksBetween(drawnTop, drawnBottom);
+  return (
+    <>
+      <ScoreCanvas
+        blocks={blocks}
+        painter={painter}
+        marks={props}
+        selection={selection}
+        cursorPicture={cursorPicture}
+        scrollOffset={scrollOffset}
+        scale={scale}
+      />
+      <ScoreScrollView
+        scrollRef={scrollRef}
+        contentHeight={flow.estimateHeight() * scale + 2 * PAGE_PADDING}
+        onTap={handleTap}
+        onPinch={handlePinch}
+        onPinchEnd={handlePinchEnd}
+      >
+        {blocks.map(({ block, top }) => (
+          <BlockDescriptions
+            key={top}
+            block={block}
+            top={top}
+            scale={scale}
+            pageWidth={pageWidth}
+          />
+        ))}
+      </ScoreScrollView>
+    </>
+  );
+}

@@ -1,0 +1,119 @@
+import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import type Animated from 'react-native-reanimated';
+import {
+  useAnimatedReaction,
+  useAnimatedRef,
+  useReducedMotion,
+  useScrollOffset,
+  useSharedValue,
+  type AnimatedRef,
+  type SharedValue,
+} from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import type { ScoreFlow } from './ScoreFlow';
+import { getRevealingOffset, PAGE_PADDING, type Viewport } from './viewport';
+
+export type ScrollDirection = 'up' | 'down';
+
+/** The drawn range moves in steps of this many points, and extends one step past each edge. */
+const DRAW_STEP = 200;
+/** How far the page must move before its direction counts. */
+const DIRECTION_THRESHOLD = 24;
+/** Scrolling this soon after the view scrolled or resized itself is not the user's. */
+const AUTOMATIC_SCROLL_MS = 600;
+
+export interface ScoreScroll {
+  scrollRef: AnimatedRef<Animated.ScrollView>;
+  scrollOffset: SharedValue<number>;
+  /** The part of the page to draw, in layout units. */
+  drawnTop: number;
+  drawnBottom: number;
+  /** Scrolls as little as shows the page from `top` to `bottom`. */
+  revealRange: (top: number, bottom: number) => void;
+}
+
+export function useScoreScroll(
+  flow: ScoreFlow,
+  viewport: Viewport,
+  onDirectionChange?: (direction: ScrollDirection) => void,
+): ScoreScroll {
+  const { scale, height } = viewport;
+  const scrollRef = useAnimatedRef<Animated.ScrollView>();
+  const scrollOffset = useScrollOffset(scrollRef);
+  const isMotionReduced = useReducedMotion();
+
+  const [step, setStep] = useState(0);
+  useAnimatedReaction(
+    () => Math.floor(scrollOffset.get() / DRAW_STEP),
+    (current, previous) => {
+      if (current !== previous) {
+        scheduleOnRN(setStep, current);
+      }
+    },
+  );
+
+  const automaticUntilMs = useSharedValue(0);
+  const referenceOffset = useSharedValue(0);
+  useAnimatedReaction(
+    () => Math.max(0, scrollOffset.get()),
+    offset => {
+      const distance = offset - referenceOffset.get();
+      if (Math.abs(distance) > (offset === 0 ? 0 : DIRECTION_THRESHOLD)) {
+        referenceOffset.set(offset);
+        if (onDirectionChange && Date.now() > automaticUntilMs.get()) {
+          scheduleOnRN(onDirectionChange, distance > 0 ? 'down' : 'up');
+        }
+      }
+    },
+  );
+  useLayoutEffect(() => {
+    automaticUntilMs.set(Date.now() + AUTOMATIC_SCROLL_MS);
+  }, [automaticUntilMs, height]);
+
+  const scrollTo = useCallback(
+    (y: number, animated: boolean) => {
+      if (y !== scrollOffset.get()) {
+        automaticUntilMs.set(Date.now() + AUTOMATIC_SCROLL_MS);
+        scrollRef.current?.scrollTo({ y, animated });
+      }
+    },
+    [automaticUntilMs, scrollOffset, scrollRef],
+  );
+
+  // When the lines reflow, the music that was at the top stays there.
+  const shown = useRef({ flow, viewport });
+  useLayoutEffect(() => {
+    const before = shown.current;
+    shown.current = { flow, viewport };
+    if (
+      before.viewport.pageWidth === viewport.pageWidth &&
+      before.flow.layout.context.format.options ===
+        flow.layout.context.format.options
+    ) {
+      return;
+    }
+    const topY = (scrollOffset.get() + PAGE_PADDING) / before.viewport.scale;
+    const tick = before.flow.findSystemAtY(topY)?.block.startTick;
+    const system = tick ? flow.findSystemAtTick(tick) : undefined;
+    if (system) {
+      scrollTo(system.top * viewport.scale, false);
+    }
+  }, [flow, viewport, scrollOffset, scrollTo]);
+
+  const revealRange = useCallback(
+    (top: number, bottom: number) =>
+      scrollTo(
+        getRevealingOffset(scrollOffset.get(), top, bottom, viewport),
+        !isMotionReduced,
+      ),
+    [isMotionReduced, scrollOffset, scrollTo, viewport],
+  );
+
+  return {
+    scrollRef,
+    scrollOffset,
+    drawnTop: ((step - 1) * DRAW_STEP) / scale,
+    drawnBottom: ((step + 2) * DRAW_STEP + height) / scale,
+    revealRange,
+  };
+}
