@@ -6,6 +6,7 @@ import {
   initialWindowMetrics,
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
+import { StorageFailureToast } from '../features/library/StorageFailureToast';
 import { usePreference } from '../features/preferences/usePreference';
 import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
@@ -44,6 +45,7 @@ function Screens(): ReactElement {
       <ErrorBoundary FallbackComponent={CrashScreen}>
         <ToastProvider>
           <RootNavigation />
+          <StorageFailureToast />
         </ToastProvider>
       </ErrorBoundary>
     </ThemedRoot>

@@ -1,5 +1,6 @@
 import { addListener, combineReducers, type Store } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
+import { editHistorySlice } from '../features/editor/editHistorySlice';
 import { paywallSlice } from '../features/paywall/paywallSlice';
 import {
   changePreferences,
@@ -14,6 +15,7 @@ import { changeStatus } from '../sync/statusSlice';
 
 const reducer = combineReducers({
   ...dataReducers,
+  editHistory: editHistorySlice.reducer,
   paywall: paywallSlice.reducer,
   preferences: preferencesSlice.reducer,
 });

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../ui/BrandMark';
-import { Button } from '../../ui/Button';
+import { ButtonPair } from '../../ui/ButtonPair';
 import { Card } from '../../ui/Card';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
@@ -29,19 +29,16 @@ export function OnboardingScreen(): ReactElement {
   const [, setHasFinishedOnboarding] = usePreference('hasFinishedOnboarding');
 
   const footer = (
-    <View style={[styles.actions, isShort && styles.actionRow]}>
-      <Button
-        label={t('auth.signIn')}
-        style={isShort && styles.rowButton}
-        onPress={async () => setHasFinishedOnboarding(await requireSignIn())}
-      />
-      <Button
-        variant="plain"
-        label={t('auth.onboarding.continueAsGuest')}
-        style={isShort && styles.rowButton}
-        onPress={() => setHasFinishedOnboarding(true)}
-      />
-    </View>
+    <ButtonPair
+      main={{
+        label: t('auth.signIn'),
+        onPress: async () => setHasFinishedOnboarding(await requireSignIn()),
+      }}
+      alternative={{
+        label: t('auth.onboarding.continueAsGuest'),
+        onPress: () => setHasFinishedOnboarding(true),
+      }}
+    />
   );
 
   return (
@@ -93,7 +90,4 @@ const styles = StyleSheet.create({
   brand: { gap: spacing.gap },
   tagline: { marginTop: -spacing.gap },
   highlights: { paddingVertical: spacing.xs },
-  actions: { gap: spacing.xs },
-  actionRow: { flexDirection: 'row-reverse' },
-  rowButton: { flex: 1 },
 });

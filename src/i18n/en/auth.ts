@@ -41,4 +41,20 @@ export const auth = {
       'Not there? Look in your spam folder, or ask for a new code in {{time}}.',
     resent: 'A new code is on its way',
   },
+  signOut: {
+    synced: {
+      title: 'Sign out?',
+      message:
+        'Your sheets will be removed from this phone. They stay safe in your account.',
+      confirm: 'Sign out',
+    },
+    unsynced: {
+      title: 'Some work isn’t backed up',
+      message_one:
+        'One sheet or recording has work that is only on this phone. If you sign out now, that work is lost.',
+      message_other:
+        '{{count}} sheets or recordings have work that is only on this phone. If you sign out now, that work is lost.',
+      confirm: 'Sign out and lose it',
+    },
+  },
 } as const;

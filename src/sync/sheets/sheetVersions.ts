@@ -21,6 +21,7 @@ export function restoreVersion(
     const sheet = await dispatch(loadSheet(sheetId));
     if (sheet) {
       dispatch(saveSheet(copyFields(sheet, source, version.fields)));
+      dispatch(dismissLostEditNotice(sheetId));
     }
   };
 }

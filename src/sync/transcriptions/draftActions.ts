@@ -8,6 +8,7 @@ import {
   type DraftMedia,
   type DraftOptions,
 } from './draft';
+import { selectDraft } from './transcriptionSelectors';
 import { addDraft, removeDraft } from './transcriptionsSlice';
 
 export type NewDraft = DraftMedia &
@@ -41,9 +42,13 @@ export function createDraft(draft: NewDraft): AppThunk<string> {
   };
 }
 
-export function discardDraft(draft: Draft): AppThunk {
-  return (dispatch, _, { files }) => {
-    dispatch(removeDraft(draft.id));
+export function discardDraft(draftId: string): AppThunk {
+  return (dispatch, getState, { files }) => {
+    const draft = selectDraft(getState(), draftId);
+    if (!draft) {
+      return;
+    }
+    dispatch(removeDraft(draftId));
     if (draft.fileName) {
       void files.deletePath(getDraftPath(files, draft.fileName));
     }

@@ -15,11 +15,10 @@ export function receiveJob(receivedJob: Job): AppThunk {
     if (!draft) {
       return;
     }
+    dispatch(changeDraft({ id: draft.id, status: 'sent' }));
     if (job.state === 'done') {
-      dispatch(discardDraft({ ...draft, status: 'sent' }));
-    } else if (job.open) {
-      dispatch(changeDraft({ id: draft.id, status: 'sent' }));
-    } else {
+      dispatch(discardDraft(draft.id));
+    } else if (!job.open) {
       dispatch(
         changeDraft({
           id: draft.id,
@@ -68,7 +67,7 @@ export function answerHymnOffer(
       ),
     );
     if (accepted && draft) {
-      dispatch(discardDraft(draft));
+      dispatch(discardDraft(draft.id));
     }
   };
 }

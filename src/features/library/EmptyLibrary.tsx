@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import BookOpen from 'lucide-react-native/icons/book-open';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import FileMusic from 'lucide-react-native/icons/file-music';
+import Mic from 'lucide-react-native/icons/mic';
+import SearchX from 'lucide-react-native/icons/search-x';
+import UsersRound from 'lucide-react-native/icons/users-round';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { selectIsSignedIn } from '../../api/credentialsSlice';
+import { useAppSelector } from '../../sync/storeHooks';
+import { Button } from '../../ui/Button';
+import { ErrorState, LoadingState, StateView } from '../../ui/StateView';
+import type { LibrarySearch } from './libraryItems';
+import { useRefresh } from './useRefresh';
+
+const EMPTY_FILTERS = {
+  choir: { textKey: 'noChoirSheets', icon: UsersRound, tab: 'Choir' },
+  hymns: { textKey: 'noHymns', icon: BookOpen, tab: 'Hymns' },
+} as const;
+
+function FirstSync(): ReactElement {
+  const { t } = useTranslation();
+  const { isRefreshing, refreshLibrary } = useRefresh();
+  const errorCode = useAppSelector(({ status }) =>
+    status.isOnline ? status.syncErrorCode : 'offline',
+  );
+  if (isRefreshing || !errorCode) {
+    return <LoadingState message={t('library.loading')} />;
+  }
+  return (
+    <ErrorState
+      icon={CloudOff}
+      title={t('library.loadFailed')}
+      message={t(`errors.${errorCode}`)}
+      onRetry={refreshLibrary}
+    />
+  );
+}
+
+/** Explains why the list has no sheets, and offers the next step. */
+export function EmptyLibrary({ query, filter }: LibrarySearch): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const isAwaitingSync = useAppSelector(
+    state => selectIsSignedIn(state) && state.sheets.sync.cursor === null,
+  );
+
+  if (query.trim() !== '') {
+    return (
+      <StateView
+        icon={SearchX}
+        title={t('library.noMatch.title')}
+        message={t('library.noMatch.message', { query: query.trim() })}
+      />
+    );
+  }
+  if (isAwaitingSync) {
+    return <FirstSync />;
+  }
+  if (filter === 'choir' || filter === 'hymns') {
+    const { textKey, icon, tab } = EMPTY_FILTERS[filter];
+    return (
+      <StateView
+        icon={icon}
+        title={t(`library.${textKey}.title`)}
+        message={t(`library.${textKey}.message`)}
+      >
+        <Button
+          variant="secondary"
+          label={t(`library.${textKey}.action`)}
+          onPress={() => navigation.navigate('Tabs', { screen: tab })}
+        />
+      </StateView>
+    );
+  }
+  return (
+    <StateView
+      title={t('library.empty.title')}
+      message={t('library.empty.message')}
+    >
+      <Button
+        icon={Mic}
+        label={t('library.empty.record')}
+        onPress={() => navigation.navigate('Record')}
+      />
+      <Button
+        variant="secondary"
+        icon={FileMusic}
+        label={t('library.empty.import')}
+        onPress={() => navigation.navigate('Import')}
+      />
+    </StateView>
+  );
+}

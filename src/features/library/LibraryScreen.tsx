@@ -1,0 +1,71 @@
+import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Chip, ChipRow } from '../../ui/Chip';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { SearchField } from '../../ui/SearchField';
+import { DeleteSheetDialog } from './DeleteSheetDialog';
+import { LIBRARY_FILTERS, type LibraryFilter } from './libraryItems';
+import { LibraryList } from './LibraryList';
+import { useLibraryEntries } from './useLibraryEntries';
+
+export function LibraryScreen(): ReactElement {
+  const { t } = useTranslation();
+  const entries = useLibraryEntries();
+  /** Null while the search field is closed. */
+  const [query, setQuery] = useState<string | null>(null);
+  const [filter, setFilter] = useState<LibraryFilter>('all');
+  const [sheetIdToDelete, setSheetIdToDelete] = useState<string | null>(null);
+  const isSearching = query !== null;
+  const hasControls = entries.length > 0 || isSearching || filter !== 'all';
+
+  const searchButton = hasControls && (
+    <IconButton
+      icon={isSearching ? X : Search}
+      color="primary"
+      label={t(isSearching ? 'library.closeSearch' : 'library.search')}
+      onPress={() => setQuery(isSearching ? null : '')}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={t('library.title')} actions={searchButton} />}
+    >
+      {isSearching && (
+        <SearchField
+          autoFocus
+          value={query}
+          placeholder={t('library.search')}
+          onChangeText={setQuery}
+        />
+      )}
+      {hasControls && (
+        <ChipRow label={t('library.filterLabel')}>
+          {LIBRARY_FILTERS.map(name => (
+            <Chip
+              key={name}
+              label={t(`library.filters.${name}`)}
+              isSelected={name === filter}
+              onPress={() => setFilter(name)}
+            />
+          ))}
+        </ChipRow>
+      )}
+      <LibraryList
+        entries={entries}
+        query={query ?? ''}
+        filter={filter}
+        onDeleteRequest={setSheetIdToDelete}
+      />
+      <DeleteSheetDialog
+        sheetId={sheetIdToDelete}
+        onClose={() => setSheetIdToDelete(null)}
+      />
+    </Screen>
+  );
+}

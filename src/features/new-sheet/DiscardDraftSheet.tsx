@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { JobSource } from '../../api/endpoints.generated';
+import { ConfirmSheet } from '../../ui/ConfirmSheet';
+
+interface DiscardDraftSheetProps {
+  isVisible: boolean;
+  source: JobSource;
+  onConfirm: () => void;
+  onClose: () => void;
+}
+
+export function DiscardDraftSheet({
+  source,
+  ...sheetProps
+}: DiscardDraftSheetProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <ConfirmSheet
+      {...sheetProps}
+      isDestructive
+      title={t('newSheet.discard.title')}
+      message={t(`newSheet.discard.messages.${source}`)}
+      confirmLabel={t('newSheet.discard.action')}
+      cancelLabel={t('newSheet.discard.keep')}
+    />
+  );
+}

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { formatDuration } from '../../i18n/formatDuration';
+import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
+import { moveEnd, moveStart, type ExcerptRange } from './excerptRange';
+import { Timeline } from './Timeline';
+
+const STEP_SEC = 5;
+
+const EDGES = [
+  { name: 'start', property: 'excerptStartSec', moveEdge: moveStart },
+  { name: 'end', property: 'excerptEndSec', moveEdge: moveEnd },
+] as const;
+
+interface RangeChooserProps {
+  /** Without a duration there is no timeline, and the steppers have no upper limit. */
+  durationSec: number | null;
+  range: ExcerptRange;
+  onChange: (range: ExcerptRange) => void;
+}
+
+export function RangeChooser({
+  durationSec,
+  range,
+  onChange,
+}: RangeChooserProps): ReactElement {
+  const { t } = useTranslation();
+  // A drag is stored once, when the finger lifts.
+  const [draggedRange, setDraggedRange] = useState<ExcerptRange>();
+  const shownRange = draggedRange ?? range;
+  return (
+    <>
+      <Text role="heading" variant="bodyStrong">
+        {t('newSheet.preview.range.title')}
+      </Text>
+      {durationSec !== null && (
+        <Timeline
+          durationSec={durationSec}
+          range={shownRange}
+          onDrag={setDraggedRange}
+          onChange={nextRange => {
+            setDraggedRange(undefined);
+            onChange(nextRange);
+          }}
+        />
+      )}
+      {EDGES.map(({ name, property, moveEdge }) => {
+        const stepEdge = (direction: number): ExcerptRange =>
+          moveEdge(range, direction * STEP_SEC, durationSec ?? Infinity);
+        return (
+          <Stepper
+            key={name}
+            decrementLabel={t(`newSheet.preview.range.${name}Earlier`)}
+            incrementLabel={t(`newSheet.preview.range.${name}Later`)}
+            canDecrement={stepEdge(-1)[property] < range[property]}
+            canIncrement={stepEdge(1)[property] > range[property]}
+            onStep={direction => onChange(stepEdge(direction))}
+          >
+            <Text variant="caption" color="textSecondary" maxFontScale={1.5}>
+              {t(`newSheet.preview.range.${name}`)}
+            </Text>
+            <Text variant="heading" maxFontScale={1.5}>
+              {formatDuration(shownRange[property])}
+            </Text>
+          </Stepper>
+        );
+      })}
+    </>
+  );
+}

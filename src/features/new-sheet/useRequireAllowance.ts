@@ -1,0 +1,45 @@
+import type { Refusal } from '../../api/endpoints.generated';
+import { refreshAccount } from '../../sync/session/sessionActions';
+import { selectIsOnline } from '../../sync/statusSlice';
+import { useAppStore } from '../../sync/storeHooks';
+import { getRefusal, type Draft } from '../../sync/transcriptions/draft';
+import { useRequireSignIn } from '../auth/useRequireSignIn';
+import type { PaywallReason } from '../paywall/paywallSlice';
+import { usePaywall } from '../paywall/usePaywall';
+
+const PAYWALL_REASONS: Partial<Record<Refusal, PaywallReason>> = {
+  weekly_quota_exhausted: 'quota',
+  link_requires_plan: 'link',
+};
+
+type JobKind = Pick<Draft, 'source' | 'forChoir'>;
+
+/**
+ * Returns a function that takes the user through sign-in and the paywall, as
+ * far as a job needs them, and resolves whether to go on. The queue checks the
+ * allowance again before it uploads, and reports the refusals that no purchase lifts.
+ */
+export function useRequireAllowance(): (kind: JobKind) => Promise<boolean> {
+  const store = useAppStore();
+  const requireSignIn = useRequireSignIn();
+  const openPaywall = usePaywall();
+
+  function getPaywallReason(kind: JobKind): PaywallReason | undefined {
+    const { account } = store.getState();
+    const refusal = account && getRefusal(account, kind);
+    return refusal ? PAYWALL_REASONS[refusal] : undefined;
+  }
+
+  return async kind => {
+    if (!(await requireSignIn())) {
+      return false;
+    }
+    if (!getPaywallReason(kind) || !selectIsOnline(store.getState())) {
+      return true;
+    }
+    // The stored account may date from before Monday's reset.
+    await Promise.allSettled([store.dispatch(refreshAccount())]);
+    const reason = getPaywallReason(kind);
+    return reason ? openPaywall(reason) : true;
+  };
+}

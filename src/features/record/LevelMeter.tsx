@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Card } from '../../ui/Card';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { getLevelVerdict } from './levels';
+import { LEVELS_PER_SEC } from './take';
+
+/** The verdict looks back two seconds. */
+const VERDICT_LEVEL_COUNT = 2 * LEVELS_PER_SEC;
+const VERDICT_COLORS = {
+  quiet: 'primary',
+  good: 'success',
+  loud: 'danger',
+} as const;
+
+/** Shows no verdict while `levels` is empty. */
+export function LevelMeter({ levels }: { levels: number[] }): ReactElement {
+  const { t } = useTranslation();
+  const verdict = getLevelVerdict(levels.slice(-VERDICT_LEVEL_COUNT));
+  const color = VERDICT_COLORS[verdict];
+  return (
+    <Card style={styles.meter}>
+      <View style={styles.labels}>
+        <Text variant="label" size={15}>
+          {t('record.level')}
+        </Text>
+        {levels.length > 0 && (
+          <Text variant="label" color={color}>
+            {t(`record.verdicts.${verdict}`)}
+          </Text>
+        )}
+      </View>
+      <ProgressBar
+        height={10}
+        color={color}
+        fraction={levels[levels.length - 1] ?? 0}
+        label={t('record.level')}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  meter: { gap: spacing.sm, padding: spacing.margin },
+  labels: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+});

@@ -1,0 +1,72 @@
+export const newSheet = {
+  title: 'New sheet',
+  quota: {
+    guest: '3 free each week',
+    weekly: '{{left}} of {{limit}} free this week',
+    weeklyShort: '{{left}} of {{limit}} free',
+    credits_one: '1 bought song',
+    credits_other: '{{count}} bought songs',
+    pro: 'Pro',
+  },
+  heading: 'Sing it. Read it.',
+  message:
+    'Hum, sing or play for up to three minutes and get it back in solfa and staff.',
+  record: 'Record',
+  otherSources: 'Or start from',
+  upload: {
+    title: 'Upload file',
+    message: 'A recording or a video on this phone',
+  },
+  link: { title: 'Paste link', message: 'Choose up to three minutes' },
+  import: {
+    title: 'Import sheet',
+    message: 'MusicXML, MIDI or ABC. Always free',
+  },
+  write: { title: 'Write solfa', message: 'Type or paste it. Always free' },
+  preview: {
+    title: 'Ready to transcribe',
+    sources: {
+      mic: 'Your recording',
+      upload: 'From this phone',
+      link: 'From a link',
+    },
+    listen: 'Listen',
+    stop: 'Stop listening',
+    playbackFailed:
+      'This phone can’t play the file, but you can still transcribe it.',
+    range: {
+      title: 'Choose up to three minutes',
+      start: 'Start',
+      end: 'End',
+      startEarlier: 'Start earlier',
+      startLater: 'Start later',
+      endEarlier: 'End earlier',
+      endLater: 'End later',
+    },
+    titleLabel: 'Title',
+    titleRequired: 'Give the song a title.',
+    addWords: 'Add the words',
+    addWordsMessage: 'Optional. We’ll set them under the notes',
+    wordsLabel: 'Words',
+    wordsHint:
+      'Type what is sung, line by line. Use hyphens to split a word your way.',
+    choirParts: 'Choir parts',
+    choirPartsMessage: 'Write soprano, alto, tenor and bass',
+    forChoir: 'For the choir',
+    forChoirMessage: 'Share the sheet with {{choir}}',
+    transcribe: 'Transcribe',
+    offline: 'You’re offline. It will be sent when you’re connected again.',
+    kept: 'Kept at the top of your library',
+    missing: 'This recording is no longer here',
+  },
+  discard: {
+    action: 'Discard',
+    title: 'Discard this song?',
+    messages: {
+      mic: 'The recording will be deleted from this phone.',
+      upload: 'Your original file stays where it is.',
+      link: 'You can paste the link again later.',
+    },
+    keep: 'Keep it',
+  },
+} as const;
