@@ -21,7 +21,7 @@ export function useScorePlayer(settings: PlayerSettings): ScorePlayer {
   return player;
 }
 
-/** Renders again only when the selected primitive value changes. */
+/** Renders again only when the selected value changes. */
 export function usePlayerState<Value>(
   player: ScorePlayer,
   select: (state: PlayerState) => Value,

@@ -12,7 +12,6 @@ export interface GraphParam {
   value: number;
   setValueAtTime(value: number, time: number): void;
   linearRampToValueAtTime(value: number, time: number): void;
-  setTargetAtTime(target: number, time: number, timeConstant: number): void;
 }
 
 export interface GraphNode {

@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import {
+  MAX_TEMPO_BPM,
+  MIN_TEMPO_BPM,
+  setTempo,
+} from '../../music/edits/sheetEdits';
+import { getMetre } from '../../music/noteValues';
+import type { Sheet } from '../../music/sheet';
+import { convertTicksToBeats } from '../../music/time';
+import { InputBox } from '../../ui/InputBox';
+import { Stepper } from '../../ui/Stepper';
+import { Text } from '../../ui/Text';
+import { useSheetEditor } from './useSheetEditor';
+
+const MAX_TITLE_LENGTH = 200;
+const TEMPO_STEP = 4;
+
+export function TitleField({ sheet }: { sheet: Sheet }): ReactElement {
+  const { t } = useTranslation();
+  const { applyEdit } = useSheetEditor(sheet.id);
+  return (
+    <InputBox
+      aria-label={t('editor.details.titleLabel')}
+      value={sheet.title}
+      placeholder={t('library.row.untitled')}
+      maxLength={MAX_TITLE_LENGTH}
+      enterKeyHint="done"
+      onChangeText={title =>
+        applyEdit(current => ({ ...current, title }), 'title')
+      }
+    />
+  );
+}
+
+/** Counts the beats that the heading counts: dotted quarters in 6/8. */
+export function TempoField({ sheet }: { sheet: Sheet }): ReactElement {
+  const { t } = useTranslation();
+  const { applyEdit } = useSheetEditor(sheet.id);
+  const [invalidText, setInvalidText] = useState<string>();
+  const quartersPerBeat = convertTicksToBeats(
+    getMetre(sheet.timeSig).beatTicks,
+  );
+  const tempo = Math.round(sheet.tempoBpm / quartersPerBeat);
+  const min = Math.ceil(MIN_TEMPO_BPM / quartersPerBeat);
+  const max = Math.floor(MAX_TEMPO_BPM / quartersPerBeat);
+
+  function saveTempo(nextTempo: number): void {
+    setInvalidText(undefined);
+    applyEdit(
+      current => setTempo(current, nextTempo * quartersPerBeat),
+      'tempo',
+    );
+  }
+
+  function changeText(text: string): void {
+    if (Number(text) >= min && Number(text) <= max) {
+      saveTempo(Number(text));
+    } else {
+      setInvalidText(text);
+    }
+  }
+
+  return (
+    <>
+      <Stepper
+        decrementLabel={t('editor.details.slower')}
+        incrementLabel={t('editor.details.faster')}
+        canDecrement={tempo > min}
+        canIncrement={tempo < max}
+        onStep={direction => saveTempo(tempo + direction * TEMPO_STEP)}
+      >
+        <View style={styles.tempoBox}>
+          <InputBox
+            aria-label={t('editor.details.tempo')}
+            variant="title"
+            value={invalidText ?? String(tempo)}
+            isInvalid={invalidText !== undefined}
+            inputMode="numeric"
+            maxLength={3}
+            selectTextOnFocus
+            onChangeText={changeText}
+            style={styles.tempoText}
+          />
+        </View>
+      </Stepper>
+      {invalidText !== undefined && (
+        <Text role="alert" variant="caption" color="danger" align="center">
+          {t('editor.details.tempoInvalid', { min, max })}
+        </Text>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  tempoBox: { alignSelf: 'stretch' },
+  tempoText: { textAlign: 'center' },
+});

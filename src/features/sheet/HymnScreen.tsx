@@ -1,0 +1,72 @@
+import {
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
+import BookX from 'lucide-react-native/icons/book-x';
+import Copy from 'lucide-react-native/icons/copy';
+import { useMemo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Hymn } from '../../music/sheet';
+import { createSheet } from '../../sync/sheets/sheetActions';
+import { useAppDispatch } from '../../sync/storeHooks';
+import { DockButton } from '../../ui/Dock';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { StateView } from '../../ui/StateView';
+import { loadHymn } from '../hymns/hymnbook';
+import { ScoreScreen } from './ScoreScreen';
+import { useOpenCopy } from './useOpenCopy';
+import { useScoreSession } from './useScoreSession';
+
+function HymnScore({ hymn }: { hymn: Hymn }): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const dispatch = useAppDispatch();
+  const openCopy = useOpenCopy();
+  const [transposeSemitones, setTransposeSemitones] = useState(0);
+  const session = useScoreSession(hymn, transposeSemitones);
+  return (
+    <ScoreScreen
+      session={session}
+      label={t('sheet.hymn.number', { number: hymn.number })}
+      tools={
+        <DockButton
+          icon={Copy}
+          label={t('sheet.copyToLibrary')}
+          onPress={() =>
+            openCopy(dispatch(createSheet(hymn, 'hymn', transposeSemitones)))
+          }
+        />
+      }
+      onTranspose={setTransposeSemitones}
+      onPractice={() =>
+        navigation.navigate('Practice', { hymnId: hymn.id, transposeSemitones })
+      }
+    />
+  );
+}
+
+export function HymnScreen({
+  route,
+}: StaticScreenProps<{ hymnId: string }>): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { hymnId } = route.params;
+  const hymn = useMemo(() => loadHymn(hymnId), [hymnId]);
+  if (hymn) {
+    return <HymnScore key={hymnId} hymn={hymn} />;
+  }
+  return (
+    <Screen
+      header={
+        <Header title={t('sheet.hymn.title')} onBack={navigation.goBack} />
+      }
+    >
+      <StateView
+        icon={BookX}
+        title={t('sheet.hymn.missingTitle')}
+        message={t('sheet.hymn.missingMessage')}
+      />
+    </Screen>
+  );
+}

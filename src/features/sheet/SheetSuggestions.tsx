@@ -1,0 +1,55 @@
+import { useNavigation } from '@react-navigation/native';
+import ListChecks from 'lucide-react-native/icons/list-checks';
+import Type from 'lucide-react-native/icons/type';
+import { useMemo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Sheet } from '../../music/sheet';
+import { listUncertainPositions } from '../editor/uncertainPositions';
+import { ActionButton, ActionRow } from './ActionRow';
+import { RecordingButton } from './RecordingButton';
+import type { ScoreSession } from './useScoreSession';
+
+interface SheetSuggestionsProps {
+  sheet: Sheet;
+  session: ScoreSession;
+}
+
+/** What a new transcription still needs, and its recording to compare it with. */
+export function SheetSuggestions({
+  sheet,
+  session,
+}: SheetSuggestionsProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const uncertainPositions = useMemo(
+    () => listUncertainPositions(sheet),
+    [sheet],
+  );
+  const hasWords = session.verseCount > 0 || Boolean(sheet.extraVerses?.length);
+  return (
+    <ActionRow>
+      {!sheet.readOnly && !hasWords && (
+        <ActionButton
+          icon={Type}
+          label={t('sheet.addWords')}
+          onPress={() => navigation.navigate('Words', { sheetId: sheet.id })}
+        />
+      )}
+      {!sheet.readOnly && uncertainPositions.length > 0 && (
+        <ActionButton
+          icon={ListChecks}
+          label={t('sheet.checkNotes', { count: uncertainPositions.length })}
+          onPress={() =>
+            navigation.navigate('Edit', {
+              sheetId: sheet.id,
+              position: uncertainPositions[0],
+            })
+          }
+        />
+      )}
+      {sheet.hasRecording && (
+        <RecordingButton sheet={sheet} getPosition={session.getPosition} />
+      )}
+    </ActionRow>
+  );
+}

@@ -1,0 +1,77 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Play from 'lucide-react-native/icons/play';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import type { ScorePlayer } from '../../audio/scorePlayer';
+import { usePlayerState } from '../../audio/useScorePlayer';
+import { formatDuration } from '../../i18n/formatDuration';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { RoundButton } from '../../ui/RoundButton';
+import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
+import { sizes, spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
+
+const PLAY_BUTTON_SIZE = 58;
+
+export function PlayButton({ player }: { player: ScorePlayer }): ReactElement {
+  const { t } = useTranslation();
+  const { isShort } = useBreakpoints();
+  const isPlaying = usePlayerState(player, state => state.isPlaying);
+  return (
+    <RoundButton
+      icon={isPlaying ? Pause : Play}
+      label={t(isPlaying ? 'sheet.pause' : 'sheet.play')}
+      size={isShort ? sizes.touchTarget : PLAY_BUTTON_SIZE}
+      onPress={() => (isPlaying ? player.pause() : player.play())}
+    />
+  );
+}
+
+interface PlaybackProgressProps {
+  player: ScorePlayer;
+  barCount: number;
+}
+
+/** Shows the whole length until playback starts, and the elapsed time from then on. */
+export function PlaybackProgress({
+  player,
+  barCount,
+}: PlaybackProgressProps): ReactElement {
+  const { t } = useTranslation();
+  const { isNarrow } = useBreakpoints();
+  const { tick, barNumber, elapsedSec, durationSec } = usePlayerState(
+    player,
+    state => state,
+  );
+  const labels = [
+    t('sheet.barOfCount', { bar: Math.max(barNumber, 1), barCount }),
+    formatDuration(tick === null ? durationSec : elapsedSec),
+  ];
+  return (
+    <View style={styles.progress}>
+      <ProgressBar
+        fraction={elapsedSec / durationSec}
+        label={t('sheet.progress')}
+      />
+      <View style={styles.labels}>
+        {labels.slice(0, isNarrow ? 1 : 2).map((label, index) => (
+          <Text
+            key={index}
+            variant="caption"
+            color="textSecondary"
+            maxFontScale={FIXED_BAR_FONT_SCALE}
+            numberOfLines={1}
+          >
+            {label}
+          </Text>
+        ))}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  progress: { flex: 1, gap: 6, paddingTop: spacing.xs },
+  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+});
