@@ -4,6 +4,7 @@ const { mergeConfig } = require('@react-native/metro-config');
 const connect = require('connect');
 const serveStatic = require('serve-static');
 const phoneConfig = require('../metro.config');
+const { printPdf } = require('./browser/printPdf');
 
 const FONT_DIRECTORY = path.join(__dirname, '../assets/fonts');
 const CANVASKIT_DIRECTORY = path.dirname(
@@ -50,6 +51,7 @@ module.exports = mergeConfig(phoneConfig, {
       connect()
         .use('/settings.json', sendSettings)
         .use('/fonts', serveStatic(FONT_DIRECTORY))
+        .use('/print-pdf', printPdf)
         .use('/canvaskit', serveStatic(CANVASKIT_DIRECTORY))
         .use(serveStatic(path.join(__dirname, 'browser/public')))
         .use(metroMiddleware),
