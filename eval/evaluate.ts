@@ -1,0 +1,84 @@
+/** Prints the accuracy and speed tables of docs/accuracy.md. */
+import fs from 'node:fs';
+import path from 'node:path';
+
+import { measureAccuracy } from './transcription/accuracy';
+import { measureCalibration } from './transcription/calibration';
+import { measureSpeed } from './transcription/speed';
+import {
+  buildTranscriber,
+  OUTPUT_DIRECTORY,
+  runGo,
+  transcribeDirectory,
+} from './transcription/transcriber';
+import type { TranscribedClip } from './transcription/types';
+
+const SOLO_GROUPS = ['sight-singing', 'words', 'played'];
+const ENSEMBLE_GROUPS = ['choir', 'instrumental-quartet', 'accompanied'];
+
+function printTable(title: string, rows: object): void {
+  console.log(`\n${title}`);
+  console.table(rows);
+}
+
+function reportAccuracy(
+  title: string,
+  directory: string,
+  groups: string[],
+): TranscribedClip[] {
+  const clipsByGroup = groups.map(group =>
+    transcribeDirectory(path.join(directory, group)),
+  );
+  const rows = clipsByGroup.map((clips, index) => [
+    groups[index],
+    { clips: clips.length, ...measureAccuracy(clips) },
+  ]);
+  printTable(title, Object.fromEntries(rows));
+  return clipsByGroup.flat();
+}
+
+const REPORTS: Record<string, (audioDirectory: string) => void> = {
+  solo(audioDirectory) {
+    const clips = reportAccuracy('One voice', audioDirectory, SOLO_GROUPS);
+    printTable('Key confidence on those clips', measureCalibration(clips));
+  },
+  ensemble(audioDirectory) {
+    reportAccuracy('Several voices', audioDirectory, ENSEMBLE_GROUPS);
+  },
+  synthetic() {
+    const directory = path.join(OUTPUT_DIRECTORY, 'synthetic');
+    fs.rmSync(directory, { recursive: true, force: true });
+    runGo('run', './training/solo/testset', '-output', directory);
+    const clips = reportAccuracy(
+      'Synthetic amateur',
+      directory,
+      fs.readdirSync(directory),
+    );
+    printTable('Key confidence on those clips', measureCalibration(clips));
+  },
+  speed(audioDirectory) {
+    printTable(
+      'Speed on 180 s of one voice',
+      measureSpeed(path.join(audioDirectory, SOLO_GROUPS[0])),
+    );
+  },
+};
+
+const [dataDirectory, ...selectedReports] = process.argv.slice(2);
+if (
+  !dataDirectory ||
+  selectedReports.some(name => !Object.hasOwn(REPORTS, name))
+) {
+  console.error(
+    `Usage: npm run eval -- DATA_DIRECTORY [${Object.keys(REPORTS).join(
+      '] [',
+    )}]`,
+  );
+  process.exit(1);
+}
+buildTranscriber();
+for (const name of selectedReports.length > 0
+  ? selectedReports
+  : Object.keys(REPORTS)) {
+  REPORTS[name](path.join(dataDirectory, 'audio'));
+}

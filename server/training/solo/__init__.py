@@ -1,0 +1,1 @@
+"""Training of the onset network for one voice."""

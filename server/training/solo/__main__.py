@@ -1,0 +1,46 @@
+"""Generates the training data, trains the onset network and writes its weights."""
+
+import argparse
+import logging
+import subprocess
+import tempfile
+from pathlib import Path
+
+import torch
+
+from solo.optimise import load_rows, train_network
+
+SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
+WEIGHTS_PATH = SERVER_DIRECTORY / "internal/transcribe/notes/weights.f32"
+
+
+def parse_arguments() -> argparse.Namespace:
+    parser = argparse.ArgumentParser(description=__doc__)
+    parser.add_argument("recordings", type=Path, help="directory of vocadito clips and labels")
+    parser.add_argument("sound_font", type=Path, help="FluidR3_GM.sf2")
+    parser.add_argument("--seed", type=int, default=1)
+    parser.add_argument("--step-count", type=int, default=12000)
+    parser.add_argument("--held-out-singers", nargs="*", default=[], help="for example S1 S4")
+    return parser.parse_args()
+
+
+def main() -> None:
+    arguments = parse_arguments()
+    logging.basicConfig(level=logging.INFO, format="%(message)s")
+    torch.manual_seed(arguments.seed)
+    torch.set_num_threads(1)
+
+    with tempfile.TemporaryDirectory() as directory:
+        command = ["go", "run", "./training/solo/examples", f"-seed={arguments.seed}"]
+        command += [f"-recordings={arguments.recordings.resolve()}", f"-output={directory}"]
+        command += [f"-sound-font={arguments.sound_font.resolve()}"]
+        subprocess.run(command, cwd=SERVER_DIRECTORY, check=True)
+        synthetic = load_rows([Path(directory, "synthetic.f32")])
+        singer_paths = sorted(Path(directory).glob("singer-*.f32"))
+        held_out_names = [f"singer-{singer}" for singer in arguments.held_out_singers]
+        recorded = load_rows([path for path in singer_paths if path.stem not in held_out_names])
+    train_network(synthetic, recorded, arguments.step_count).write_weights(WEIGHTS_PATH)
+
+
+if __name__ == "__main__":
+    main()
