@@ -1,0 +1,132 @@
+/** Writes the text format of docs/typed-solfa.md. */
+import { CREDIT_PATTERN } from '../../importers/solfa/headings';
+import { EXTRA_VERSES_LABEL } from '../../importers/solfa/words';
+import { getDohName, getOpeningKey, getTonicName } from '../../key';
+import { hasSyllable } from '../../lyrics/syllables';
+import { formatVerse } from '../../lyrics/verseSyntax';
+import { readVerses } from '../../lyrics/verseText';
+import type { Key, Note, Part } from '../../score';
+import type { TitledScore } from '../../sheet';
+import { getOctaveShift, type SolfaNaming } from '../../solfa/naming';
+import { createColumns, type Column } from './columns';
+
+/** Where no line of words ends, a row stops at the first bar line after this. */
+const MAX_ROW_PULSE_COUNT = 16;
+
+export function formatKeyLine(key: Key): string {
+  const doh = `Doh is ${getDohName(key)}`;
+  return key.mode === 'minor' ? `Lah is ${getTonicName(key)}, ${doh}` : doh;
+}
+
+export function formatTimeLine(timeSig: string): string {
+  return `Time: ${timeSig}`;
+}
+
+function joinLines(lines: (string | false | undefined)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+function formatHeadings(score: TitledScore): string {
+  const [topPart] = score.parts;
+  const generatedNames = score.parts
+    .filter(part => part.generated)
+    .map(part => part.name)
+    .join(' ');
+  return joinLines([
+    score.title && `Title: ${score.title}`,
+    score.tune && `Tune: ${score.tune}`,
+    score.metre && `Metre: ${score.metre}`,
+    ...(score.credits ?? []).map(credit =>
+      CREDIT_PATTERN.test(credit) ? credit : `Credit: ${credit}`,
+    ),
+    score.lyricsLang !== 'en' && `Language: ${score.lyricsLang}`,
+    topPart.name === 'melody' && getOctaveShift(topPart) > 0 && 'Voice: low',
+    generatedNames && `Generated: ${generatedNames}`,
+    formatKeyLine(getOpeningKey(score)),
+    formatTimeLine(score.timeSig),
+    `Tempo: ${score.tempoBpm}`,
+  ]);
+}
+
+function startsSystem(system: Column[], { startedBar }: Column): boolean {
+  const hasHeading = startedBar?.bar.key ?? startedBar?.bar.timeSig;
+  const isFull = startedBar && system.length >= MAX_ROW_PULSE_COUNT;
+  return Boolean(system[system.length - 1].endsLine || hasHeading || isFull);
+}
+
+function splitSystems([first, ...columns]: Column[]): Column[][] {
+  const systems = [[first]];
+  for (const column of columns) {
+    if (startsSystem(systems[systems.length - 1], column)) {
+      systems.push([]);
+    }
+    systems[systems.length - 1].push(column);
+  }
+  return systems;
+}
+
+/** Pads each pulse to its widest part, so that the rows line up. */
+function formatSystem(
+  system: Column[],
+  parts: Part[],
+  isLast: boolean,
+): string {
+  const bar = system[0].startedBar?.bar;
+  const closingBar = isLast || system[system.length - 1].endsLine ? '||' : '|';
+  const widths = system.map(
+    ({ texts }) => 1 + Math.max(...texts.map(text => text.length)),
+  );
+  const rows = parts.map(({ name }, partIndex) => {
+    const label = name === 'melody' ? '' : `${name}: `;
+    const row = system
+      .map(({ texts }, index) => texts[partIndex].padEnd(widths[index]))
+      .join('');
+    const isClosed = row.trimEnd().endsWith('||');
+    return label + (isClosed ? row : row + closingBar).trim();
+  });
+  return joinLines([
+    bar?.key && formatKeyLine(bar.key),
+    bar?.timeSig && formatTimeLine(bar.timeSig),
+    ...rows,
+  ]);
+}
+
+function formatWords(score: TitledScore): string[] {
+  const verses = readVerses(score).map(verse =>
+    formatVerse(verse, score.lyricsLang),
+  );
+  const stanzas = [...verses, ...(score.extraVerses ?? [])].map(
+    (text, index) => `${index + 1}. ${text}`,
+  );
+  if (stanzas.length > verses.length) {
+    stanzas.splice(verses.length, 0, EXTRA_VERSES_LABEL);
+  }
+  return stanzas;
+}
+
+/** Typed verses skip underlined notes, so a note that any verse sings must be free. */
+function unslurSungNotes(part: Part): Part {
+  const notes = part.notes.map((note, index) => {
+    const next: Note | undefined = part.notes[index + 1];
+    return note.slur && next && hasSyllable(next)
+      ? { ...note, slur: false }
+      : note;
+  });
+  return { ...part, notes };
+}
+
+export function exportSolfa(
+  source: TitledScore,
+  naming: SolfaNaming = 'standard',
+): string {
+  const score = { ...source, parts: source.parts.map(unslurSungNotes) };
+  const systems = splitSystems(createColumns(score, naming));
+  const music = systems
+    .map((system, index) =>
+      formatSystem(system, score.parts, index === systems.length - 1),
+    )
+    .join('\n\n');
+  return `${[formatHeadings(score), music, ...formatWords(score)].join(
+    '\n\n',
+  )}\n`;
+}

@@ -1,0 +1,110 @@
+import { getDohPitchClass } from '../../key';
+import { LETTERS_BY_FIFTHS } from '../../pitch';
+import { VOICE_NAMES, type Key, type Mode, type PartName } from '../../score';
+import { createKey, isValidTimeSig } from '../signatures';
+
+/** What the heading lines of typed solfa can state. */
+export interface Headings {
+  title?: string;
+  tune?: string;
+  metre?: string;
+  credit?: string;
+  lyricsLang?: string;
+  key?: Key;
+  timeSig?: string;
+  tempoBpm?: number;
+  /** The melody sounds an octave below its solfa. */
+  isLowMelody?: boolean;
+  generatedParts?: PartName[];
+}
+
+const MIN_TEMPO_BPM = 20;
+const MAX_TEMPO_BPM = 400;
+const DOH_TO_LAH_FIFTHS = 3;
+
+const FIELD_PATTERN = /^([a-z]+)\s*:\s*(.+)$/i;
+export const CREDIT_PATTERN =
+  /^(?:(?:words|lyrics|text|music|harmony|setting|words and music)(?:\s*:| by )|(?:composer|author|arranger|source)\s*:|(?:composed|arranged|written|translated) by\b|arr\.)/i;
+const KEY_PATTERN =
+  /\b(?:(doh?|lah?)\s*(?:is|=|:(?!.*[:|!]))|key\s*(?:is|of|=|:|-)?)\s*([a-g])(?:[ -]?(b|♭|flat)|[ -]?(#|♯|sharp))?\s*(?:major|maj|(minor|min|m))?(?![a-z])/gi;
+const TIME_PATTERN =
+  /(?:\btime(?: signature)?\s*(?:is|=|:|-)?\s*)?\b([1-9]\d?)\s*\/\s*([1-9]\d?)\b(?:\s*time)?/i;
+const TEMPO_PATTERN =
+  /(?:\btempo\s*(?:is|=|:|-)?\s*(?:♩\s*=\s*)?|♩\s*=\s*)(\d+)(?:\s*bpm)?/i;
+/** The start of a line that can only be meant as a key, time or tempo heading. */
+const SIGNATURE_LABEL_PATTERN =
+  /^(?:(?:doh|lah) is\b|(?:key|time|tempo)\s*[:=])/i;
+
+function readKey([, degree, letter, flat, sharp, minor]: string[]): Key {
+  const mode: Mode = minor || /^l/i.test(degree ?? '') ? 'minor' : 'major';
+  const letterIndex = LETTERS_BY_FIFTHS.findIndex(
+    name => name === letter.toUpperCase(),
+  );
+  const alteration = (sharp ? 1 : 0) - (flat ? 1 : 0);
+  const tonicFifths = letterIndex - 1 + alteration * 7;
+  const fifths = tonicFifths - (mode === 'minor' ? DOH_TO_LAH_FIFTHS : 0);
+  return createKey(fifths, mode);
+}
+
+/** Reads a line that holds only a key, a time signature and a tempo, or some of them. */
+function readSignatures(line: string): Headings | undefined {
+  const remainder = line.replace(TIME_PATTERN, '').replace(TEMPO_PATTERN, '');
+  const keys = [...remainder.matchAll(KEY_PATTERN)].map(readKey);
+  const time = TIME_PATTERN.exec(line);
+  const tempo = TEMPO_PATTERN.exec(line);
+  const tempoBpm = Number(tempo?.[1]);
+  const isValid =
+    (keys.length > 0 || time || tempo) &&
+    !/[a-z\d]/i.test(remainder.replace(KEY_PATTERN, '')) &&
+    new Set(keys.map(getDohPitchClass)).size <= 1 &&
+    (!time || isValidTimeSig(Number(time[1]), Number(time[2]))) &&
+    (!tempo || (tempoBpm >= MIN_TEMPO_BPM && tempoBpm <= MAX_TEMPO_BPM));
+  if (!isValid) {
+    return undefined;
+  }
+  const key = keys.find(({ mode }) => mode === 'minor') ?? keys[0];
+  return {
+    ...(key && { key }),
+    ...(time && { timeSig: `${time[1]}/${time[2]}` }),
+    ...(tempo && { tempoBpm }),
+  };
+}
+
+function readField(name: string, value: string): Headings | undefined {
+  switch (name.toLowerCase()) {
+    case 'title':
+      return { title: value };
+    case 'tune':
+      return { tune: value };
+    case 'metre':
+    case 'meter':
+      return readSignatures(value) ?? { metre: value };
+    case 'credit':
+      return { credit: value };
+    case 'language':
+      return /^[a-z]{2,3}(-\w+)*$/.test(value)
+        ? { lyricsLang: value }
+        : undefined;
+    case 'voice':
+      return { isLowMelody: /^(low|m[ae]n|male|tenor|bass)/i.test(value) };
+    case 'generated':
+      return {
+        generatedParts: VOICE_NAMES.filter(voice => value.includes(voice)),
+      };
+    default:
+      return undefined;
+  }
+}
+
+/** Returns undefined when the trimmed `line` is not a heading. */
+export function readHeading(line: string): Headings | undefined {
+  if (CREDIT_PATTERN.test(line)) {
+    return { credit: line };
+  }
+  const field = FIELD_PATTERN.exec(line);
+  return (field && readField(field[1], field[2])) ?? readSignatures(line);
+}
+
+export function hasSignatureLabel(line: string): boolean {
+  return SIGNATURE_LABEL_PATTERN.test(line);
+}
