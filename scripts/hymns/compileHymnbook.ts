@@ -1,0 +1,71 @@
+import { distance } from 'fastest-levenshtein';
+import { hasWords } from '../../src/features/hymns/hymnSummary';
+import { foldSearchText } from '../../src/i18n/foldSearchText';
+import { readVerses } from '../../src/music/lyrics/verseText';
+import type { Hymn } from '../../src/music/sheet';
+import { encodeMelody, isSameMelody } from './melody';
+import { createHymn } from './setting';
+import { setWords } from './words';
+
+/** Hymn books vary in spelling and single words, so openings are compared loosely. */
+const TEXT_OPENING_LENGTH = 40;
+const MAX_TEXT_DISTANCE = 10;
+
+/** A hymn with the keys by which duplicates are found. */
+interface Entry {
+  hymn: Hymn;
+  melody: string;
+  opening: string;
+}
+
+function createEntry(hymn: Hymn): Entry {
+  const firstVerse = foldSearchText(hymn.words[0] ?? '');
+  const opening = firstVerse.slice(0, TEXT_OPENING_LENGTH);
+  return { hymn, melody: encodeMelody(hymn), opening };
+}
+
+/** A tune without words adds nothing to any hymn that has its melody. */
+function isDuplicate(entry: Entry, original: Entry): boolean {
+  return (
+    (!hasWords(entry.hymn) ||
+      distance(entry.opening, original.opening) <= MAX_TEXT_DISTANCE) &&
+    isSameMelody(entry.melody, original.melody)
+  );
+}
+
+/** Sets our words under a published tune, if they fit it. */
+function setOwnWords(own: Hymn, tune: Hymn): Hymn | undefined {
+  const wordsCredits = own.credits?.filter(line => line.startsWith('Words:'));
+  const credits = [...(wordsCredits ?? []), ...(tune.credits ?? [])];
+  return setWords({ ...tune, credits }, readVerses(own));
+}
+
+/** The result keeps our id, number and headings, whichever setting it has. */
+function preferPublishedSetting(own: Entry, published: Entry[]): Hymn {
+  const [setting = own.hymn] = published
+    .filter(entry => isDuplicate(entry, own))
+    .flatMap(({ hymn }) =>
+      hasWords(hymn) || !hasWords(own.hymn)
+        ? hymn
+        : setOwnWords(own.hymn, hymn) ?? [],
+    );
+  const { id, number, title, tune, metre } = own.hymn;
+  return createHymn(id, number, { ...setting, title, tune, metre });
+}
+
+/** Merges our edition with the published hymns, without duplicates, by number. */
+export function compileHymnbook(edition: Hymn[], published: Hymn[]): Hymn[] {
+  const publishedEntries = published.map(createEntry);
+  const candidates = edition
+    .map(hymn => preferPublishedSetting(createEntry(hymn), publishedEntries))
+    .map(createEntry)
+    .concat(publishedEntries)
+    .sort((a, b) => Number(hasWords(b.hymn)) - Number(hasWords(a.hymn)));
+  const entries: Entry[] = [];
+  for (const candidate of candidates) {
+    if (!entries.some(entry => isDuplicate(candidate, entry))) {
+      entries.push(candidate);
+    }
+  }
+  return entries.map(({ hymn }) => hymn).sort((a, b) => a.number - b.number);
+}
