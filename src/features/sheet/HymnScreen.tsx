@@ -2,18 +2,14 @@ import {
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import BookX from 'lucide-react-native/icons/book-x';
 import Copy from 'lucide-react-native/icons/copy';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Hymn } from '../../music/sheet';
 import { createSheet } from '../../sync/sheets/sheetActions';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { DockButton } from '../../ui/Dock';
-import { Header } from '../../ui/Header';
-import { Screen } from '../../ui/Screen';
-import { StateView } from '../../ui/StateView';
-import { loadHymn } from '../hymns/hymnbook';
+import { HymnLoader } from './HymnLoader';
 import { ScoreScreen } from './ScoreScreen';
 import { useOpenCopy } from './useOpenCopy';
 import { useScoreSession } from './useScoreSession';
@@ -49,24 +45,9 @@ function HymnScore({ hymn }: { hymn: Hymn }): ReactElement {
 export function HymnScreen({
   route,
 }: StaticScreenProps<{ hymnId: string }>): ReactElement {
-  const { t } = useTranslation();
-  const navigation = useNavigation();
-  const { hymnId } = route.params;
-  const hymn = useMemo(() => loadHymn(hymnId), [hymnId]);
-  if (hymn) {
-    return <HymnScore key={hymnId} hymn={hymn} />;
-  }
   return (
-    <Screen
-      header={
-        <Header title={t('sheet.hymn.title')} onBack={navigation.goBack} />
-      }
-    >
-      <StateView
-        icon={BookX}
-        title={t('sheet.hymn.missingTitle')}
-        message={t('sheet.hymn.missingMessage')}
-      />
-    </Screen>
+    <HymnLoader hymnId={route.params.hymnId}>
+      {hymn => <HymnScore key={hymn.id} hymn={hymn} />}
+    </HymnLoader>
   );
 }
