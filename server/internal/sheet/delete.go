@@ -1,0 +1,99 @@
+package sheet
+
+import (
+	"context"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+)
+
+// Deletion is a device's request to delete a sheet. Its fields mean the same as
+// those of Edit and Change.
+type Deletion struct {
+	SheetID  uuid.UUID
+	DeviceID uuid.UUID
+	Sequence int64
+	AgeMs    int64
+}
+
+// Delete removes the sheet from the user's library, unless another device edited
+// it later. The choir keeps a shared sheet that its owner deletes.
+func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletion Deletion) error {
+	return s.DB.Transact(ctx, func(ctx context.Context) error {
+		isNew, err := s.advanceSequence(ctx, userID, deletion.SheetID, deletion.DeviceID, deletion.Sequence)
+		if err != nil || !isNew {
+			return err
+		}
+		return s.transactOnSheet(ctx, userID, deletion.SheetID, func(ctx context.Context, caller *access) error {
+			switch {
+			case !caller.canRead():
+				return nil
+			case !caller.canDelete():
+				return newReadOnlyError(caller.sheetID)
+			case caller.isFrozenCopy():
+				return s.revokeEntries(ctx, s.selectOwnEntry(ctx, caller))
+			default:
+				return s.applyDeletion(ctx, caller, deletion)
+			}
+		})
+	})
+}
+
+func (s *Service) applyDeletion(ctx context.Context, caller *access, deletion Deletion) error {
+	row, err := s.loadRow(ctx, caller.sheetID)
+	if err != nil {
+		return err
+	}
+	deletedAt := convertAgeToTime(deletion.AgeMs, s.Now())
+	for _, write := range row.Stamps {
+		if write.DeviceID != deletion.DeviceID && write.EditedAt.After(deletedAt) {
+			// The device has dropped the sheet, so the feed must report it again.
+			return s.updateEntries(ctx, s.selectOwnEntry(ctx, caller), columns{})
+		}
+	}
+	if !caller.isOwner() || !caller.isSharedWithActiveChoir() {
+		return s.markDeleted(ctx, row.ID, deletedAt)
+	}
+	if err := s.deleteRecording(ctx, row.ID); err != nil {
+		return err
+	}
+	if err := s.selectSheet(ctx, row.ID).Update("owner_id", nil).Error; err != nil {
+		return err
+	}
+	return s.notifyReaders(ctx, row.ID)
+}
+
+// markDeleted keeps the row for retentionPeriod, so that a later edit can restore it.
+func (s *Service) markDeleted(ctx context.Context, sheetID uuid.UUID, deletedAt time.Time) error {
+	if err := s.deleteRecording(ctx, sheetID); err != nil {
+		return err
+	}
+	err := s.selectSheet(ctx, sheetID).Updates(columns{"deleted_at": deletedAt, "edited_at": s.Now(), "choir_id": nil}).Error
+	if err != nil {
+		return err
+	}
+	return s.revokeEntries(ctx, s.selectReaders(ctx, sheetID))
+}
+
+func (s *Service) deleteRecording(ctx context.Context, sheetID uuid.UUID) error {
+	var row sheetRow
+	if err := s.selectSheet(ctx, sheetID).Select("recording_id").Take(&row).Error; err != nil || !row.RecordingID.Valid {
+		return err
+	}
+	if err := s.Media.Delete(ctx, row.RecordingID.UUID); err != nil {
+		return err
+	}
+	return s.selectSheet(ctx, sheetID).Update("recording_id", nil).Error
+}
+
+// PurgeExpired removes old versions, old deleted sheets, and frozen copies that
+// nobody reads.
+func (s *Service) PurgeExpired(ctx context.Context) error {
+	now := s.Now()
+	return errors.Join(
+		s.DB.Query(ctx).Delete(&sheetVersion{}, "expires_at <= ?", now).Error,
+		s.DB.Query(ctx).Delete(&sheetRow{}, "deleted_at IS NOT NULL AND edited_at <= ?", now.Add(-retentionPeriod)).Error,
+		s.DB.Query(ctx).Delete(&sheetRow{}, "frozen AND NOT EXISTS (SELECT FROM library_entries WHERE source_id = sheets.id)").Error,
+	)
+}
