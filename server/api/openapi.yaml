@@ -1040,6 +1040,7 @@ components:
           type: integer
 
     NewJob:
+      x-go-type: job.Request
       description: A `link` job has `sourceUrl`; any other has the `mediaKey` of a complete upload.
       type: object
       required:
@@ -1628,6 +1629,7 @@ components:
       enum: [dohray.pro, dohray.choir, dohray.song]
     PurchaseReceipt:
       type: object
+      x-go-type: billing.Receipt
       required: [store, productId, storeTxId]
       properties:
         store: { type: string, x-go-type: string, enum: [apple, google] }

@@ -1,0 +1,57 @@
+package standin
+
+import (
+	"context"
+	"strings"
+
+	"dohray/server/internal/apierror"
+	"dohray/server/internal/audio"
+	"dohray/server/internal/link"
+	"dohray/server/internal/transcribe/singer"
+)
+
+// A link that contains sampleMarker is never fetched.
+const (
+	sampleMarker = "dohray-"
+	// privateMarker makes a link unreadable, and removedMarker only its download.
+	privateMarker = sampleMarker + "private"
+	removedMarker = sampleMarker + "removed"
+
+	sampleDurationSec = 245
+)
+
+var errUnreadable = apierror.New(apierror.LinkUnreadable, "This link can't be read")
+
+// Links is a link.Source with sample links that need no network.
+type Links struct {
+	// Real reads every other link.
+	Real link.Source
+}
+
+// FetchMetadata implements link.Source.
+func (l Links) FetchMetadata(ctx context.Context, url string) (link.Metadata, error) {
+	switch {
+	case !strings.Contains(url, sampleMarker):
+		return l.Real.FetchMetadata(ctx, url)
+	case strings.Contains(url, privateMarker):
+		return link.Metadata{}, errUnreadable
+	default:
+		return link.Metadata{Title: "Harvest thanksgiving chorus", DurationSec: sampleDurationSec}, nil
+	}
+}
+
+// DownloadAudio implements link.Source.
+func (l Links) DownloadAudio(ctx context.Context, url, outputPath string) error {
+	switch {
+	case !strings.Contains(url, sampleMarker):
+		return l.Real.DownloadAudio(ctx, url, outputPath)
+	case strings.Contains(url, privateMarker), strings.Contains(url, removedMarker):
+		return errUnreadable
+	}
+	verse := singer.SingCarefully(cannedSoprano, cannedTempoBPM)
+	samples := make([]float32, sampleDurationSec*audio.SampleRate)
+	for offset := 0; offset < len(samples); offset += len(verse) {
+		copy(samples[offset:], verse)
+	}
+	return audio.WriteFile(ctx, outputPath, samples, "-f", "wav")
+}
