@@ -87,13 +87,29 @@ export async function openSheet(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: title }).first().click();
 }
 
-/** Completes the SignIn screen, which must be open. */
-export async function signInByEmail(page: Page, email: string): Promise<void> {
+/** Opens a new installation, and answers its onboarding. */
+export async function startFirstRun(
+  page: Page,
+  choice: 'Sign in' | 'Continue without an account',
+): Promise<void> {
+  await page.goto('/');
+  await page
+    .getByRole('button', { name: choice })
+    .click({ timeout: STARTUP_TIMEOUT_MS });
+}
+
+export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
   await pressButton(page, 'Send my code');
-  const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
-  await codeField.waitFor();
-  await codeField.fill(await readMailedCode(email));
+  await page.getByRole('textbox', { name: 'Six-digit code' }).waitFor();
+}
+
+/** Completes the SignIn screen, which must be open. */
+export async function signInByEmail(page: Page, email: string): Promise<void> {
+  await requestCode(page, email);
+  await page
+    .getByRole('textbox', { name: 'Six-digit code' })
+    .fill(await readMailedCode(email));
 }
 
 /**
@@ -112,4 +128,24 @@ export async function setAirplaneMode(
     await page.unroute('/**');
   }
   await page.context().setOffline(isEnabled);
+}
+
+/** Swipes a row of Library to the left. A mouse drag would also click the row, so this uses touch. */
+export async function swipeRow(page: Page, title: string): Promise<void> {
+  const row = page.getByRole('button', { name: title });
+  const y = await row.evaluate(
+    element => element.getBoundingClientRect().top + 20,
+  );
+  const client = await page.context().newCDPSession(page);
+  for (const [index, x] of [260, 230, 200, 150, 100, 60].entries()) {
+    const type = index === 0 ? 'touchStart' : 'touchMove';
+    await client.send('Input.dispatchTouchEvent', {
+      type,
+      touchPoints: [{ x, y }],
+    });
+  }
+  await client.send('Input.dispatchTouchEvent', {
+    type: 'touchEnd',
+    touchPoints: [],
+  });
 }

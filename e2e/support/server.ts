@@ -1,7 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import type { CaughtMail } from '../../dev/mailCatcher';
-import type { Session } from '../../src/api/endpoints.generated';
+import type {
+  Account,
+  Choir,
+  Session,
+  SheetEdit,
+} from '../../src/api/endpoints.generated';
 import { extractCode } from '../../src/features/auth/signInCode';
+import type { Sheet } from '../../src/music/sheet';
 import { API_URL, INBOX_URL } from './environment';
 
 interface RequestOptions {
@@ -40,11 +46,67 @@ export async function readMailedCode(email: string): Promise<string> {
   return extractCode(latestMail.text);
 }
 
-/** Signs in through the API, by default as a new free user. */
-export async function createSession(email = createEmail()): Promise<Session> {
-  await callServer('POST /auth/code', { body: { email } });
-  const code = await readMailedCode(email);
-  return callServer('POST /auth/verify', {
-    body: { email, code, timeZone: 'UTC' },
+/** A test login, by default of a new free user. */
+export function createSession(email = createEmail()): Promise<Session> {
+  return callServer('POST /dev/login', { body: { email } });
+}
+
+/** Calls a development route for the session's user, and returns a session with the updated account. */
+export function callDevRoute(
+  name: 'grant' | 'use-quota' | 'advance-clock' | 'next-job',
+  { account }: Session,
+  fields: object,
+): Promise<Session> {
+  return callServer(`POST /dev/${name}`, {
+    body: { email: account.email, ...fields },
   });
+}
+
+/** Creates a choir with a director and one member. */
+export async function createChoir(): Promise<{
+  choir: Choir;
+  director: Session;
+  member: Session;
+}> {
+  const director = await callDevRoute('grant', await createSession(), {
+    productId: 'dohray.choir',
+  });
+  const choir = await callServer<Choir>('POST /choirs', {
+    session: director,
+    body: { name: 'Evening Choir' },
+  });
+  const member = await createSession();
+  await callServer('POST /choirs/join', {
+    session: member,
+    body: { inviteCode: choir.inviteCode },
+  });
+  return {
+    choir,
+    director: await createSession(director.account.email),
+    member: await createSession(member.account.email),
+  };
+}
+
+/** Stores a sheet on the server, as another device of the user would, and returns its new id. */
+export async function storeSheet(
+  session: Session,
+  sheet: Sheet,
+): Promise<string> {
+  const id = randomUUID();
+  const body: SheetEdit = {
+    deviceId: randomUUID(),
+    sequence: 1,
+    baseRevision: 0,
+    changes: [],
+    sheet: { ...sheet, id },
+  };
+  await callServer('PUT /sheets', { session, body });
+  return id;
+}
+
+export async function getUsedTranscriptionCount(
+  session: Session,
+): Promise<number> {
+  return (await callServer<Account>('GET /account', { session }))
+    .transcriptionsUsed;
 }

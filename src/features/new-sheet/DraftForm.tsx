@@ -8,6 +8,7 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { SwitchRow } from '../../ui/SwitchRow';
 import { TextField } from '../../ui/TextField';
+import { LanguageSheet, useLanguageName } from '../editor/LanguageSheet';
 import { ChoirPartsSwitch } from './ChoirPartsSwitch';
 
 const MAX_TITLE_LENGTH = 200;
@@ -22,6 +23,8 @@ interface DraftFormProps {
 function WordsField({ options, onChange }: DraftFormProps): ReactElement {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(options.words !== '');
+  const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
+  const languageName = useLanguageName(options.lyricsLang);
   if (!isExpanded) {
     return (
       <Card isPadded={false}>
@@ -35,15 +38,31 @@ function WordsField({ options, onChange }: DraftFormProps): ReactElement {
     );
   }
   return (
-    <TextField
-      multiline
-      autoFocus={options.words === ''}
-      label={t('newSheet.preview.wordsLabel')}
-      hint={t('newSheet.preview.wordsHint')}
-      value={options.words}
-      maxLength={MAX_WORDS_LENGTH}
-      onChangeText={words => onChange({ words })}
-    />
+    <>
+      <TextField
+        multiline
+        autoFocus={options.words === ''}
+        label={t('newSheet.preview.wordsLabel')}
+        hint={t('newSheet.preview.wordsHint')}
+        value={options.words}
+        maxLength={MAX_WORDS_LENGTH}
+        onChangeText={words => onChange({ words })}
+      />
+      <Card isPadded={false}>
+        <ListRow
+          hasChevron
+          title={t('editor.words.language')}
+          subtitle={languageName}
+          onPress={() => setIsChoosingLanguage(true)}
+        />
+      </Card>
+      <LanguageSheet
+        isVisible={isChoosingLanguage}
+        lang={options.lyricsLang}
+        onChange={lyricsLang => onChange({ lyricsLang })}
+        onClose={() => setIsChoosingLanguage(false)}
+      />
+    </>
   );
 }
 

@@ -4,6 +4,7 @@ import { useCallback, useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch, useAppSelector } from '../../sync/storeHooks';
+import { useKeepAwake } from '../../ui/useKeepAwake';
 import { Take } from './take';
 import {
   INITIAL_RECORDER_STATE,
@@ -40,5 +41,6 @@ export function useTakeRecorder(): [RecorderState, TakeRecorder] {
     }
   }, [isRecordingUnseen, recorder]);
 
+  useKeepAwake(state.status === 'recording');
   return [state, recorder];
 }

@@ -149,7 +149,12 @@ export const sheetsSlice = createSlice({
             ...entry,
             ...(isEdited ? entry : describeSheet(summary)),
             ...getSheetAccess(summary),
-            cachedRevision: entry ? entry.cachedRevision : null,
+            // After a downgrade of the app, the device's copy may be the newer one.
+            formatVersion: Math.max(
+              summary.formatVersion,
+              entry?.formatVersion ?? 0,
+            ),
+            cachedRevision: entry?.cachedRevision ?? null,
           };
         }
       }
