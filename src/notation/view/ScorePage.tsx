@@ -82,16 +82,17 @@ export function ScorePage(props: ScorePageProps): ReactElement {
   const selection = selectedNote
     ? resolveLocation(score, selectedNote)
     : undefined;
-  const selectedSystem =
-    selection &&
-    flow.findSystemAtTick(
-      getNoteStartTick(flow.layout.context.barSpans, selection.note),
-    );
+  const { barSpans } = flow.layout.context;
+  const revealedTick = selection
+    ? getNoteStartTick(barSpans, selection.note)
+    : barSpans.find(span => span.bar.number === props.shadedBars?.firstBar)
+        ?.startTick;
+  const revealedSystem = flow.findSystemAtTick(revealedTick ?? -1);
   useEffect(() => {
-    if (selectedSystem) {
-      revealRange(selectedSystem.top, getBottom(selectedSystem));
+    if (revealedSystem) {
+      revealRange(revealedSystem.top, getBottom(revealedSystem));
     }
-  }, [selection?.note, selectedSystem, revealRange]);
+  }, [revealedTick, revealedSystem, revealRange]);
 
   function handleTap(x: number, y: number): void {
     const note = findNoteAt(

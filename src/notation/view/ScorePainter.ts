@@ -25,8 +25,8 @@ const DASH_INTERVALS = [2.5, 2.5];
 export interface ScoreMarks {
   /** Outlines low-confidence notes with a dashed line. */
   marksUncertainNotes?: boolean;
-  /** Bar numbers, inclusive. */
-  shadedBars?: { first: number; last: number };
+  /** Bar numbers, inclusive. The first one is scrolled into view. */
+  shadedBars?: { firstBar: number; lastBar: number };
   /** The numbers of bars that need attention. */
   markedBars?: readonly number[];
 }
@@ -94,8 +94,11 @@ export class ScorePainter {
     const { colors } = this;
     return createPicture(canvas => {
       if (shadedBars) {
-        const { first, last } = shadedBars;
-        const boxes = getBarBoxes(system, bar => bar >= first && bar <= last);
+        const { firstBar, lastBar } = shadedBars;
+        const boxes = getBarBoxes(
+          system,
+          bar => bar >= firstBar && bar <= lastBar,
+        );
         drawBoxes(canvas, boxes, { fill: colors.primaryTint });
       }
       if (markedBars) {

@@ -1,0 +1,91 @@
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dock } from '../../ui/Dock';
+import { Header } from '../../ui/Header';
+import { Screen } from '../../ui/Screen';
+import { spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
+import { useKeepAwake } from '../../ui/useKeepAwake';
+import { usePreference } from '../preferences/usePreference';
+import { ScoreCard } from '../sheet/ScoreCard';
+import { PracticeButtons } from './PracticeButtons';
+import { PracticeControls } from './PracticeControls';
+import { SingAlongPanel } from './SingAlongPanel';
+import { usePractice, type PracticeSong } from './usePractice';
+
+export function PracticeView(song: PracticeSong): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { isShort } = useBreakpoints();
+  const [notation] = usePreference('notation');
+  const practice = usePractice(song);
+  const { score, partName, loop } = practice;
+  const [isSingingAlong, setIsSingingAlong] = useState(false);
+  const [missedBars, setMissedBars] = useState<number[]>([]);
+  useKeepAwake(useIsFocused());
+
+  return (
+    <Screen
+      isWide
+      isScrollable={false}
+      header={
+        <Header
+          title={t('practice.title')}
+          subtitle={score.title}
+          onBack={navigation.goBack}
+        />
+      }
+    >
+      <View style={[styles.content, isShort && styles.sideBySide]}>
+        <View style={styles.score}>
+          <ScoreCard
+            score={score}
+            transposeSemitones={song.transposeSemitones}
+            // Four parts in both notations are taller than the card.
+            partNames={notation === 'both' ? [partName] : undefined}
+            showsHeadings={false}
+            cursorTick={practice.cursorTick}
+            emphasisedPart={score.parts.length > 1 ? partName : undefined}
+            shadedBars={loop}
+            markedBars={missedBars}
+            onNotePress={({ tick }) => practice.goToTick(tick)}
+          />
+        </View>
+        <View style={[styles.panel, isShort && styles.sidePanel]}>
+          <ScrollView
+            showsVerticalScrollIndicator={false}
+            contentContainerStyle={styles.controls}
+          >
+            <PracticeControls practice={practice} />
+          </ScrollView>
+          <Dock>
+            {isSingingAlong && (
+              <SingAlongPanel
+                key={partName}
+                practice={practice}
+                missedBars={missedBars}
+                onMissedBarsChange={setMissedBars}
+              />
+            )}
+            <PracticeButtons
+              practice={practice}
+              isSingingAlong={isSingingAlong}
+              onToggleSingAlong={() => setIsSingingAlong(!isSingingAlong)}
+            />
+          </Dock>
+        </View>
+      </View>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flex: 1, gap: spacing.sm },
+  sideBySide: { flexDirection: 'row', gap: spacing.margin },
+  score: { flex: 1, minHeight: 176 },
+  panel: { flexShrink: 1, gap: spacing.sm },
+  sidePanel: { width: '44%' },
+  controls: { gap: spacing.sm },
+});
