@@ -110,7 +110,7 @@ function getBeamRanges(group: PlacedNote[], level: number): [number, number][] {
       if (run.length > 1) {
         return [startX, endX];
       }
-      return run[0] === group[0]
+      return run[0] === group[0] && run[0].staffNote.isBeamedToNext
         ? [startX, endX + BEAM_HOOK_WIDTH]
         : [startX - BEAM_HOOK_WIDTH, endX];
     });
@@ -120,9 +120,12 @@ function drawBeamedStems(voice: PlacedVoice, group: PlacedNote[]): void {
   const first = group[0];
   const last = group[group.length - 1];
   const firstY = voice.staffTop + first.staffNote.stemEndY * STAFF_SPACE;
+  // A line break can leave one note of a group alone, with a level hook.
   const slope =
-    ((last.staffNote.stemEndY - first.staffNote.stemEndY) * STAFF_SPACE) /
-    (getStemX(last) - getStemX(first));
+    first === last
+      ? 0
+      : ((last.staffNote.stemEndY - first.staffNote.stemEndY) * STAFF_SPACE) /
+        (getStemX(last) - getStemX(first));
   const getBeamY = (x: number): number =>
     firstY + (x - getStemX(first)) * slope;
   group.forEach(placed => drawStem(voice, placed, getBeamY(getStemX(placed))));
@@ -135,7 +138,8 @@ function drawBeamedStems(voice: PlacedVoice, group: PlacedNote[]): void {
   );
   for (let level = 1; level <= levelCount; level++) {
     const shift = (level - 1) * BEAM_SPACING * inward;
-    for (const [startX, endX] of getBeamRanges(group, level)) {
+    for (const [startX, rangeEndX] of getBeamRanges(group, level)) {
+      const endX = Math.min(rangeEndX, voice.endX);
       const startY = getBeamY(startX) + shift;
       const endY = getBeamY(endX) + shift;
       // prettier-ignore
@@ -153,7 +157,7 @@ export function drawNotes(voice: PlacedVoice): void {
     drawHead(voice, placed);
   }
   for (const group of splitIntoRuns(voice.notes, note => note.isBeamedToNext)) {
-    if (group.length > 1) {
+    if (group[0].staffNote.isBeamed) {
       drawBeamedStems(voice, group);
     } else if (hasStem(group[0].staffNote)) {
       drawStemAndFlag(voice, group[0]);

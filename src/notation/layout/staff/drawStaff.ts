@@ -47,31 +47,24 @@ export function getStaffMargins(
     clef.glyphY + clef.glyph.descent - BOTTOM_LINE,
   );
   let hasFermata = false;
+  let hasTuplet = false;
   for (const column of columns) {
     hasFermata ||= column.hasFermata;
     for (let voiceIndex = 0; voiceIndex < partNames.length; voiceIndex++) {
       const staffNote = column.staffNotes[firstRowIndex + voiceIndex];
       if (staffNote) {
-        const tupletHeight = staffNote.tuplet ? TUPLET_HEIGHT : 0;
-        const tupletAbove = voiceIndex === 0 ? tupletHeight : 0;
-        const tupletBelow =
-          voiceIndex === partNames.length - 1 ? tupletHeight : 0;
-        above = Math.max(
-          above,
-          getOverhang(staffNote, -1, sharesStaff) + tupletAbove,
-        );
-        below = Math.max(
-          below,
-          getOverhang(staffNote, 1, sharesStaff) + tupletBelow,
-        );
+        hasTuplet ||= staffNote.tuplet !== null;
+        above = Math.max(above, getOverhang(staffNote, -1, sharesStaff));
+        below = Math.max(below, getOverhang(staffNote, 1, sharesStaff));
       }
     }
   }
+  const padding = hasTuplet ? TUPLET_HEIGHT : MARGIN_PADDING;
   const fermataHeight =
     hasFermata && hasOwnFermatas(format, group) ? FERMATA_HEIGHT : 0;
   return {
-    above: (above + MARGIN_PADDING) * STAFF_SPACE,
-    below: (below + MARGIN_PADDING) * STAFF_SPACE + fermataHeight,
+    above: (above + padding) * STAFF_SPACE,
+    below: (below + padding) * STAFF_SPACE + fermataHeight,
   };
 }
 
@@ -154,20 +147,23 @@ export function drawStaff(
   const { columns, format, endX } = system;
   drawLinesAndSigns(drawing, system, staffTop);
   drawStaffHeader(drawing, columns[0], format, group.clef, staffTop);
-  group.partNames.forEach((partName, voiceIndex) => {
-    const voice: PlacedVoice = {
+  const voices = group.partNames.map(
+    (partName, voiceIndex): PlacedVoice => ({
       drawing,
       partName,
       notes: placeNotes(system, group.firstRowIndex + voiceIndex),
       staffTop,
       sharesStaff: group.partNames.length > 1,
       endX,
-    };
+    }),
+  );
+  const staffNotes = voices.flatMap(voice => voice.notes);
+  for (const voice of voices) {
     drawNotes(voice);
     drawTies(voice);
     drawSlurs(voice);
-    drawTuplets(voice);
-  });
+    drawTuplets(voice, staffNotes);
+  }
   if (hasOwnFermatas(format, group)) {
     drawLowerFermatas(drawing, system, group, staffTop);
   }

@@ -21,6 +21,7 @@ const BRACKET = { thickness: 0.9, hookHeight: 4, digitGap: 2 };
 function drawTuplet(
   { drawing, staffTop, sharesStaff }: PlacedVoice,
   run: PlacedNote[],
+  staffNotes: PlacedNote[],
   number: number,
 ): void {
   const first = run[0];
@@ -28,7 +29,9 @@ function drawTuplet(
   const isAbove = first.staffNote.isStemUp;
   const side = isAbove ? -1 : 1;
   const overhang = Math.max(
-    ...run.map(({ staffNote }) => getOverhang(staffNote, side, sharesStaff)),
+    ...staffNotes
+      .filter(({ tick }) => tick >= first.tick && tick <= last.tick)
+      .map(({ staffNote }) => getOverhang(staffNote, side, sharesStaff)),
   );
   const y =
     staffTop +
@@ -60,8 +63,14 @@ function drawTuplet(
   }
 }
 
-/** Draws each tuplet's number, with a bracket unless one beam already groups its notes. */
-export function drawTuplets(voice: PlacedVoice): void {
+/**
+ * Draws each tuplet's number clear of `staffNotes`, the notes of both voices,
+ * with a bracket unless one beam already groups its notes.
+ */
+export function drawTuplets(
+  voice: PlacedVoice,
+  staffNotes: PlacedNote[],
+): void {
   const tupletNotes = voice.notes.filter(({ staffNote }) => staffNote.tuplet);
   for (const run of splitIntoRuns(
     tupletNotes,
@@ -69,7 +78,7 @@ export function drawTuplets(voice: PlacedVoice): void {
   )) {
     const { tuplet } = run[0].staffNote;
     if (tuplet) {
-      drawTuplet(voice, run, tuplet.number);
+      drawTuplet(voice, run, staffNotes, tuplet.number);
     }
   }
 }

@@ -9,6 +9,8 @@ export const BEAM_SPACING = 0.75;
 const STEM_LENGTH = 3.5;
 /** A stem that leaves the staff, as in two-voice writing, is shortened. */
 const OUTWARD_STEM_LENGTH = 2.9;
+/** Keeps the tip of a flag clear of the notehead above it. */
+const DOWN_FLAG_CLEARANCE = 0.25;
 const MAX_BEAM_RISE = 1;
 
 export function hasStem({ pitch, value }: StaffNote): boolean {
@@ -29,7 +31,8 @@ function getNaturalStemEndY(staffNote: StaffNote): number {
   const extraBeamCount = isBeamed ? Math.max(0, value.flagLevel - 2) : 0;
   const length =
     (isShortened ? OUTWARD_STEM_LENGTH : STEM_LENGTH) +
-    extraBeamCount * BEAM_SPACING;
+    extraBeamCount * BEAM_SPACING +
+    (!isStemUp && hasFlag(staffNote) ? DOWN_FLAG_CLEARANCE : 0);
   return isStemUp
     ? Math.min(y - length, MIDDLE_LINE)
     : Math.max(y + length, MIDDLE_LINE);

@@ -52,21 +52,21 @@ export function drawWords(
     }
 
     const { nextWordIndex, lastNoteIndex } = findWordEnd(columns, index);
+    const nextWord = columns[nextWordIndex]?.word;
+    const nextX = nextWord
+      ? columnXs[nextWordIndex] - nextWord.leftWidth
+      : Infinity;
     if (word.hasHyphen) {
-      const nextWord = columns[nextWordIndex]?.word;
       const hyphenX = nextWord
-        ? (rightX +
-            columnXs[nextWordIndex] -
-            nextWord.leftWidth -
-            HYPHEN_WIDTH) /
-          2
+        ? (rightX + nextX - HYPHEN_WIDTH) / 2
         : rightX + HYPHEN_GAP;
       drawing.addText('-', WORD_FONT, hyphenX, y, role);
       return;
     }
     const extenderX = rightX + EXTENDER_GAP;
+    const lastNoteRightX = columnXs[lastNoteIndex] + 2 * NOTE_CENTER_OFFSET;
     const extenderWidth =
-      columnXs[lastNoteIndex] + 2 * NOTE_CENTER_OFFSET - extenderX;
+      Math.min(lastNoteRightX, nextX - WORD_SPACE) - extenderX;
     if (extenderWidth >= MIN_EXTENDER_WIDTH) {
       drawing.addRect(extenderX, y, extenderWidth, EXTENDER_THICKNESS, role);
     }

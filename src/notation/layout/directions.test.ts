@@ -1,0 +1,44 @@
+import type { Bar } from '../../music/score';
+import { buildScore } from '../../music/testing/buildScore';
+import { GLYPHS } from '../glyphs';
+import { engraveScore, findGlyphs, getTexts } from '../testing/engrave';
+
+function buildWithSecondBar(marks: Partial<Bar>) {
+  const bars = [
+    { number: 1, durationBeats: 4 },
+    { number: 2, durationBeats: 4, ...marks },
+  ];
+  return buildScore('C4*4 D4*4', { bars });
+}
+
+test.each<[Partial<Bar>, string]>([
+  [{ fine: true }, 'Fine'],
+  [{ jump: 'daCapo' }, 'D.C.'],
+  [{ jump: 'dalSegno' }, 'D.S.'],
+  [{ endings: [1, 2] }, '1,2.'],
+  [{ timeSig: '2/2' }, '2/2'],
+])('a bar with %j prints "%s"', (marks, expected) => {
+  expect(getTexts(engraveScore(buildWithSecondBar(marks)))).toContain(expected);
+});
+
+test('a segno stands above the system', () => {
+  const [system] = engraveScore(buildWithSecondBar({ segno: true }));
+  expect(findGlyphs([system], GLYPHS.segno)[0].y).toBeLessThan(system.musicTop);
+});
+
+test('transposition changes the heading of a key change', () => {
+  const score = buildWithSecondBar({ key: { tonic: 2, mode: 'minor' } });
+  expect(getTexts(engraveScore(score, { transposeSemitones: 2 }))).toContain(
+    'Lah is E, Doh is G',
+  );
+});
+
+test('parts that pause together share one fermata', () => {
+  const systems = engraveScore(buildScore({ S: 'E4*4^', A: 'D4*2 C4*2^' }));
+  expect(findGlyphs(systems, GLYPHS.fermataAbove)).toHaveLength(1);
+});
+
+test('a later system is numbered by its first bar', () => {
+  const [, secondSystem] = engraveScore(buildScore('C4 '.repeat(16)));
+  expect(getTexts([secondSystem])).toContain('3');
+});
