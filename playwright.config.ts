@@ -16,6 +16,7 @@ const DEVICES = {
 
 export default defineConfig<DeviceOptions>({
   outputDir: 'build/test-results',
+  globalSetup: './e2e/support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: Boolean(process.env.CI),
   reporter: 'list',
