@@ -4,8 +4,8 @@ import { ImportError } from './importError';
 
 export const DEFAULT_TIME_SIG = '4/4';
 
-const MAX_NUMERATOR = 32;
-const DENOMINATORS = [1, 2, 4, 8, 16, 32];
+const MAX_NUMERATOR = 64;
+const DENOMINATORS = [1, 2, 4, 8, 16, 32, 64, 128];
 export const MAX_KEY_FIFTHS = 7;
 const ENHARMONIC_FIFTHS = 12;
 const MINOR_MODE_PATTERN = /^(m$|min|aeo|dor|phr|loc)/i;

@@ -16,7 +16,7 @@ import type { AbcLine, AbcTune } from './tunes';
 
 const DEFAULT_VOICE_ID = '1';
 
-/** The standard's decoration symbols, and three that tune collections commonly add. */
+/** The standard's decoration symbols. */
 const DEFAULT_SYMBOLS = {
   '~': 'roll',
   H: 'fermata',
@@ -28,9 +28,6 @@ const DEFAULT_SYMBOLS = {
   T: 'trill',
   u: 'upbow',
   v: 'downbow',
-  J: 'slide',
-  R: 'roll',
-  k: 'accent',
 };
 
 /** Routes the lines of one tune to its voices. */
@@ -117,18 +114,22 @@ class TuneReader {
     });
   }
 
+  /** One undefined symbol is some program's ornament. Several in a row are stray prose. */
+  private applySymbols(symbols: string): void {
+    const names = [...symbols].flatMap(
+      symbol => this.symbols.get(symbol) ?? [],
+    );
+    if (symbols.length - names.length > 1) {
+      throw new ImportError('invalidSyntax', `undefined symbols "${symbols}"`);
+    }
+    names.forEach(name => this.voice.applyToken({ type: 'decoration', name }));
+  }
+
   private applyToken(token: AbcToken): void {
     if (token.type === 'field') {
       this.applyField(token.field, token.text);
-    } else if (token.type === 'symbol') {
-      const name = this.symbols.get(token.symbol);
-      if (name === undefined) {
-        throw new ImportError(
-          'invalidSyntax',
-          `undefined symbol "${token.symbol}"`,
-        );
-      }
-      this.voice.applyToken({ type: 'decoration', name });
+    } else if (token.type === 'symbols') {
+      this.applySymbols(token.symbols);
     } else {
       if (token.type === 'chord' || token.type === 'rest') {
         this.noteCount += token.type === 'chord' ? token.pitches.length : 1;

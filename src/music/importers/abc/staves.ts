@@ -63,7 +63,11 @@ export function mergeStructures([first, ...others]: AbcVoice[]): BarStructure {
     );
     coveredTick = Math.max(coveredTick, tick);
   }
-  return { barlineTicks, marks, endings: first.structure.endings };
+  return {
+    barlineTicks: [...barlineTicks, coveredTick],
+    marks,
+    endings: first.structure.endings,
+  };
 }
 
 /**

@@ -46,12 +46,12 @@ export type MusicToken =
 export type AbcToken =
   | MusicToken
   | { type: 'field'; field: string; text: string }
-  | { type: 'symbol'; symbol: string };
+  | { type: 'symbols'; symbols: string };
 
 type TokenRule = [RegExp, (match: RegExpExecArray) => AbcToken | undefined];
 
 const LENGTH = String.raw`(\d*\/*\d*)`;
-const PITCH = String.raw`(?:(\^\^?|__?|=)(?:\d?\/\d?)?)?([A-Ga-g])([,']*)`;
+const PITCH = String.raw`(?:(\^\^?|__?|=)(?:\d?\/\d?)? ?)?([A-Ga-g])([,']*)`;
 const CHORD_NOTE_PATTERN = new RegExp(`${PITCH}${LENGTH}(-?)`, 'g');
 
 function parseLength(text: string): number {
@@ -171,7 +171,7 @@ const TOKEN_RULES: TokenRule[] = [
     }),
   ],
   [/&/y, () => ({ type: 'overlay' })],
-  [/[H-Wh-w~]/y, ([symbol]) => ({ type: 'symbol', symbol })],
+  [/[H-Wh-w~]+/y, ([symbols]) => ({ type: 'symbols', symbols })],
   // Grace notes, spacers, staccato dots, line breaks and stray punctuation.
   [/\{[^{}]*\}|y[\d/]*|[\s.\\$!`\]:,'#*;?@]/y, () => undefined],
 ];

@@ -15,7 +15,7 @@ export interface BarLines {
 const COMMON_TIME_SIGS = [DEFAULT_TIME_SIG, '3/4'];
 const DOWNBEAT_STEP_TICKS = TICKS_PER_QUARTER / 2;
 /** Other bar lines replace the file's own only when they are this much better accented. */
-const FILE_BARRING_PREFERENCE = 1.3;
+const FILE_BARRING_PREFERENCE = 1.5;
 const MIN_INFERENCE_BAR_COUNT = 4;
 const MAX_ACCENT_TICKS = 3 * TICKS_PER_QUARTER;
 

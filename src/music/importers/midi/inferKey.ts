@@ -5,24 +5,27 @@ import { findMinimum, groupBy } from '../../collections';
 import { getEndTick, type ParsedNote } from '../parsedScore';
 import type { KeyChange } from './metaEvents';
 
-/** The share of a hymn's sounding time on each semitone above the tonic. */
+/** The share of sounding time on each semitone above the tonic, over 246 public-domain hymns. */
 const KEY_PROFILES: Record<Mode, number[]> = {
   major: [
-    0.23, 0.004, 0.11, 0.005, 0.15, 0.09, 0.012, 0.24, 0.005, 0.08, 0.006,
-    0.068,
+    0.293, 0.002, 0.084, 0.002, 0.151, 0.089, 0.007, 0.231, 0.003, 0.072, 0.002,
+    0.062,
   ],
   minor: [
-    0.23, 0.004, 0.09, 0.14, 0.008, 0.11, 0.004, 0.22, 0.06, 0.015, 0.08, 0.039,
+    0.241, 0.004, 0.079, 0.188, 0.005, 0.078, 0.002, 0.223, 0.07, 0.002, 0.076,
+    0.034,
   ],
 };
 const MODES: Mode[] = ['major', 'minor'];
 const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
-/** Neighbouring notes are not independent evidence, so a piece counts as at most this many. */
-const MAX_EVIDENCE_NOTE_COUNT = 16;
+/** Neighbouring notes are not independent evidence, so each counts as half, up to this total. */
+const MAX_EVIDENCE_NOTE_COUNT = 10;
 const FINAL_NOTE_LOG_ODDS = 2.5;
 const MAX_CANDIDATE_COUNT = 3;
 /** A signature is wrong when another leaves this much less of the music chromatic. */
-const MIN_CONTRADICTING_SHARE = 0.02;
+const MIN_CONTRADICTING_SHARE = 0.06;
+/** Sequencers write C major by default, so it takes less to overrule. */
+const MIN_DEFAULT_CONTRADICTING_SHARE = 0.02;
 
 function sumValues(values: number[]): number {
   return values.reduce((sum, value) => sum + value, 0);
@@ -45,7 +48,7 @@ function findFinalBassPitchClass(notes: ParsedNote[]): number {
 
 /** Returns the likeliest dohs, each in its likelier mode. */
 function rankKeys(notes: ParsedNote[], shares: number[]): KeyCandidate[] {
-  const evidenceCount = Math.min(notes.length, MAX_EVIDENCE_NOTE_COUNT);
+  const evidenceCount = Math.min(notes.length / 2, MAX_EVIDENCE_NOTE_COUNT);
   const finalPitchClass = findFinalBassPitchClass(notes);
   const keys = MODES.flatMap(mode =>
     shares.map((_, tonic) => {
@@ -86,13 +89,14 @@ function isContradicted(
   inferredKey: Key,
   shares: number[],
 ): boolean {
-  // Sequencers write C major by default, and a pentatonic tune in G fits its scale.
-  const isUnusedDefault =
-    statedKey.tonic === 0 && statedKey.mode === 'major' && shares[0] === 0;
   const gainedShare =
     measureDiatonicShare(shares, inferredKey) -
     measureDiatonicShare(shares, statedKey);
-  return isUnusedDefault || gainedShare >= MIN_CONTRADICTING_SHARE;
+  if (statedKey.tonic !== 0 || statedKey.mode !== 'major') {
+    return gainedShare >= MIN_CONTRADICTING_SHARE;
+  }
+  // A pentatonic tune in G fits the scale of C, but never sounds C.
+  return gainedShare >= MIN_DEFAULT_CONTRADICTING_SHARE || shares[0] === 0;
 }
 
 /** Keeps the file's key signatures, unless it has none or its only one contradicts the notes. */

@@ -30,7 +30,9 @@ function limitTexts(texts: string[], maxLength: number): string[] {
 }
 
 /** Returns everything of a score that is not notes or bars, with defaults filled in. */
-export function createHeadings(parsed: ParsedScore): Headings {
+export function createHeadings(
+  parsed: Pick<ParsedScore, keyof Headings>,
+): Headings {
   const { lyricsLang = '' } = parsed;
   const [title, tune, metre] = [parsed.title, parsed.tune, parsed.metre].map(
     (text = '') => text.slice(0, MAX_TEXT_LENGTH),
