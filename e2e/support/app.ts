@@ -130,22 +130,14 @@ export async function setAirplaneMode(
   await page.context().setOffline(isEnabled);
 }
 
-/** Swipes a row of Library to the left. A mouse drag would also click the row, so this uses touch. */
+/** Swipes a row of Library to the left. */
 export async function swipeRow(page: Page, title: string): Promise<void> {
   const row = page.getByRole('button', { name: title });
+  await row.hover({ position: { x: 250, y: 30 } });
   const y = await row.evaluate(
-    element => element.getBoundingClientRect().top + 20,
+    element => element.getBoundingClientRect().top + 30,
   );
-  const client = await page.context().newCDPSession(page);
-  for (const [index, x] of [260, 230, 200, 150, 100, 60].entries()) {
-    const type = index === 0 ? 'touchStart' : 'touchMove';
-    await client.send('Input.dispatchTouchEvent', {
-      type,
-      touchPoints: [{ x, y }],
-    });
-  }
-  await client.send('Input.dispatchTouchEvent', {
-    type: 'touchEnd',
-    touchPoints: [],
-  });
+  await page.mouse.down();
+  await page.mouse.move(30, y, { steps: 10 });
+  await page.mouse.up();
 }

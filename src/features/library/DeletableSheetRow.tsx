@@ -1,5 +1,5 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
-import { memo, useRef, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import Swipeable, {
@@ -54,12 +54,15 @@ export const DeletableSheetRow = memo(
   ({ entry, onDeleteRequest }: DeletableSheetRowProps): ReactElement => {
     const { t } = useTranslation();
     const swipeable = useRef<SwipeableMethods>(null);
+    const [isSwiping, setIsSwiping] = useState(false);
     return (
       <Swipeable
         ref={swipeable}
         enabled={entry.canDelete}
         containerStyle={styles.row}
         renderRightActions={renderDeleteHint}
+        onSwipeableOpenStartDrag={() => setIsSwiping(true)}
+        onSwipeableClose={() => setIsSwiping(false)}
         onSwipeableWillOpen={() => {
           swipeable.current?.close();
           onDeleteRequest(entry.id);
@@ -67,6 +70,7 @@ export const DeletableSheetRow = memo(
       >
         <SheetRow
           entry={entry}
+          isSwiping={isSwiping}
           accessibilityActions={
             entry.canDelete
               ? [{ name: 'delete', label: t('common.delete') }]

@@ -37,11 +37,14 @@ const ORIGIN_ICONS = {
 
 interface SheetRowProps extends AccessibilityProps {
   entry: SheetEntry;
+  /** The end of a swipe is not a press. */
+  isSwiping?: boolean;
 }
 
 /** A sheet in a list. Pressing it opens the sheet. */
 export function SheetRow({
   entry,
+  isSwiping = false,
   ...accessibilityProps
 }: SheetRowProps): ReactElement {
   const { t } = useTranslation();
@@ -78,7 +81,9 @@ export function SheetRow({
       aria-label={[title, keyName, ...details, availability].join(', ')}
       isPadded={false}
       style={styles.row}
-      onPress={() => navigation.navigate('Sheet', { sheetId: entry.id })}
+      onPress={() =>
+        !isSwiping && navigation.navigate('Sheet', { sheetId: entry.id })
+      }
     >
       <KeyTile musicKey={entry.key} />
       <View style={styles.texts}>

@@ -12,6 +12,7 @@ import {
 } from '../library';
 import { loadSheet } from '../sheets/sheetDocuments';
 import { changeDeviceId } from '../sheets/sheetsSlice';
+import { SOLFA_DRAFT_KEY } from '../storage/libraryStorage';
 import { flushLibrary } from '../storage/persistence';
 import { getDraftPath } from '../transcriptions/draft';
 import { forgetClosedJobs } from '../transcriptions/transcriptionsSlice';
@@ -37,13 +38,14 @@ export function restoreSession(): AppThunk<Promise<void>> {
 
 /** Deletes a library that is no longer the current one, with its files. */
 function eraseLibrary(library: Library): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { files, libraryStorage }) => {
+  return async (_dispatch, _getState, { files, libraryStorage, storage }) => {
     for (const { fileName } of Object.values(library.transcriptions.drafts)) {
       if (fileName) {
         await files.deletePath(getDraftPath(files, fileName));
       }
     }
     await files.deletePath(files.cacheDirectory);
+    await storage.removeItem(SOLFA_DRAFT_KEY);
     await libraryStorage.deleteLibrary(library);
   };
 }
