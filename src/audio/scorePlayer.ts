@@ -132,6 +132,13 @@ export class ScorePlayer {
     this.moveTo(this.findSec(tick));
   }
 
+  /** Moves to the note that sounds after `fraction` of the whole length. */
+  seekFraction(fraction: number): void {
+    const schedule = this.getSchedule();
+    const step = findStepAtTime(schedule, fraction * schedule.durationSec);
+    this.moveTo(step?.timeSec ?? null);
+  }
+
   private getSchedule(): Schedule {
     const { score, transposeSemitones, loop } = this.settings;
     this.schedule ??= createSchedule(score, transposeSemitones, loop);

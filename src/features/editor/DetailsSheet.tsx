@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   canHalveLengths,
+  COMMON_TIME_SIGNATURES,
   getPickupTicks,
   scaleLengths,
   setDownbeat,
@@ -19,7 +20,7 @@ import {
 import { SolfaLine } from '../../notation/SolfaLine';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
-import { Chip, ChipRow } from '../../ui/Chip';
+import { Chip } from '../../ui/Chip';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Stepper } from '../../ui/Stepper';
 import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
@@ -30,39 +31,32 @@ import { TempoField, TitleField } from './DetailFields';
 import { formatBeats } from './formatBeats';
 import { useSheetEditor } from './useSheetEditor';
 
-const TIME_SIGNATURES = [
-  '2/4',
-  '3/4',
-  '4/4',
-  '6/8',
-  '2/2',
-  '3/2',
-  '4/2',
-  '6/4',
-  '9/8',
-  '12/8',
-];
 const PICKUP_STEP_TICKS = TICKS_PER_QUARTER / 2;
 
 function TimeSignatureChips({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
   const { applyEdit } = useSheetEditor(sheet.id);
-  const options = TIME_SIGNATURES.includes(sheet.timeSig)
-    ? TIME_SIGNATURES
-    : [sheet.timeSig, ...TIME_SIGNATURES];
+  const options = COMMON_TIME_SIGNATURES.includes(sheet.timeSig)
+    ? COMMON_TIME_SIGNATURES
+    : [sheet.timeSig, ...COMMON_TIME_SIGNATURES];
   return (
-    <ChipRow label={t('editor.details.timeSignature')}>
+    <View
+      role="radiogroup"
+      aria-label={t('editor.details.timeSignature')}
+      style={styles.chips}
+    >
       {options.map(timeSig => (
         <Chip
           key={timeSig}
           label={timeSig}
+          style={styles.chip}
           isSelected={timeSig === sheet.timeSig}
           onPress={() =>
             applyEdit(current => setTimeSignature(current, timeSig))
           }
         />
       ))}
-    </ChipRow>
+    </View>
   );
 }
 
@@ -200,5 +194,7 @@ export function DetailsSheet({
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
+  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
+  chip: { flexBasis: '18%', paddingHorizontal: 0 },
   fill: { flex: 1 },
 });

@@ -32,7 +32,7 @@ export function EditPanel({
   const isTyping = useIsKeyboardVisible();
   const [interval, setPitchInterval] = useState<PitchInterval>('step');
   const [showsMoreTools, setShowsMoreTools] = useState(false);
-  const { note, isSlurred } = editor.selection;
+  const { note, isSlurred, hasFermata } = editor.selection;
 
   function renderIntervalTool(name: 'halfStep' | 'octave'): ReactElement {
     return (
@@ -57,7 +57,8 @@ export function EditPanel({
             <NoteTool name="insert" editor={editor} />
             <NoteTool name="tie" editor={editor} isActive={note.tie} />
             <NoteTool name="triplet" editor={editor} />
-            <NoteTool name="downbeat" editor={editor} />
+            <NoteTool name="dot" editor={editor} />
+            <NoteTool name="fermata" editor={editor} isActive={hasFermata} />
           </DockRow>
           <DockRow style={styles.tools}>
             <NoteTool name="wordsLeft" editor={editor} />
@@ -70,6 +71,7 @@ export function EditPanel({
                 navigation.navigate('Words', { sheetId: editor.sheet.id })
               }
             />
+            <NoteTool name="downbeat" editor={editor} />
             <DockButton
               icon={Settings}
               label={t('editor.tools.details')}

@@ -1,8 +1,10 @@
 import AlignStartVertical from 'lucide-react-native/icons/align-start-vertical';
 import ArrowLeftToLine from 'lucide-react-native/icons/arrow-left-to-line';
 import ArrowRightToLine from 'lucide-react-native/icons/arrow-right-to-line';
+import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CirclePause from 'lucide-react-native/icons/circle-pause';
 import CirclePlus from 'lucide-react-native/icons/circle-plus';
+import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link from 'lucide-react-native/icons/link-2';
 import Merge from 'lucide-react-native/icons/merge';
 import Scissors from 'lucide-react-native/icons/scissors';
@@ -12,12 +14,17 @@ import Underline from 'lucide-react-native/icons/underline';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setDownbeat } from '../../music/edits/barEdits';
-import { deleteNote, insertNote } from '../../music/edits/lengthEdits';
+import {
+  deleteNote,
+  insertNote,
+  toggleDot,
+} from '../../music/edits/lengthEdits';
 import { getAdjacentPosition } from '../../music/edits/position';
 import {
   joinNotes,
   splitIntoTriplet,
   splitNote,
+  toggleFermata,
   toggleRest,
   toggleTie,
 } from '../../music/edits/rhythmEdits';
@@ -30,6 +37,8 @@ import type { NoteEdit, NoteEditor } from './useNoteEditor';
 const TOOLS = {
   split: { icon: Scissors, edit: splitNote },
   triplet: { icon: Columns, edit: splitIntoTriplet },
+  dot: { icon: CircleDot, edit: toggleDot },
+  fermata: { icon: Hourglass, edit: toggleFermata },
   join: { icon: Merge, edit: joinNotes },
   rest: { icon: CirclePause, edit: toggleRest },
   delete: { icon: Trash, edit: deleteNote },

@@ -30,6 +30,7 @@ export interface NoteDescription {
   /** The length together with any tied notes. */
   durationTicks: number;
   isSlurred: boolean;
+  hasFermata: boolean;
   /** Such as "doh" and "G4"; null for a rest. */
   pitch: { syllable: string; name: string } | null;
 }
@@ -68,6 +69,7 @@ export function describeNote(
       .slice(firstIndex, lastIndex + 1)
       .reduce((sum, tied) => sum + convertBeatsToTicks(tied.durationBeats), 0),
     isSlurred: part.notes[lastIndex].slur ?? false,
+    hasFermata: part.notes[lastIndex].fermata ?? false,
     pitch: melodicPitch &&
       spelled && {
         syllable: getSpokenSyllable(

@@ -16,6 +16,7 @@ import { IconButton } from '../../ui/IconButton';
 import type { MenuItem } from '../../ui/MenuSheet';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
+import { useKeepAwake } from '../../ui/useKeepAwake';
 import { Collapsible } from './Collapsible';
 import { PlayerDock } from './PlayerDock';
 import { ScoreCard } from './ScoreCard';
@@ -63,6 +64,7 @@ export function ScoreScreen({
   const isPlaying = usePlayerState(player, state => state.isPlaying);
   const [isCollapsed, setIsCollapsed] = useState(false);
   useEffect(() => setIsCollapsed(isPlaying), [isPlaying]);
+  useKeepAwake(isPlaying);
 
   const header = (
     <Header

@@ -38,7 +38,7 @@ export function SheetSuggestions({
       {!sheet.readOnly && uncertainPositions.length > 0 && (
         <ActionButton
           icon={ListChecks}
-          label={t('sheet.checkNotes', { count: uncertainPositions.length })}
+          label={t('editor.checkNext', { count: uncertainPositions.length })}
           onPress={() =>
             navigation.navigate('Edit', {
               sheetId: sheet.id,

@@ -1,8 +1,9 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
 import type { ScorePlayer } from '../../audio/scorePlayer';
 import { usePlayerState } from '../../audio/useScorePlayer';
 import { formatDuration } from '../../i18n/formatDuration';
@@ -33,7 +34,7 @@ interface PlaybackProgressProps {
   barCount: number;
 }
 
-/** Shows the whole length until playback starts, and the elapsed time from then on. */
+/** Shows the whole length until playback starts, and the elapsed time from then on. A tap seeks. */
 export function PlaybackProgress({
   player,
   barCount,
@@ -44,34 +45,50 @@ export function PlaybackProgress({
     player,
     state => state,
   );
+  const [width, setWidth] = useState(1);
+  const tapGesture = useTapGesture({
+    runOnJS: true,
+    onActivate: event => player.seekFraction(event.x / width),
+  });
   const labels = [
     t('sheet.barOfCount', { bar: Math.max(barNumber, 1), barCount }),
     formatDuration(tick === null ? durationSec : elapsedSec),
   ];
   return (
-    <View style={styles.progress}>
-      <ProgressBar
-        fraction={elapsedSec / durationSec}
-        label={t('sheet.progress')}
-      />
-      <View style={styles.labels}>
-        {labels.slice(0, isNarrow ? 1 : 2).map((label, index) => (
-          <Text
-            key={index}
-            variant="caption"
-            color="textSecondary"
-            maxFontScale={FIXED_BAR_FONT_SCALE}
-            numberOfLines={1}
-          >
-            {label}
-          </Text>
-        ))}
+    <GestureDetector gesture={tapGesture}>
+      <View
+        style={styles.progress}
+        onLayout={event => setWidth(event.nativeEvent.layout.width)}
+      >
+        <ProgressBar
+          fraction={elapsedSec / durationSec}
+          label={t('sheet.progress')}
+        />
+        <View style={styles.labels}>
+          {labels.slice(0, isNarrow ? 1 : 2).map((label, index) => (
+            <Text
+              key={index}
+              variant="caption"
+              color="textSecondary"
+              maxFontScale={FIXED_BAR_FONT_SCALE}
+              numberOfLines={1}
+            >
+              {label}
+            </Text>
+          ))}
+        </View>
       </View>
-    </View>
+    </GestureDetector>
   );
 }
 
 const styles = StyleSheet.create({
-  progress: { flex: 1, gap: 6, paddingTop: spacing.xs },
+  progress: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+    gap: 6,
+    paddingTop: spacing.xs,
+  },
   labels: { flexDirection: 'row', justifyContent: 'space-between' },
 });

@@ -25,8 +25,6 @@ export const sheet = {
   versesTitle: 'Words under the notes',
   generatedParts: 'Written by Dohray: {{parts}}',
   addWords: 'Add words',
-  checkNotes_one: 'Check {{count}} note',
-  checkNotes_other: 'Check {{count}} notes',
   playRecording: 'Original',
   playRecordingLabel: 'Play the original recording',
   stopRecording: 'Stop the original recording',

@@ -13,6 +13,19 @@ import { setTempo } from './sheetEdits';
 import { mergeRests, readSounds, type Sound } from './sounds';
 import type { Timed } from './timeline';
 
+export const COMMON_TIME_SIGNATURES = [
+  '2/4',
+  '3/4',
+  '4/4',
+  '6/8',
+  '2/2',
+  '3/2',
+  '4/2',
+  '6/4',
+  '9/8',
+  '12/8',
+];
+
 export function getPickupTicks(score: Score): number {
   const [firstBar] = score.bars;
   return firstBar.number === 0

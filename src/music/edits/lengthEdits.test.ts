@@ -1,6 +1,11 @@
 import { buildScore } from '../testing/buildScore';
 import { convertBeatsToTicks } from '../time';
-import { deleteNote, insertNote, setNoteLength } from './lengthEdits';
+import {
+  deleteNote,
+  insertNote,
+  setNoteLength,
+  toggleDot,
+} from './lengthEdits';
 import { createPosition, formatPart } from './testing/formatPart';
 
 function setLength(score, startBeats, lengthBeats, partName) {
@@ -63,6 +68,15 @@ describe('setNoteLength', () => {
     expect(edited.parts[0].notes[0]).toBe(score.parts[0].notes[0]);
     expect(edited.bars[0]).toBe(score.bars[0]);
   });
+});
+
+test.each([
+  ['C4/2 R*7/2', 'C4*3/4 R*13/4'],
+  ['C4*3 R', 'C4*2 R*2'],
+])('toggleDot turns %s into %s', (source, expected) => {
+  expect(formatPart(toggleDot(buildScore(source), createPosition(0)))).toBe(
+    expected,
+  );
 });
 
 describe('insertNote', () => {

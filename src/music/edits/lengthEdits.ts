@@ -1,6 +1,6 @@
 /** Edits that can move the notes after them. Each returns `score` itself when it cannot apply. */
 import type { Score } from '../score';
-import { getNoteBarSpan, getPulseTicks } from '../time';
+import { convertTicksToBeats, getNoteBarSpan, getPulseTicks } from '../time';
 import { locateNote, type NotePosition } from './position';
 import { resizeScore } from './reflow';
 import {
@@ -17,6 +17,12 @@ import {
   type SoundSelection,
 } from './soundSelection';
 import { locateTick } from './timeline';
+
+const DOT_FACTOR = 1.5;
+
+function isPlainLength(ticks: number): boolean {
+  return Number.isInteger(Math.log2(convertTicksToBeats(ticks)));
+}
 
 function readLines(score: Score, selection: SoundSelection): Sound[][] {
   return score.parts.map(part =>
@@ -83,6 +89,21 @@ export function setNoteLength<S extends Score>(
   return !isChord && deltaTicks < (next?.durationTicks ?? 0)
     ? takeTimeFromNext(score, selection, deltaTicks)
     : resizeScore(score, lines, selection.endTick, deltaTicks);
+}
+
+/** Makes a plain length half as long again, or a dotted length plain. */
+export function toggleDot<S extends Score>(
+  score: S,
+  position: NotePosition,
+): S {
+  const { startTick, endTick } = selectSound(score, position);
+  const ticks = endTick - startTick;
+  if (isPlainLength(ticks)) {
+    return setNoteLength(score, position, Math.round(ticks * DOT_FACTOR));
+  }
+  return isPlainLength(ticks / DOT_FACTOR)
+    ? setNoteLength(score, position, ticks / DOT_FACTOR)
+    : score;
 }
 
 /** Repeats the selected note after itself, for at most one pulse. */

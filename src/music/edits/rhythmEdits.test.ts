@@ -5,6 +5,7 @@ import {
   splitNote,
   toggleRest,
   toggleTie,
+  toggleFermata,
 } from './rhythmEdits';
 import { createPosition, formatPart } from './testing/formatPart';
 
@@ -59,4 +60,17 @@ test.each([
 ])('%s changes nothing', (_name, edit, source) => {
   const score = buildScore(source);
   expect(edit(score, createPosition(0))).toBe(score);
+});
+
+test('a fermata goes on the last of tied notes', () => {
+  expect(formatPart(toggleFermata(buildScore('C4*8'), createPosition(0)))).toBe(
+    'C4*4~ | C4*4^',
+  );
+});
+
+test('a fermata is removed from the whole chord', () => {
+  const score = buildScore({ S: 'E4*4^', B: 'C3*2 G3*2^' });
+  expect(formatPart(toggleFermata(score, createPosition(0, 'S')), 'B')).toBe(
+    'C3*2 G3*2',
+  );
 });

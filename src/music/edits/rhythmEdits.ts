@@ -1,7 +1,7 @@
 /** Edits inside one part that move no other note. Each returns `score` itself when it cannot apply. */
 import { setSyllables } from '../lyrics/syllables';
 import type { Note, Score } from '../score';
-import { TICKS_PER_QUARTER } from '../time';
+import { convertBeatsToTicks, TICKS_PER_QUARTER } from '../time';
 import { locateNote, replaceNotes, type NotePosition } from './position';
 import {
   combineSyllables,
@@ -102,6 +102,39 @@ export function toggleRest<S extends Score>(
   return replaceSounds(score, selection, 1, [
     { ...sound, note: { ...sound.note, midiPitch } },
   ]);
+}
+
+function getEndTicks(note: Note): number {
+  return convertBeatsToTicks(note.beat + note.durationBeats);
+}
+
+/** Adds a fermata to the note, or removes it from every note that ends with this one. */
+export function toggleFermata<S extends Score>(
+  score: S,
+  position: NotePosition,
+): S {
+  const { part, lastIndex } = locateNote(score, position);
+  const note = part.notes[lastIndex];
+  const isAffected = (other: Note): boolean =>
+    note.fermata
+      ? other.fermata === true &&
+        other.bar === note.bar &&
+        getEndTicks(other) === getEndTicks(note)
+      : other === note;
+  const fermata = !note.fermata || undefined;
+  return score.parts
+    .filter(({ notes }) => notes.some(isAffected))
+    .reduce(
+      (edited, affectedPart) =>
+        replaceNotes(
+          edited,
+          affectedPart,
+          affectedPart.notes.map(other =>
+            isAffected(other) ? { ...other, fermata } : other,
+          ),
+        ),
+      score,
+    );
 }
 
 /** Ties the note to the next of the same pitch, or removes its tie. */

@@ -19,6 +19,8 @@ import { Touchable } from '../../../ui/Touchable';
 import { usePreference } from '../../preferences/usePreference';
 import { getPrintedKey } from './dohOptions';
 
+const EN_SPACE = '\u2002';
+
 interface DohOptionProps {
   sheet: Sheet;
   /** A key that the user picked has no confidence. */
@@ -40,6 +42,7 @@ export function DohOption({
   const { t } = useTranslation();
   const [naming] = usePreference('solfaNaming');
   const printedKey = getPrintedKey(sheet, option);
+  const syllables = formatOpeningSyllables(changeDoh(sheet, option), naming);
   return (
     <Card
       isPadded={false}
@@ -55,7 +58,7 @@ export function DohOption({
         <KeyTile musicKey={printedKey} />
         <View style={styles.details}>
           <SolfaLine
-            solfa={formatOpeningSyllables(changeDoh(sheet, option), naming)}
+            solfa={syllables.replaceAll(' ', EN_SPACE)}
             size={17}
             maxFontScale={FIXED_BAR_FONT_SCALE}
           />
