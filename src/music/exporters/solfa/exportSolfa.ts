@@ -1,51 +1,30 @@
 /** Writes the text format of docs/typed-solfa.md. */
-import { CREDIT_PATTERN } from '../../importers/solfa/headings';
 import { EXTRA_VERSES_LABEL } from '../../importers/solfa/words';
-import { getDohName, getOpeningKey, getTonicName } from '../../key';
+import { getOpeningKey } from '../../key';
 import { hasSyllable } from '../../lyrics/syllables';
 import { formatVerse } from '../../lyrics/verseSyntax';
 import { readVerses } from '../../lyrics/verseText';
-import type { Key, Note, Part } from '../../score';
+import type { Note, Part } from '../../score';
 import type { TitledScore } from '../../sheet';
 import { getOctaveShift, type SolfaNaming } from '../../solfa/naming';
 import { createColumns, type Column } from './columns';
+import { formatHeadingLines } from './headingLines';
 
 /** Where no line of words ends, a row stops at the first bar line after this. */
 const MAX_ROW_PULSE_COUNT = 16;
 
-export function formatKeyLine(key: Key): string {
-  const doh = `Doh is ${getDohName(key)}`;
-  return key.mode === 'minor' ? `Lah is ${getTonicName(key)}, ${doh}` : doh;
-}
-
-export function formatTimeLine(timeSig: string): string {
-  return `Time: ${timeSig}`;
-}
-
-function joinLines(lines: (string | false | undefined)[]): string {
-  return lines.filter(Boolean).join('\n');
-}
-
 function formatHeadings(score: TitledScore): string {
   const [topPart] = score.parts;
-  const generatedNames = score.parts
-    .filter(part => part.generated)
-    .map(part => part.name)
-    .join(' ');
-  return joinLines([
-    score.title && `Title: ${score.title}`,
-    score.tune && `Tune: ${score.tune}`,
-    score.metre && `Metre: ${score.metre}`,
-    ...(score.credits ?? []).map(credit =>
-      CREDIT_PATTERN.test(credit) ? credit : `Credit: ${credit}`,
-    ),
-    score.lyricsLang !== 'en' && `Language: ${score.lyricsLang}`,
-    topPart.name === 'melody' && getOctaveShift(topPart) > 0 && 'Voice: low',
-    generatedNames && `Generated: ${generatedNames}`,
-    formatKeyLine(getOpeningKey(score)),
-    formatTimeLine(score.timeSig),
-    `Tempo: ${score.tempoBpm}`,
-  ]);
+  const generatedParts = score.parts.filter(part => part.generated);
+  return formatHeadingLines(
+    {
+      ...score,
+      key: getOpeningKey(score),
+      isLowMelody: topPart.name === 'melody' && getOctaveShift(topPart) > 0,
+      generatedParts: generatedParts.map(part => part.name),
+    },
+    score.credits,
+  );
 }
 
 function startsSystem(system: Column[], { startedBar }: Column): boolean {
@@ -84,11 +63,8 @@ function formatSystem(
     const isClosed = row.trimEnd().endsWith('||');
     return label + (isClosed ? row : row + closingBar).trim();
   });
-  return joinLines([
-    bar?.key && formatKeyLine(bar.key),
-    bar?.timeSig && formatTimeLine(bar.timeSig),
-    ...rows,
-  ]);
+  const changes = formatHeadingLines({ key: bar?.key, timeSig: bar?.timeSig });
+  return [changes, ...rows].filter(Boolean).join('\n');
 }
 
 function formatWords(score: TitledScore): string[] {

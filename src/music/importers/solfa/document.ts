@@ -20,7 +20,8 @@ export interface SolfaDocument extends Words {
 
 export const DEFAULT_KEY = createKeyFromFifths(0, 'major');
 
-function readBlocks(lines: Line[], opening: Headings): Row[][] {
+/** `opening` supplies the key and time of the rows above the first heading. */
+export function readBlocks(lines: Line[], opening: Headings): Row[][] {
   const isSpelledOut = lines.some(
     line => line.kind === 'row' && hasSpelledOutNames(line.text),
   );
@@ -47,11 +48,18 @@ function readBlocks(lines: Line[], opening: Headings): Row[][] {
     .filter(block => block.length > 0);
 }
 
+/** Returns the index of the first line of music or verses, or else `lines.length`. */
+export function findBodyIndex(lines: Line[]): number {
+  const index = lines.findIndex(
+    ({ kind, text }) =>
+      kind === 'row' || kind === 'label' || VERSE_NUMBER_PATTERN.test(text),
+  );
+  return index < 0 ? lines.length : index;
+}
+
 export function readDocument(text: string): SolfaDocument {
   const lines = readLines(text);
-  const bodyIndex = lines.findIndex(
-    line => line.kind === 'row' || VERSE_NUMBER_PATTERN.test(line.text),
-  );
+  const bodyIndex = findBodyIndex(lines);
   // Free text above the music is the title, and then credits.
   const [title, ...freeCredits] = lines
     .slice(0, bodyIndex)

@@ -1,3 +1,4 @@
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../edits/sheetEdits';
 import { getDohPitchClass } from '../../key';
 import { LETTERS_BY_FIFTHS } from '../../pitch';
 import { VOICE_NAMES, type Key, type Mode, type PartName } from '../../score';
@@ -18,8 +19,8 @@ export interface Headings {
   generatedParts?: PartName[];
 }
 
-const MIN_TEMPO_BPM = 20;
-const MAX_TEMPO_BPM = 400;
+/** Longer lines are not signatures, and would make the patterns slow. */
+const MAX_SIGNATURE_LINE_LENGTH = 200;
 const DOH_TO_LAH_FIFTHS = 3;
 
 const FIELD_PATTERN = /^([a-z]+)\s*:\s*(.+)$/i;
@@ -48,6 +49,9 @@ function readKey([, degree, letter, flat, sharp, minor]: string[]): Key {
 
 /** Reads a line that holds only a key, a time signature and a tempo, or some of them. */
 function readSignatures(line: string): Headings | undefined {
+  if (line.length > MAX_SIGNATURE_LINE_LENGTH) {
+    return undefined;
+  }
   const remainder = line.replace(TIME_PATTERN, '').replace(TEMPO_PATTERN, '');
   const keys = [...remainder.matchAll(KEY_PATTERN)].map(readKey);
   const time = TIME_PATTERN.exec(line);
@@ -82,7 +86,7 @@ function readField(name: string, value: string): Headings | undefined {
     case 'credit':
       return { credit: value };
     case 'language':
-      return /^[a-z]{2,3}(-\w+)*$/.test(value)
+      return /^[a-z]{2,3}(-[A-Za-z\d]{1,8}){0,3}$/.test(value)
         ? { lyricsLang: value }
         : undefined;
     case 'voice':

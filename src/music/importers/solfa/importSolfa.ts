@@ -8,7 +8,12 @@ function describeProblem(problem: SolfaProblem): [ImportErrorCode, string] {
     case 'textTooLong':
       return [
         'fileTooLarge',
-        `text exceeds ${MAX_SOLFA_CHARACTERS} characters or the limit on bars or verses`,
+        `text exceeds ${MAX_SOLFA_CHARACTERS} characters or the limit on bars or notes`,
+      ];
+    case 'tooManyWords':
+      return [
+        'tooManyVerses',
+        'words exceed the limit on verses for the notes',
       ];
     case 'noNotes':
       return ['noNotes', 'text has no row of solfa'];
@@ -36,8 +41,9 @@ export function importSolfa(text: string): TitledScore {
     return score;
   }
   const [problem] = problems;
+  const { start, end } = problem.range;
   throw new ImportError(...describeProblem(problem), {
-    line: score && text.slice(0, problem.range.start).split('\n').length,
+    line: end > 0 ? text.slice(0, start).split('\n').length : undefined,
     bar: 'barNumber' in problem ? problem.barNumber : undefined,
   });
 }

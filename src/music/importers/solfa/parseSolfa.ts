@@ -1,26 +1,16 @@
 /** Reads the text format of docs/typed-solfa.md. */
-import { flowVerses } from '../../lyrics/flow';
-import { getVerseCount } from '../../lyrics/syllables';
-import { splitVerse } from '../../lyrics/verseSyntax';
 import type { TitledScore } from '../../sheet';
-import { IMPORT_LIMITS } from '../limits';
 import { readDocument, type SolfaDocument } from './document';
 import type { Headings } from './headings';
-import { createPartNotes, getTypedOctaveShift } from './partNotes';
 import { groupRowsByPart, inferRowLayouts, type RowLayout } from './partRows';
-import type { SolfaProblem } from './problems';
+import type { BarRange, SolfaProblem, WholeTextCode } from './problems';
 import { inferTimeSignatures } from './segments';
-import {
-  createSharedBars,
-  extendEndings,
-  findBarProblems,
-  type WrittenPart,
-} from './sharedBars';
+import { findBarProblems, listBarRanges, type WrittenPart } from './sharedBars';
+import { createScore, exceedsMusicLimits, setVerses } from './typedScore';
 import { readBars } from './writtenBars';
 import { readPulses } from './writtenPulses';
 
 export const MAX_SOLFA_CHARACTERS = 100_000;
-const DEFAULT_TEMPO_BPM = 96;
 
 /** One answer to each question that the text can leave open. */
 export interface SolfaReading {
@@ -34,58 +24,55 @@ export interface SolfaResult {
   /** In text order. Without a score there is at least one. */
   problems: SolfaProblem[];
   headings: Headings;
+  barRanges: BarRange[];
   /** The possible readings, likeliest first. Two entries mean an open question. */
   timeSigs: string[];
   rowLayouts: RowLayout[];
 }
 
-function createScore(
-  { headings, credits, verses, extraVerses }: SolfaDocument,
-  parts: WrittenPart[],
-): TitledScore {
-  const { title = '', tune, metre, lyricsLang = 'en' } = headings;
-  const { key, timeSig } = parts[0].bars[0];
-  const bars = extendEndings(createSharedBars(parts));
-  const score: TitledScore = {
-    title,
-    ...(tune && { tune }),
-    ...(metre && { metre }),
-    ...(credits.length > 0 && { credits }),
-    ...(extraVerses.length > 0 && { extraVerses }),
-    keyTonic: key.tonic,
-    mode: key.mode,
-    keyFifths: key.fifths,
-    keyCandidates: [],
-    timeSig,
-    tempoBpm: headings.tempoBpm ?? DEFAULT_TEMPO_BPM,
-    lyricsLang,
-    bars,
-    parts: parts.map(part => ({
-      name: part.name,
-      generated: headings.generatedParts?.includes(part.name) ?? false,
-      notes: createPartNotes(
-        part.bars,
-        bars,
-        getTypedOctaveShift(part.name, headings.isLowMelody),
-      ),
-    })),
-  };
-  return flowVerses(
-    score,
-    verses.map(verse => splitVerse(verse, lyricsLang)),
-  );
-}
-
-function chooseReading<Value>(possible: Value[], preferred?: Value): Value {
+export function chooseReading<Value>(
+  possible: Value[],
+  preferred?: Value,
+): Value {
   return possible.find(value => value === preferred) ?? possible[0];
 }
 
+function createProblem(code: WholeTextCode): SolfaProblem {
+  return { code, range: { start: 0, end: 0 } };
+}
+
 function createEmptyResult(
-  code: 'textTooLong' | 'noNotes',
-  headings: Headings = {},
+  code: WholeTextCode,
+  headings: Headings,
 ): SolfaResult {
-  const problems = [{ code, range: { start: 0, end: 0 } }];
-  return { problems, headings, timeSigs: [], rowLayouts: [] };
+  const problems = [createProblem(code)];
+  return { problems, headings, barRanges: [], timeSigs: [], rowLayouts: [] };
+}
+
+function createResult(
+  document: SolfaDocument,
+  parts: WrittenPart[],
+  readings: Pick<SolfaResult, 'timeSigs' | 'rowLayouts'>,
+): SolfaResult {
+  const { headings } = document;
+  const music = createScore(document, parts);
+  if (exceedsMusicLimits(music)) {
+    return createEmptyResult('textTooLong', headings);
+  }
+  const score = setVerses(music, document.verses);
+  const problems = [
+    ...document.problems,
+    ...findBarProblems(parts, music.bars),
+    ...(score ? [] : [createProblem('tooManyWords')]),
+  ].sort((a, b) => a.range.start - b.range.start);
+  const isSilent = music.parts.every(part =>
+    part.notes.every(note => note.midiPitch === null),
+  );
+  if (isSilent && problems.length === 0) {
+    return createEmptyResult('noNotes', headings);
+  }
+  const barRanges = listBarRanges(parts, music.bars);
+  return { ...readings, score: score ?? music, problems, headings, barRanges };
 }
 
 /** Never throws. `preferred` applies only where the text leaves the question open. */
@@ -94,7 +81,7 @@ export function parseSolfa(
   preferred: Partial<SolfaReading> = {},
 ): SolfaResult {
   if (text.length > MAX_SOLFA_CHARACTERS) {
-    return createEmptyResult('textTooLong');
+    return createEmptyResult('textTooLong', {});
   }
   const document = readDocument(text);
   const { blocks, headings } = document;
@@ -114,23 +101,5 @@ export function parseSolfa(
     name,
     bars: readBars(pulses, timeSig),
   }));
-  const score = createScore(document, parts);
-  if (
-    score.bars.length > IMPORT_LIMITS.tooManyBars.maximum ||
-    getVerseCount(score) > IMPORT_LIMITS.tooManyVerses.maximum
-  ) {
-    return createEmptyResult('textTooLong', headings);
-  }
-  const problems = [
-    ...document.problems,
-    ...findBarProblems(parts, score.bars),
-  ];
-  const isSilent = score.parts.every(part =>
-    part.notes.every(note => note.midiPitch === null),
-  );
-  if (isSilent && problems.length === 0) {
-    return createEmptyResult('noNotes', headings);
-  }
-  problems.sort((a, b) => a.range.start - b.range.start);
-  return { score, problems, headings, timeSigs, rowLayouts };
+  return createResult(document, parts, { timeSigs, rowLayouts });
 }

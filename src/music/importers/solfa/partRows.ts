@@ -57,6 +57,14 @@ function isHarmony(intervals: number[]): boolean {
   );
 }
 
+/** Tunes repeat their lines, but no part doubles another throughout. */
+function hasRepeatedRow(rows: PulsePitches[]): boolean {
+  const keys = rows.map(row =>
+    row.map(pitch => pitch && getPitchClass(pitch)).join(),
+  );
+  return new Set(keys).size < rows.length;
+}
+
 /** Returns the layouts that the rows allow, likeliest first. */
 export function inferRowLayouts(blocks: Row[][]): RowLayout[] {
   const rowCount = blocks[0].length;
@@ -72,6 +80,7 @@ export function inferRowLayouts(blocks: Row[][]): RowLayout[] {
   }
   const isLikelyParts =
     rowCount === VOICE_NAMES.length &&
+    !pitches.some(hasRepeatedRow) &&
     isHarmony(pitches.flatMap(getVerticalIntervals));
   return isLikelyParts ? ['parts', 'melody'] : ['melody', 'parts'];
 }

@@ -6,21 +6,23 @@ export interface TextRange {
   end: number;
 }
 
-export interface BarLocation {
+/** Where one part's bar stands in the typed text. */
+export interface BarRange {
   partName: PartName;
   barNumber: number;
+  range: TextRange;
 }
 
-/** A mistake in typed solfa, with the text that holds it. */
-export type SolfaProblem = { range: TextRange } & (
-  | { code: 'textTooLong' }
-  | { code: 'noNotes' }
-  | { code: 'unknownHeading'; text: string }
-  | (BarLocation & { code: 'unknownSymbol'; text: string })
-  | (BarLocation & { code: 'partTooShort' })
-  | (BarLocation & {
+export type WholeTextCode = 'textTooLong' | 'tooManyWords' | 'noNotes';
+
+/** A mistake in typed solfa. The range is empty when it concerns the whole text. */
+export type SolfaProblem =
+  | { code: WholeTextCode; range: TextRange }
+  | { code: 'unknownHeading'; range: TextRange; text: string }
+  | (BarRange & { code: 'unknownSymbol'; text: string })
+  | (BarRange & { code: 'partTooShort' })
+  | (BarRange & {
       code: 'wrongBarLength';
       pulseCount: number;
       expectedPulseCount: number;
-    })
-);
+    });

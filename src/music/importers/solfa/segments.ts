@@ -1,11 +1,11 @@
 /** A segment is the pulses between two bar lines or breaks: a bar, or part of one. */
 import { getAccentPeriod } from '../../solfa/pulses';
 import { parseTimeSignature } from '../../time';
+import { DEFAULT_TIME_SIG } from '../signatures';
 import type { WrittenPulse } from './writtenPulses';
 
 export type Segment = WrittenPulse[];
 
-const DEFAULT_TIME_SIG = '4/4';
 const MAX_INFERRED_PULSE_COUNT = 12;
 
 export function splitSegments(pulses: WrittenPulse[]): Segment[] {

@@ -5,7 +5,7 @@ import {
   getFullBarTicks,
   getPulseTicks,
 } from '../../time';
-import type { BarLocation, SolfaProblem } from './problems';
+import type { BarRange, SolfaProblem } from './problems';
 import {
   getBarMarks,
   getBarRange,
@@ -66,9 +66,30 @@ export function extendEndings(bars: Bar[]): Bar[] {
   return extended;
 }
 
+function locateBar(
+  part: WrittenPart,
+  index: number,
+  sharedBars: Bar[],
+): BarRange {
+  return {
+    partName: part.name,
+    barNumber: sharedBars[index].number,
+    range: getBarRange(part.bars[index]),
+  };
+}
+
+export function listBarRanges(
+  parts: WrittenPart[],
+  sharedBars: Bar[],
+): BarRange[] {
+  return parts.flatMap(part =>
+    part.bars.map((_, index) => locateBar(part, index, sharedBars)),
+  );
+}
+
 function findUnknownSymbols(
   bar: WrittenBar,
-  location: BarLocation,
+  location: BarRange,
 ): SolfaProblem[] {
   return bar.pulses
     .flatMap(pulse => pulse.slot.items)
@@ -111,11 +132,7 @@ export function findBarProblems(
 ): SolfaProblem[] {
   return parts.flatMap(part =>
     part.bars.flatMap((bar, index) => {
-      const location = {
-        partName: part.name,
-        barNumber: sharedBars[index].number,
-      };
-      const range = getBarRange(bar);
+      const location = locateBar(part, index, sharedBars);
       const problems = findUnknownSymbols(bar, location);
       const expectedPulseCount = findExpectedPulseCount(parts, part, index);
       if (problems.length > 0) {
@@ -123,10 +140,10 @@ export function findBarProblems(
       }
       if (expectedPulseCount !== undefined) {
         const counts = { pulseCount: bar.pulseCount, expectedPulseCount };
-        return { ...location, ...counts, code: 'wrongBarLength', range };
+        return { ...location, ...counts, code: 'wrongBarLength' };
       }
       const stopsEarly = !part.bars[index + 1] && sharedBars[index + 1];
-      return stopsEarly ? { ...location, code: 'partTooShort', range } : [];
+      return stopsEarly ? { ...location, code: 'partTooShort' } : [];
     }),
   );
 }

@@ -35,7 +35,7 @@ interface TokenRule {
   read: (match: RegExpExecArray, isSpelledOut: boolean) => TokenValue[];
 }
 
-const MAX_OCTAVE_MARKS = 3;
+export const MAX_OCTAVE_MARKS = 3;
 
 const OCTAVE_MARKS: Record<string, number> = {
   "'": 1,

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { BottomSheet } from '../../ui/BottomSheet';
+import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import type { DialogProps } from '../sheet/useDialogs';
+
+const TOPICS = [
+  ['beats', '|d :r !m :f'],
+  ['hold', 'd :- :x'],
+  ['halves', 'd.r :m.,f'],
+  ['triplet', 'd.r.m'],
+  ['octaves', "s, :d'"],
+  ['pickup', ':s |d'],
+  ['slur', '[m.d]'],
+  ['parts', 'S: A: T: B:'],
+  ['words', '1. A-maz-ing'],
+] as const;
+
+export function HelpSheet(dialogProps: DialogProps): ReactElement {
+  const { t } = useTranslation();
+  return (
+    <BottomSheet {...dialogProps} title={t('writeSolfa.help.title')}>
+      {TOPICS.map(([name, example]) => (
+        <View key={name} style={styles.topic}>
+          <Text
+            variant="solfa"
+            color="primary"
+            maxFontScale={FIXED_BAR_FONT_SCALE}
+            style={styles.example}
+          >
+            {example}
+          </Text>
+          <Text variant="caption" style={styles.meaning}>
+            {t(`writeSolfa.help.${name}`)}
+          </Text>
+        </View>
+      ))}
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  topic: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
+  example: { flex: 2 },
+  meaning: { flex: 3 },
+});

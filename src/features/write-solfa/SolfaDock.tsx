@@ -1,0 +1,73 @@
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
+import KeyboardIcon from 'lucide-react-native/icons/keyboard';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import Music2 from 'lucide-react-native/icons/music-2';
+import Undo2 from 'lucide-react-native/icons/undo-2';
+import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { Dock, DockButton, DockRow } from '../../ui/Dock';
+import { spacing } from '../../ui/tokens';
+import { SolfaKeypad } from './SolfaKeypad';
+import { usePaste } from './usePaste';
+import type { SolfaEditor } from './useSolfaEditor';
+
+interface SolfaDockProps {
+  editor: SolfaEditor;
+  /** The solfa keypad is shown in place of the phone's keyboard. */
+  usesKeypad: boolean;
+  onToggleKeypad: () => void;
+  onOpenDialog: (name: 'headings' | 'signs') => void;
+}
+
+export function SolfaDock({
+  editor,
+  usesKeypad,
+  onToggleKeypad,
+  onOpenDialog,
+}: SolfaDockProps): ReactElement {
+  const { t } = useTranslation();
+  const pasteText = usePaste(editor.applyEdit);
+  return (
+    <Dock style={styles.dock}>
+      <DockRow>
+        <DockButton
+          icon={Music2}
+          label={t('writeSolfa.tools.headings')}
+          onPress={() => onOpenDialog('headings')}
+        />
+        <DockButton
+          icon={ListPlus}
+          label={t('writeSolfa.tools.signs')}
+          onPress={() => onOpenDialog('signs')}
+        />
+        <DockButton
+          icon={ClipboardPaste}
+          label={t('writeSolfa.tools.paste')}
+          onPress={pasteText}
+        />
+        <DockButton
+          icon={Undo2}
+          label={t('common.undo')}
+          disabled={!editor.canUndo}
+          onPress={editor.undo}
+        />
+        <DockButton
+          icon={usesKeypad ? KeyboardIcon : Grid3x3}
+          label={t(
+            usesKeypad
+              ? 'writeSolfa.tools.keyboard'
+              : 'writeSolfa.tools.keypad',
+          )}
+          onPress={onToggleKeypad}
+        />
+      </DockRow>
+      {usesKeypad && <SolfaKeypad applyEdit={editor.applyEdit} />}
+    </Dock>
+  );
+}
+
+const styles = StyleSheet.create({
+  dock: { gap: spacing.xs, paddingVertical: spacing.sm },
+});
