@@ -5,7 +5,7 @@ import { readVerses } from '../../src/music/lyrics/verseText';
 import type { Hymn } from '../../src/music/sheet';
 import { encodeMelody, isSameMelody } from './melody';
 import { createHymn } from './setting';
-import { setWords } from './words';
+import { copyMelismas, removeWords, setWords } from './words';
 
 /** Hymn books vary in spelling and single words, so openings are compared loosely. */
 const TEXT_OPENING_LENGTH = 40;
@@ -33,22 +33,40 @@ function isDuplicate(entry: Entry, original: Entry): boolean {
   );
 }
 
-/** Sets our words under a published tune, if they fit it. */
-function setOwnWords(own: Hymn, tune: Hymn): Hymn | undefined {
-  const wordsCredits = own.credits?.filter(line => line.startsWith('Words:'));
-  const credits = [...(wordsCredits ?? []), ...(tune.credits ?? [])];
-  return setWords({ ...tune, credits }, readVerses(own));
+/** One hymn to one named tune, in a form too different for `isSameMelody`. */
+function isVariant({ hymn, opening }: Entry, original: Entry): boolean {
+  return (
+    hasWords(hymn) &&
+    opening === original.opening &&
+    hymn.tune === original.hymn.tune
+  );
+}
+
+/**
+ * Returns `published` with our verses where they fit its notes. Otherwise a
+ * hymn keeps its own verses, and a bare tune is of no use.
+ */
+function adoptSetting(own: Hymn, published: Hymn): Hymn | undefined {
+  if (!hasWords(own)) {
+    return published;
+  }
+  const tune = removeWords(published);
+  const verses = readVerses(own);
+  const setting =
+    setWords(tune, verses) ?? setWords(copyMelismas(tune, own), verses);
+  if (hasWords(published)) {
+    return setting ?? published;
+  }
+  const authors = own.credits?.filter(line => line.startsWith('Words:')) ?? [];
+  const credits = [...authors, ...(published.credits ?? [])];
+  return setting && { ...setting, credits };
 }
 
 /** The result keeps our id, number and headings, whichever setting it has. */
 function preferPublishedSetting(own: Entry, published: Entry[]): Hymn {
   const [setting = own.hymn] = published
     .filter(entry => isDuplicate(entry, own))
-    .flatMap(({ hymn }) =>
-      hasWords(hymn) || !hasWords(own.hymn)
-        ? hymn
-        : setOwnWords(own.hymn, hymn) ?? [],
-    );
+    .flatMap(({ hymn }) => adoptSetting(own.hymn, hymn) ?? []);
   const { id, number, title, tune, metre } = own.hymn;
   return createHymn(id, number, { ...setting, title, tune, metre });
 }
@@ -63,7 +81,11 @@ export function compileHymnbook(edition: Hymn[], published: Hymn[]): Hymn[] {
     .sort((a, b) => Number(hasWords(b.hymn)) - Number(hasWords(a.hymn)));
   const entries: Entry[] = [];
   for (const candidate of candidates) {
-    if (!entries.some(entry => isDuplicate(candidate, entry))) {
+    if (
+      !entries.some(
+        entry => isDuplicate(candidate, entry) || isVariant(candidate, entry),
+      )
+    ) {
       entries.push(candidate);
     }
   }

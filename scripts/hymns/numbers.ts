@@ -7,5 +7,6 @@
 export const FIRST_NUMBERS = {
   openHymnal: 101,
   freeHymnsTexts: 401,
+  editionTunes: 451,
   freeHymnsTunes: 501,
 };

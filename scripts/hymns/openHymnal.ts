@@ -65,7 +65,9 @@ function convertFile(file: SourceFile, index: number): Hymn {
           ? statedCounts
           : firstVerse.map(line => line.length),
       ),
-      credits,
+      credits: credits.map(line =>
+        line.replace(/^copyright/, 'Copyright').replaceAll('`', '’'),
+      ),
       lyricsLang: 'en',
     },
   );

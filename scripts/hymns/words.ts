@@ -4,11 +4,14 @@ import {
   getSlotIndices,
   readSlots,
   writeLineEnds,
+  type SlotText,
 } from '../../src/music/lyrics/slots';
+import { hasSyllable } from '../../src/music/lyrics/syllables';
 import type { Verse } from '../../src/music/lyrics/verseSyntax';
-import type { Part, Score } from '../../src/music/score';
+import type { Note, Part, Score } from '../../src/music/score';
 
 const CAPITAL_PATTERN = /^[^\p{L}]*\p{Lu}/u;
+const PUNCTUATION_PATTERN = /[,.;:!?]['"]*$/;
 
 function removeSyllables(part: Part, keepsLineEnds: boolean): Part {
   const notes = part.notes.map(({ syllable, laterSyllables, ...note }) =>
@@ -22,7 +25,7 @@ export function removeWords<S extends Score>(score: S): S {
   const parts = score.parts.map((part, index) =>
     removeSyllables(part, index === 0),
   );
-  return { ...score, parts };
+  return { ...score, parts, extraVerses: undefined };
 }
 
 /** A part without words shows the melody's, so the bundle stores them once. */
@@ -35,9 +38,19 @@ export function removeCopiedWords<S extends Score>(score: S): S {
   return { ...score, parts };
 }
 
+/** Whether a line can end before `next`: between words, at a capital or after punctuation. */
+function isLineBreak(last?: SlotText, next?: SlotText): boolean {
+  return (
+    last !== undefined &&
+    (next === undefined ||
+      CAPITAL_PATTERN.test(next.syllable) ||
+      PUNCTUATION_PATTERN.test(last.syllable))
+  );
+}
+
 /**
- * Moves the melody's line ends to where `syllableCounts` puts them, for as
- * many lines as the capital letters of the first verse agree.
+ * Moves the melody's line ends to where `syllableCounts` puts them. Unless the
+ * counts add up to the first verse, it stops at the first that its words contradict.
  */
 export function applyMetre<S extends Score>(
   score: S,
@@ -45,11 +58,12 @@ export function applyMetre<S extends Score>(
 ): S {
   const [melody, ...lowerParts] = score.parts;
   const slots = readSlots(melody.notes, 0);
+  const isExact =
+    syllableCounts.reduce((sum, count) => sum + count, 0) === slots.length;
   let lineStart = 0;
   for (const count of syllableCounts) {
     const lineEnd = lineStart + count;
-    const startsLine = CAPITAL_PATTERN.test(slots[lineEnd]?.syllable ?? '');
-    if (!startsLine && lineEnd !== slots.length) {
+    if (!isExact && !isLineBreak(slots[lineEnd - 1], slots[lineEnd])) {
       break;
     }
     slots.slice(lineStart, lineEnd).forEach((slot, index) => {
@@ -71,4 +85,20 @@ export function setWords<S extends Score>(
   return verses[0].flat().length === slotCount
     ? flowVerses(tune, verses)
     : undefined;
+}
+
+/** Slurs each note of the tune's melody on which `model` starts no syllable. */
+export function copyMelismas<S extends Score>(tune: S, model: Score): S {
+  const getPosition = (note: Note): string => `${note.bar} ${note.beat}`;
+  const sungPositions = new Set(
+    model.parts[0].notes.filter(hasSyllable).map(getPosition),
+  );
+  const [melody, ...lowerParts] = tune.parts;
+  const notes = melody.notes.map((note, index) => {
+    const next = melody.notes.at(index + 1);
+    return next?.midiPitch && !note.tie && !sungPositions.has(getPosition(next))
+      ? { ...note, slur: true }
+      : note;
+  });
+  return { ...tune, parts: [{ ...melody, notes }, ...lowerParts] };
 }

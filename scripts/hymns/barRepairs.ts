@@ -4,6 +4,8 @@ import {
   convertBeatsToTicks,
   getBarSpans,
   getFullBarTicks,
+  getPulseTicks,
+  parseTimeSignature,
   type BarSpan,
 } from '../../src/music/time';
 
@@ -50,4 +52,19 @@ export function joinSplitBars<S extends Score>(score: S): S {
     ),
   }));
   return { ...score, bars, parts };
+}
+
+/** Where most bars contradict a score's only time signature, the bars are right. */
+export function correctTimeSignature<S extends Score>(score: S): S {
+  const lengths = score.bars.map(bar => convertBeatsToTicks(bar.durationBeats));
+  const usualTicks = lengths.find(
+    ticks =>
+      lengths.filter(other => other === ticks).length > lengths.length / 2,
+  );
+  const pulseCount = (usualTicks ?? NaN) / getPulseTicks(score.timeSig);
+  if (!Number.isInteger(pulseCount) || score.bars.some(bar => bar.timeSig)) {
+    return score;
+  }
+  const { denominator } = parseTimeSignature(score.timeSig);
+  return { ...score, timeSig: `${pulseCount}/${denominator}` };
 }

@@ -1,0 +1,70 @@
+import { readOpenHymnal } from './openHymnal';
+import { createDirectory, removeDirectories } from './testing/directories';
+
+afterEach(removeDirectories);
+
+function readScore({
+  terms = 'public domain.',
+  metre = '3 5',
+  music = 'C D E F | G A B c |]',
+}) {
+  const abc = `%OHMETRICAL ${metre}
+X: 1
+T: Sing To God
+C: Music: 'Müller' A. Composer, 1800.
+C: copyright: ${terms}
+M: 4/4
+L: 1/4
+K: C
+${music}
+w: 1.~Sing to God, Praise his ho- ly name.
+`;
+  return readOpenHymnal(
+    createDirectory({
+      'Complete/Sing/Sing_To_God-Muller.abc': Buffer.from(abc, 'latin1'),
+    }),
+  );
+}
+
+test('reads the headings of a public-domain score', () => {
+  expect(readScore({}).hymns).toMatchObject([
+    {
+      id: 'sing-to-god-muller',
+      number: 101,
+      title: 'Sing to God',
+      tune: 'Müller',
+      credits: [
+        "Music: 'Müller' A. Composer, 1800.",
+        'Copyright: public domain.',
+      ],
+    },
+  ]);
+});
+
+test('breaks the lines of the words by the stated metre', () => {
+  expect(readScore({}).hymns[0].words).toEqual([
+    'Sing to God,\nPraise his holy name.',
+  ]);
+});
+
+test('derives a missing metre from the syllables', () => {
+  expect(readScore({ metre: '' }).hymns[0].metre).toBe('8');
+});
+
+test('rejoins a bar that is split at a line end', () => {
+  const [hymn] = readScore({ music: 'C D E F | G A B | c |]' }).hymns;
+
+  expect(hymn.bars.map(bar => bar.durationBeats)).toEqual([4, 4]);
+});
+
+test('leaves out a score with any other terms', () => {
+  const terms = 'music and setting public domain. Words: Copyright 2010';
+
+  expect(readScore({ terms }).hymns).toEqual([]);
+});
+
+test('names a file that cannot be imported', () => {
+  expect(readScore({ music: '' }).failures).toEqual([
+    expect.stringContaining('Sing_To_God-Muller.abc'),
+  ]);
+});
