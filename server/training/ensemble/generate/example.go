@@ -1,8 +1,8 @@
 package main
 
 import (
+	"context"
 	"encoding/binary"
-	"io"
 	"math"
 
 	"dohray/server/internal/transcribe/ensemble/features"
@@ -32,23 +32,27 @@ type frameLabels struct {
 	IsOnset [frameCount]bool
 }
 
-func writeExample(writer io.Writer, samples []float32, labels []label) error {
+// arranger adds performers to a scene, and returns one label for each line of the network.
+type arranger func(*scene) []label
+
+func createRecord(ctx context.Context, scene *scene, arrange arranger) ([]byte, error) {
+	labels := arrange(scene)
+	samples, err := scene.record(ctx)
+	if err != nil {
+		return nil, err
+	}
 	spectrogram := features.ComputeSpectrogram(samples)
-	quantised := make([]byte, 0, frameCount*features.FrameSize)
+	record := make([]byte, 0, frameCount*features.FrameSize)
 	for _, frame := range spectrogram.Frames[:frameCount] {
 		for _, value := range frame {
-			quantised = append(quantised, byte(min(value*featureScale+0.5, math.MaxUint8)))
+			record = append(record, byte(min(value*featureScale+0.5, math.MaxUint8)))
 		}
 	}
-	if _, err := writer.Write(quantised); err != nil {
-		return err
+	lines := make([]frameLabels, len(labels))
+	for index, label := range labels {
+		lines[index] = label.rasterise(spectrogram.Tuning)
 	}
-	for _, label := range labels {
-		if err := binary.Write(writer, binary.LittleEndian, label.rasterise(spectrogram.Tuning)); err != nil {
-			return err
-		}
-	}
-	return nil
+	return binary.Append(record, binary.LittleEndian, lines)
 }
 
 func (label label) rasterise(tuning []float64) frameLabels {

@@ -2,13 +2,15 @@
 package main
 
 import (
-	"bufio"
 	"context"
 	"flag"
 	"fmt"
 	"log"
 	"os"
+	"runtime"
 	"slices"
+
+	"golang.org/x/sync/errgroup"
 
 	"dohray/server/internal/transcribe/ensemble/synth"
 	"dohray/server/training/corpus"
@@ -35,7 +37,7 @@ func main() {
 }
 
 func generateTrainingSet(ctx context.Context) error {
-	arrange, isKnown := map[string]func(*scene) []label{"parts": arrangePartsScene, "melody": arrangeMelodyScene}[*task]
+	arrange, isKnown := map[string]arranger{"parts": arrangePartsScene, "melody": arrangeMelodyScene}[*task]
 	if !isKnown {
 		return fmt.Errorf("unknown task %q", *task)
 	}
@@ -48,19 +50,19 @@ func generateTrainingSet(ctx context.Context) error {
 		return err
 	}
 	defer file.Close()
-	writer := bufio.NewWriter(file)
-	for index := range *exampleCount {
-		scene := newScene(synth.NewRandom(*seed, uint64(index)), sources)
-		labels := arrange(scene)
-		samples, err := scene.record(ctx)
-		if err != nil {
-			return fmt.Errorf("record example %d: %w", index, err)
-		}
-		if err := writeExample(writer, samples, labels); err != nil {
-			return fmt.Errorf("write example %d: %w", index, err)
-		}
+	group, ctx := errgroup.WithContext(ctx)
+	group.SetLimit(runtime.GOMAXPROCS(0))
+	for index := 0; index < *exampleCount && ctx.Err() == nil; index++ {
+		group.Go(func() error {
+			record, err := createRecord(ctx, newScene(synth.NewRandom(*seed, uint64(index)), sources), arrange)
+			if err != nil {
+				return fmt.Errorf("create example %d: %w", index, err)
+			}
+			_, err = file.WriteAt(record, int64(index*len(record)))
+			return err
+		})
 	}
-	return writer.Flush()
+	return group.Wait()
 }
 
 // sources is the material that scenes draw from.

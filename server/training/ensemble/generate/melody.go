@@ -13,18 +13,21 @@ func arrangeMelodyScene(scene *scene) []label {
 	random := scene.random
 	var sung, played synth.Line
 	switch kind := random.Float64(); {
-	case kind < 0.36:
+	case kind < 0.32:
 		samples, notes := chooseExcerpt(random, synth.Choose(random, scene.vocals...))
 		scene.addSong(samples, notes)
 		sung = notes
-	case kind < 0.66:
+	case kind < 0.58:
 		samples, notes := synth.Sing(random, scene.composeMelody(random.Uniform(45, 71)), synth.ChooseSoloStyle(random), durationSec)
 		scene.addSong(samples, notes)
 		sung = notes
-	case kind < 0.84:
+	case kind < 0.78:
 		piece := scene.choosePiece()
 		sung = findTopLine(scene.addChoir(reduceVoices(random, piece)))
 		scene.addChoirAccompaniment(piece)
+	case kind < 0.8:
+		scene.addUnpitchedSound(scene.choosePiece())
+		return []label{{}, {}}
 	case kind < 0.94:
 		played = findTopLine(scene.addInstruments(reduceVoices(random, scene.choosePiece())))
 	default:

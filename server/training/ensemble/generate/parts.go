@@ -14,11 +14,14 @@ func arrangePartsScene(scene *scene) []label {
 	piece := scene.choosePiece()
 	reduced := addRests(scene.random, reduceVoices(scene.random, piece))
 	var lines performedLines
-	if scene.random.Bernoulli(0.72) {
+	switch kind := scene.random.Float64(); {
+	case kind < 0.7:
 		lines = scene.addChoir(reduced)
-		scene.addChoirAccompaniment(piece)
-	} else {
+		scene.addChoirAccompaniment(synth.Choose(scene.random, piece, reduced))
+	case kind < 0.975:
 		lines = scene.addInstruments(reduced)
+	default:
+		scene.addUnpitchedSound(piece)
 	}
 	labels := make([]label, len(lines))
 	for voice, line := range lines {
@@ -44,14 +47,15 @@ func (scene *scene) choosePiece() synth.Piece {
 
 // reduceVoices leaves some pieces with one, two or three parts, or with the tune in octaves.
 func reduceVoices(random synth.Random, piece synth.Piece) synth.Piece {
-	if random.Bernoulli(0.78) {
+	if random.Bernoulli(0.77) {
 		return piece
 	}
 	const soprano, alto, tenor, bass = synth.Soprano, synth.Alto, synth.Tenor, synth.Bass
 	lines := piece.Lines
 	piece.Lines = performedLines{}
 	for _, voice := range synth.Choose(random, [][]int{
-		{soprano}, {soprano}, {soprano}, {soprano, alto}, {soprano, alto}, {soprano, tenor}, {soprano, bass}, {tenor, bass},
+		{soprano}, {soprano}, {soprano}, {tenor}, {bass},
+		{soprano, alto}, {soprano, alto}, {soprano, tenor}, {soprano, bass}, {tenor, bass},
 		{soprano, alto, tenor}, {soprano, alto, tenor}, {soprano, alto, tenor}, {soprano, alto, bass}, {soprano, alto, bass},
 	}...) {
 		piece.Lines[voice] = lines[voice]
@@ -68,7 +72,7 @@ func reduceVoices(random synth.Random, piece synth.Piece) synth.Piece {
 
 // addRests silences single voices for a few seconds, as in music with separate entries.
 func addRests(random synth.Random, piece synth.Piece) synth.Piece {
-	probability := synth.Choose(random, 0, 0, 0, 0, 0.3, 0.8)
+	probability := synth.Choose(random, 0, 0, 0, 0.3, 0.7)
 	centreSec := random.Uniform(0, durationSec)
 	for voice, line := range piece.Lines {
 		if random.Bernoulli(probability) {
@@ -83,17 +87,15 @@ func addRests(random synth.Random, piece synth.Piece) synth.Piece {
 
 // addChoir adds unbalanced sections of synthetic singers, or sometimes of the SoundFont's.
 func (scene *scene) addChoir(piece synth.Piece) (lines performedLines) {
+	const levelDB = 5
 	random := scene.random
-	style, imbalanceDB, isSampled := synth.ChooseChoirStyle(random), random.Uniform(1.5, 5.5), random.Bernoulli(0.08)
-	for voice, line := range piece.Lines {
-		var samples []float32
-		if isSampled {
-			samples, lines[voice] = synth.Play(random, line, scene.chooseInstrument(soundbank.ChoirPrograms), synth.ChooseLegatoArticulation(random), durationSec)
-		} else {
-			samples, lines[voice] = synth.Sing(random, line, style, durationSec)
-		}
-		synth.Mix(scene.mix, samples, random.Normal(imbalanceDB)-0.5*float64(voice))
+	var samples []float32
+	if random.Bernoulli(0.08) {
+		samples, lines = synth.PlayAllVoices(random, piece, scene.chooseInstrument(soundbank.ChoirPrograms), synth.ChooseLegatoArticulation(random), durationSec)
+	} else {
+		samples, lines = synth.SingAllVoices(random, piece, synth.ChooseChoirStyle(random), random.Uniform(1.5, 5.5), durationSec)
 	}
+	synth.Mix(scene.mix, samples, levelDB)
 	return lines
 }
 

@@ -87,3 +87,10 @@ func (scene *scene) playDrums(piece synth.Piece) []float32 {
 	}
 	return drums
 }
+
+// addUnpitchedSound adds drums, or nothing but the noise of the room.
+func (scene *scene) addUnpitchedSound(piece synth.Piece) {
+	if scene.random.Bernoulli(0.5) {
+		synth.Mix(scene.mix, scene.playDrums(piece), 0)
+	}
+}

@@ -55,9 +55,9 @@ func ComposeProgression(random Random, doh, beatSec, durationSec float64, chordB
 	if random.Bernoulli(0.1) {
 		centres = Choose(random, mensChoirCentres, womensChoirCentres)
 	}
-	shift := random.Normal(2)
+	shift, spacing := random.Normal(2)-0.7, random.Normal(1)
 	for voice := range centres {
-		centres[voice] += shift + random.Normal(1.7)
+		centres[voice] += shift + spacing*float64(Tenor-voice) + random.Normal(1.4)
 	}
 	piece := Piece{BeatSec: beatSec}
 	pitches := centres

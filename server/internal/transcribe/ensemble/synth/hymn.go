@@ -7,7 +7,8 @@ import (
 	"dohray/server/internal/score"
 )
 
-var voiceNames = [VoiceCount]score.PartName{score.Soprano, score.Alto, score.Tenor, score.Bass}
+// VoiceNames is indexed like Piece.Lines.
+var VoiceNames = [VoiceCount]score.PartName{score.Soprano, score.Alto, score.Tenor, score.Bass}
 
 // ConvertHymn times the parts of a four-part hymn, with a slightly varying tempo and a breath
 // at the end of each line of text. beatSec is the length of a quarter note.
@@ -30,7 +31,7 @@ func ConvertHymn(random Random, hymn score.Score, beatSec float64) Piece {
 			}
 			line = append(line, note)
 		}
-		piece.Lines[slices.Index(voiceNames[:], part.Name)] = line
+		piece.Lines[slices.Index(VoiceNames[:], part.Name)] = line
 	}
 	return piece
 }

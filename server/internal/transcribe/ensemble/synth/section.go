@@ -29,6 +29,7 @@ func ChooseChoirStyle(random Random) Style {
 		Vibrato:     random.LogUniform(0.06, 0.7),
 		Scoop:       random.LogUniform(0.2, 1.2),
 		TextSeed:    random.Uint64(),
+		Diction:     Choose(random, Words, Words, Words, Words, Words, Choose(random, Solfa, La, Vowel, Hum)),
 	}
 }
 

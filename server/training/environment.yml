@@ -1,0 +1,10 @@
+name: dohray-training
+channels:
+  - conda-forge
+dependencies:
+  - python=3.12
+  - pytorch-cpu=2.13
+  - numpy=2.5
+  - fluidsynth
+  - mypy
+  - ruff
