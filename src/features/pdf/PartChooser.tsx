@@ -1,9 +1,14 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PartName } from '../../music/score';
-import { Chip } from '../../ui/Chip';
-import { PART_COLORS } from '../../ui/tokens';
+import { useServices } from '../../services/ServicesContext';
+import { Card } from '../../ui/Card';
+import { ColorDot } from '../../ui/ColorDot';
+import { Icon } from '../../ui/Icon';
+import { Text } from '../../ui/Text';
+import { PART_COLORS, radii, spacing } from '../../ui/tokens';
 
 interface PartChooserProps {
   partNames: readonly PartName[];
@@ -18,6 +23,7 @@ export function PartChooser({
   onChange,
 }: PartChooserProps): ReactElement {
   const { t } = useTranslation();
+  const { haptics } = useServices();
 
   function togglePart(toggledName: PartName): void {
     const nextNames = partNames.filter(name =>
@@ -26,28 +32,47 @@ export function PartChooser({
         : chosenNames.includes(name),
     );
     if (nextNames.length > 0) {
+      haptics.trigger('selection');
       onChange(nextNames);
     }
   }
 
   return (
     <View role="group" aria-label={t('pdf.parts')} style={styles.grid}>
-      {partNames.map(name => (
-        <Chip
-          key={name}
-          role="checkbox"
-          label={t(`common.partName.${name}`)}
-          dotColor={PART_COLORS[name]}
-          isSelected={chosenNames.includes(name)}
-          onPress={() => togglePart(name)}
-          style={styles.chip}
-        />
-      ))}
+      {partNames.map(name => {
+        const isChosen = chosenNames.includes(name);
+        return (
+          <Card
+            key={name}
+            role="checkbox"
+            aria-checked={isChosen}
+            isPadded={false}
+            isSelected={isChosen}
+            onPress={() => togglePart(name)}
+            style={styles.part}
+          >
+            <ColorDot color={PART_COLORS[name]} />
+            <Text variant="label" maxFontScale={1.4} style={styles.name}>
+              {t(`common.partName.${name}`)}
+            </Text>
+            {isChosen && <Icon icon={Check} color="primary" size={18} />}
+          </Card>
+        );
+      })}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  chip: { flexBasis: '40%' },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  part: {
+    flexGrow: 1,
+    flexBasis: '40%',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingHorizontal: spacing.gap,
+    borderRadius: radii.control,
+  },
+  name: { flex: 1 },
 });

@@ -8,8 +8,8 @@ import type { EngravingOptions } from './options';
 import { System } from './System';
 
 /** Line breaks are optimised over about this many systems, and the first ones are kept. */
-const LOOKAHEAD_SYSTEM_COUNT = 6;
-const UNCOMMITTED_SYSTEM_COUNT = 3;
+const LOOKAHEAD_SYSTEM_COUNT = 5;
+const UNCOMMITTED_SYSTEM_COUNT = 2;
 
 /** Systems whose breaks were chosen together, by reading up to `lastBarIndex`. */
 interface Batch {

@@ -10,6 +10,7 @@ import { drawWords } from './words/drawWords';
 const TOP_PADDING = 3;
 const BOTTOM_PADDING = 8;
 const WORD_BOTTOM_PADDING = 2;
+const GAP_WITHOUT_WORDS = 7;
 
 interface GroupPosition {
   staffTop: number;
@@ -21,7 +22,9 @@ function getWordsHeight(columns: Column[]): number {
     (count, { word }) => (word ? Math.max(count, word.lines.length) : count),
     0,
   );
-  return lineCount > 0 ? lineCount * WORD_LINE_HEIGHT + WORD_BOTTOM_PADDING : 0;
+  return lineCount > 0
+    ? lineCount * WORD_LINE_HEIGHT + WORD_BOTTOM_PADDING
+    : GAP_WITHOUT_WORDS;
 }
 
 /**
@@ -69,7 +72,7 @@ export class System implements Block {
     }
     this.wordsTop = groupBottoms[0];
     this.musicBottom = groupBottoms[groupBottoms.length - 1];
-    this.height = y + BOTTOM_PADDING;
+    this.height = y + BOTTOM_PADDING * format.groups.length;
   }
 
   getSpacing(): SpacedSystem {

@@ -4,21 +4,77 @@ import { ColumnPlacer, getClosingWidth, getFirstColumnX } from './spacing';
 
 const LOOSENESS_COST = 100;
 /** A crowded system costs more than a loose one, because its pulses become uneven. */
-const CROWDING_COST = 220;
+const CROWDING_COST = 120;
 const SPLIT_WORD_PENALTY = 4;
 /** For a system that holds only part of a text line together with another line. */
 const MIXED_LINES_PENALTY = 28;
+/** A break is not explored when a later one is cheaper by this much. */
+const PRUNING_MARGIN = 25;
+
+/** A possible system: the index of the column after it, and its cost. */
+interface Candidate {
+  end: number;
+  cost: number;
+}
 
 function getFillCost(fillRatio: number): number {
   const cost = fillRatio > 1 ? CROWDING_COST : LOOSENESS_COST;
   return cost * (fillRatio - 1) * (fillRatio - 1);
 }
 
+/** Returns every system that starts at `columns[start]` and fits. One column always does. */
+function findCandidates(
+  columns: Column[],
+  start: number,
+  format: ScoreFormat,
+  width: number,
+): Candidate[] {
+  const first = columns[start];
+  const firstX = getFirstColumnX(first, format);
+  const tight = new ColumnPlacer(first, firstX, 0);
+  const natural = new ColumnPlacer(first, firstX, 1);
+  const startsWithLine = first.startsTextLine || first.tick === 0;
+  const candidates: Candidate[] = [];
+  let hasInnerLineStart = false;
+  let isInsideWord = first.word?.hasHyphen ?? false;
+  for (let end = start + 1; end < columns.length; end++) {
+    const next = columns[end];
+    const closingWidth = getClosingWidth(next);
+    if (end === start + 1 || tight.getEndX(closingWidth) <= width) {
+      const endsWithLine = next.startsTextLine || end === columns.length - 1;
+      const mixesLines = hasInnerLineStart && !(startsWithLine && endsWithLine);
+      const cost =
+        getFillCost(natural.getEndX(closingWidth) / width) +
+        next.breakPenalty +
+        (mixesLines ? MIXED_LINES_PENALTY : 0) +
+        (isInsideWord || next.extendsWord ? SPLIT_WORD_PENALTY : 0);
+      candidates.push({ end, cost });
+    }
+    tight.place(next);
+    natural.place(next);
+    // A new key has its own heading, so it starts a system.
+    if (tight.x > width || next.previousKey) {
+      break;
+    }
+    hasInnerLineStart ||= next.startsTextLine;
+    isInsideWord = next.word?.hasHyphen ?? isInsideWord;
+  }
+  return candidates;
+}
+
+function hasCheaperLaterBreak(costs: number[], index: number): boolean {
+  for (let later = index + 1; later < costs.length; later++) {
+    if (costs[later] + PRUNING_MARGIN < costs[index]) {
+      return true;
+    }
+  }
+  return false;
+}
+
 /**
- * Chooses the cheapest set of line breaks by dynamic programming, and returns
- * the index in `columns` at which each system ends. The last column only closes
- * the last system. With `isOpenEnded`, more music follows, so the last system
- * may be as short as it likes.
+ * Chooses line breaks by dynamic programming, and returns the index in
+ * `columns` at which each system ends. The last column only closes the last
+ * system. With `isOpenEnded`, more music follows, so that system costs nothing.
  */
 export function findLineBreaks(
   columns: Column[],
@@ -27,47 +83,20 @@ export function findLineBreaks(
   isOpenEnded: boolean,
 ): number[] {
   const lastIndex = columns.length - 1;
-  const costs = columns.map((_, index) => (index === 0 ? 0 : Infinity));
-  const systemStarts = columns.map(() => 0);
-
+  // Both are sparse, and indexed by the columns that some system ends before.
+  const costs = [0];
+  const systemStarts = [0];
   for (let start = 0; start < lastIndex; start++) {
-    const firstX = getFirstColumnX(columns[start], format);
-    const tight = new ColumnPlacer(columns[start], firstX, 0);
-    const natural = new ColumnPlacer(columns[start], firstX, 1);
-    let isInsideWord = columns[start].word?.hasHyphen ?? false;
-    const startsWithLine =
-      columns[start].startsTextLine || columns[start].tick === 0;
-    let hasInnerLineStart = false;
-    for (let end = start + 1; end <= lastIndex; end++) {
-      const column = columns[end];
-      const closingWidth = getClosingWidth(column);
-      if (end > start + 1 && tight.x > width) {
-        break;
+    if (costs[start] === undefined || hasCheaperLaterBreak(costs, start)) {
+      continue;
+    }
+    for (const { end, cost } of findCandidates(columns, start, format, width)) {
+      const totalCost =
+        costs[start] + (isOpenEnded && end === lastIndex ? 0 : cost);
+      if (totalCost < (costs[end] ?? Infinity)) {
+        costs[end] = totalCost;
+        systemStarts[end] = start;
       }
-      if (end === start + 1 || tight.getEndX(closingWidth) <= width) {
-        let cost = costs[start];
-        if (end < lastIndex || !isOpenEnded) {
-          const holdsWholeLines =
-            startsWithLine && (column.startsTextLine || end === lastIndex);
-          cost +=
-            (hasInnerLineStart && !holdsWholeLines ? MIXED_LINES_PENALTY : 0) +
-            getFillCost(natural.getEndX(closingWidth) / width) +
-            column.breakPenalty +
-            (isInsideWord || column.extendsWord ? SPLIT_WORD_PENALTY : 0);
-        }
-        if (cost < costs[end]) {
-          costs[end] = cost;
-          systemStarts[end] = start;
-        }
-      }
-      // A new key has its own heading, so it starts a system.
-      if (column.previousKey) {
-        break;
-      }
-      hasInnerLineStart ||= column.startsTextLine;
-      tight.place(column);
-      natural.place(column);
-      isInsideWord = column.word?.hasHyphen ?? isInsideWord;
     }
   }
 

@@ -8,13 +8,15 @@ import { getWordRightWidth } from './words/drawWords';
 
 /** Room for the part letters, and for the brace that joins several rows. */
 const LABELLED_ROW_INDENT = 13;
-const BRACED_ROWS_INDENT = 19;
+const BRACED_ROWS_INDENT = 20;
 /** Words stay clear of the bracket that joins two staves. */
 const MIN_WORD_X = 9;
-/** A system that needs more stretch than this to fill the width is left short. */
-const MAX_STRETCH = 2.6;
-const MAX_LAST_SYSTEM_STRETCH = 1.8;
+/** A system that fills less than this share of the width is left short. */
+const MIN_JUSTIFIED_FILL = 0.45;
+const MIN_JUSTIFIED_LAST_FILL = 0.65;
 const SHORT_SYSTEM_STRETCH = 1.2;
+/** The last column of a system needs no room for a following mark. */
+const END_TRIM = 2 * MARK_GAP;
 const STRETCH_SEARCH_STEPS = 9;
 /** The share of a gap's spare room that goes between a mark and its note. */
 const MARK_SLACK_SHARE = 0.25;
@@ -51,7 +53,7 @@ export class ColumnPlacer {
     const { rightWidth, idealWidth } = this.column;
     return Math.max(
       this.x + rightWidth + COLUMN_GAP + closingWidth,
-      this.x + idealWidth * this.stretch - 2 * MARK_GAP,
+      this.x + idealWidth * this.stretch - END_TRIM,
       this.wordEdge,
     );
   }
@@ -123,17 +125,19 @@ function placeColumns(
 function justifyColumns(content: SystemContent, width: number): number[] {
   const { columns, nextColumn, format } = content;
   const firstX = getFirstColumnX(columns[0], format);
-  const fitsWidth = (stretch: number): boolean =>
-    placeColumns(content, firstX, stretch)[columns.length] <= width;
   const isLast = nextColumn.tick === nextColumn.span.endTick;
-  let low = 0;
-  let high = isLast ? MAX_LAST_SYSTEM_STRETCH : MAX_STRETCH;
-  if (fitsWidth(high)) {
-    return placeColumns(content, firstX, SHORT_SYSTEM_STRETCH);
+  const minFill = isLast ? MIN_JUSTIFIED_LAST_FILL : MIN_JUSTIFIED_FILL;
+  const shortXs = placeColumns(content, firstX, SHORT_SYSTEM_STRETCH);
+  if (shortXs[columns.length] < minFill * width) {
+    return shortXs;
   }
+  let low = 0;
+  let high =
+    (width + END_TRIM) /
+    columns.reduce((sum, column) => sum + column.idealWidth, 0);
   for (let step = 0; step < STRETCH_SEARCH_STEPS; step++) {
     const middle = (low + high) / 2;
-    if (fitsWidth(middle)) {
+    if (placeColumns(content, firstX, middle)[columns.length] <= width) {
       low = middle;
     } else {
       high = middle;
@@ -170,7 +174,7 @@ export function spaceSystem(
       edgeX = anchorX - offset;
       signs.push({ kind, x: edgeX, column });
     }
-    return edgeX;
+    return Math.max(0, edgeX);
   });
   edgeXs.push(endX);
   if (nextColumn.closingLine) {

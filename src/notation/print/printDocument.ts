@@ -24,7 +24,7 @@ const FOOTER_GAP = 10;
 const PAGE_HEIGHT_TOLERANCE = 2;
 
 /** Points per layout unit. A smaller one is used only when it saves a page of a short piece. */
-const PRINT_SCALES = [0.8, 0.75, 0.7];
+const PRINT_SCALES = [0.8, 0.75, 0.7, 0.65];
 const MAX_REDUCED_PAGE_COUNT = 2;
 
 export interface PrintLayout {

@@ -70,8 +70,11 @@ export function ScorePage(props: ScorePageProps): ReactElement {
     [renderer, colors, emphasisedPart],
   );
   const flow = useScoreFlow(props, pageWidth, renderer.measureText);
-  const { scrollRef, scrollOffset, drawnTop, drawnBottom, revealRange } =
-    useScoreScroll(flow, viewport, props.onScrollDirectionChange);
+  const { scrollRef, scrollOffset, drawnRange, revealRange } = useScoreScroll(
+    flow,
+    viewport,
+    props.onScrollDirectionChange,
+  );
   const cursorPicture = useCursorPicture(
     props.cursorTick,
     flow,
@@ -117,7 +120,7 @@ export function ScorePage(props: ScorePageProps): ReactElement {
     setPinchZoom(null);
   }
 
-  const blocks = flow.getBlocksBetween(drawnTop, drawnBottom);
+  const blocks = flow.getBlocksBetween(drawnRange.top, drawnRange.bottom);
   return (
     <>
       <ScoreCanvas

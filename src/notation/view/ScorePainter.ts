@@ -20,6 +20,7 @@ import type { PlacedSystem } from './ScoreFlow';
 
 const CORNER_RADIUS = 6;
 const OUTLINE_WIDTH = 1.1;
+const MUTED_ALPHA_HEX = 'cc';
 const DASH_INTERVALS = [2.5, 2.5];
 
 export interface ScoreMarks {
@@ -149,7 +150,9 @@ export class ScorePainter {
     if (partName && (tone === 'part' || partName === emphasisedPart)) {
       return colors[PART_COLORS[partName]];
     }
-    const isMuted = tone === 'secondary' || (partName && emphasisedPart);
-    return isMuted ? colors.textSecondary : colors.textPrimary;
+    if (partName && emphasisedPart) {
+      return colors.textSecondary + MUTED_ALPHA_HEX;
+    }
+    return tone === 'secondary' ? colors.textSecondary : colors.textPrimary;
   }
 }

@@ -11,12 +11,16 @@ import {
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import type { ScoreFlow } from './ScoreFlow';
-import { getRevealingOffset, PAGE_PADDING, type Viewport } from './viewport';
+import {
+  DRAW_STEP,
+  getDrawnRange,
+  getRevealingOffset,
+  PAGE_PADDING,
+  type Viewport,
+} from './viewport';
 
 export type ScrollDirection = 'up' | 'down';
 
-/** The drawn range moves in steps of this many points, and extends one step past each edge. */
-const DRAW_STEP = 200;
 /** How far the page must move before its direction counts. */
 const DIRECTION_THRESHOLD = 24;
 /** Scrolling this soon after the view scrolled or resized itself is not the user's. */
@@ -25,9 +29,7 @@ const AUTOMATIC_SCROLL_MS = 600;
 export interface ScoreScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
-  /** The part of the page to draw, in layout units. */
-  drawnTop: number;
-  drawnBottom: number;
+  drawnRange: { top: number; bottom: number };
   /** Scrolls as little as shows the page from `top` to `bottom`. */
   revealRange: (top: number, bottom: number) => void;
 }
@@ -37,7 +39,6 @@ export function useScoreScroll(
   viewport: Viewport,
   onDirectionChange?: (direction: ScrollDirection) => void,
 ): ScoreScroll {
-  const { scale, height } = viewport;
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const scrollOffset = useScrollOffset(scrollRef);
   const isMotionReduced = useReducedMotion();
@@ -68,7 +69,7 @@ export function useScoreScroll(
   );
   useLayoutEffect(() => {
     automaticUntilMs.set(Date.now() + AUTOMATIC_SCROLL_MS);
-  }, [automaticUntilMs, height]);
+  }, [automaticUntilMs, viewport.height]);
 
   const scrollTo = useCallback(
     (y: number, animated: boolean) => {
@@ -112,8 +113,7 @@ export function useScoreScroll(
   return {
     scrollRef,
     scrollOffset,
-    drawnTop: ((step - 1) * DRAW_STEP) / scale,
-    drawnBottom: ((step + 2) * DRAW_STEP + height) / scale,
+    drawnRange: getDrawnRange(step * DRAW_STEP, viewport),
     revealRange,
   };
 }

@@ -14,6 +14,9 @@ const MIN_PHONE_SCALE = 0.86;
 const TABLET_PAGE_WIDTH = 720;
 const MAX_TABLET_SCALE = 1.3;
 
+/** The drawn range moves in steps of this many points. */
+export const DRAW_STEP = 160;
+
 export interface ViewSize {
   width: number;
   height: number;
@@ -76,4 +79,16 @@ export function getRevealingOffset(
 ): number {
   const minOffset = bottom * scale + PAGE_PADDING - height;
   return Math.min(Math.max(offset, minOffset), top * scale + PAGE_PADDING / 2);
+}
+
+/** Returns the part of the page to draw, in layout units: the view, and at least a step past each edge. */
+export function getDrawnRange(
+  offset: number,
+  { scale, height }: Viewport,
+): { top: number; bottom: number } {
+  const step = Math.floor(offset / DRAW_STEP);
+  return {
+    top: ((step - 1) * DRAW_STEP) / scale,
+    bottom: ((step + 2) * DRAW_STEP + height) / scale,
+  };
 }

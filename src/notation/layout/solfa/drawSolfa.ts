@@ -1,7 +1,7 @@
 import type { PartName } from '../../../music/score';
 import type { SolfaName } from '../../../music/solfa/naming';
 import type { PulseMark } from '../../../music/solfa/pulses';
-import { PRIMARY, SECONDARY, type Drawing, type Role } from '../../drawing';
+import { SECONDARY, type Drawing, type Role } from '../../drawing';
 import type { MeasureText, TextFont } from '../../fonts';
 import { drawBarLine, type BarLineExtent } from '../barLines';
 import type { SolfaEntry } from '../column';
@@ -31,7 +31,7 @@ const REGION_PADDING = 3.5;
 const MIN_REGION_WIDTH = 11;
 /** Under a staff, the part's letter stands below the clef. */
 const LABEL_X_UNDER_STAFF = 12;
-const BRACE = { leftX: 10, rightX: 16, thickness: 1.7 };
+const BRACE = { leftX: 9.5, rightX: 16, thickness: 1.5 };
 
 function drawName(
   drawing: Drawing,
@@ -170,7 +170,7 @@ function drawBrace(drawing: Drawing, { top, height }: BarLineExtent): void {
       leftX, middleY,
       leftX + swing + thickness, nearMiddleY, rightX - swing + thickness, nearTipY, rightX, tipY,
       rightX - swing - thickness / 2, nearTipY, leftX + swing - thickness / 2, nearMiddleY, leftX, middleY,
-    ], PRIMARY);
+    ], SECONDARY);
   }
 }
 
