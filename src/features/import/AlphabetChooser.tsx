@@ -59,6 +59,7 @@ export function AlphabetChooser({
               label={t(`importing.review.alphabets.${option}`)}
               isSelected={option === encoding}
               onPress={() => onChoose(option)}
+              style={styles.chip}
             />
           ))}
         </View>
@@ -69,4 +70,5 @@ export function AlphabetChooser({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: { minWidth: '40%' },
 });

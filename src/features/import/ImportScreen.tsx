@@ -17,6 +17,10 @@ export function ImportScreen(): ReactElement {
     useImport(openSheet);
 
   function openSheet(score: TitledScore): void {
+    // A second tap can arrive before the sheet has replaced this screen.
+    if (!navigation.isFocused()) {
+      return;
+    }
     const sheetId = dispatch(createSheet(score, 'import'));
     navigation.dispatch(StackActions.replace('Sheet', { sheetId }));
   }

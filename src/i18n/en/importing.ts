@@ -7,14 +7,13 @@ export const importing = {
     formatsLabel: 'Files that work',
     musicxml: {
       name: 'MusicXML',
-      description:
-        'From MuseScore, Sibelius, Finale and others (.musicxml, .xml, .mxl)',
+      description: 'From MuseScore, Sibelius and others\n.musicxml, .xml, .mxl',
     },
     midi: {
       name: 'MIDI',
-      description: 'From keyboards and hymn websites (.mid, .midi)',
+      description: 'From keyboards and hymn websites\n.mid, .midi',
     },
-    abc: { name: 'ABC', description: 'One tune or a whole collection (.abc)' },
+    abc: { name: 'ABC', description: 'One tune or a whole collection\n.abc' },
     choose: 'Choose a file',
   },
   reading: 'Reading the music…',
@@ -85,6 +84,9 @@ export const importing = {
     unpackedTooLarge: 'The score inside it is larger than {{limit}} MB.',
     nestingTooDeep:
       'It’s more complicated than any score we can read. Try exporting it again.',
+    tooManySymbols:
+      'It’s too long to read. Try one movement or song at a time.',
+    noNotes: 'It has no notes to sing.',
     tooManyNotes:
       'It has more than {{limit}} notes. Try one movement or song at a time.',
     tooManyBars:

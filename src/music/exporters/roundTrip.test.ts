@@ -105,9 +105,17 @@ test('MIDI plays repeats out', () => {
   expect(formatPart(reimportMidi(score))).toBe('C4*4 | D4*4 | C4*4 | E4*4');
 });
 
-test('MIDI keeps a short bar in mid-piece', () => {
-  const { score } = importAbc('C4 | D4 | E | F4 | G4 |');
-  expect(reimportMidi(score).bars).toEqual(score.bars);
+test.each([
+  ['a short bar in mid-piece', 'C4 | D4 | E | F4 | G4 |'],
+  ['a silent first bar', 'z4 | C4 |'],
+  ['a septuplet', '(7:4:7CDEFGAB | c4 |'],
+])('MIDI keeps %s', (_, body) => {
+  const { score } = importAbc(body);
+  expect(formatPart(reimportMidi(score))).toBe(formatPart(score));
+});
+
+test('MIDI keeps a doh that the notes do not suggest', () => {
+  expect(reimportMidi(buildScore('G4*2 F#4*2 G4*4')).keyFifths).toBe(0);
 });
 
 test('a transposed score equals the same music written in the new key', () => {

@@ -4,6 +4,7 @@ export type ImportErrorCode =
   | 'fileTooLarge'
   | 'unpackedTooLarge'
   | 'nestingTooDeep'
+  | 'tooManySymbols'
   | 'tooManyNotes'
   | 'tooManyBars'
   | 'tooManyVoices'

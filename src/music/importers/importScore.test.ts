@@ -111,6 +111,11 @@ test.each([
     'a.mid',
     encodeMidiFile([Array(EXCESSIVE_NOTE_COUNT).fill(buildMidiNotes('C4')[0])]),
   ],
+  [
+    'tooManySymbols',
+    'a.abc',
+    `K:C\n${'.'.repeat(IMPORT_LIMITS.tooManySymbols.maximum)}C`,
+  ],
   ['tooManyBars', 'a.abc', 'K:C\nC99999999'],
   ['tooManyVoices', 'a.abc', `K:C\n${'C&'.repeat(100)}`],
   ['tooManyVerses', 'a.abc', `K:C\nC${'\nw: la'.repeat(21)}`],

@@ -13,6 +13,10 @@ export const IMPORT_LIMITS = {
     unit: 'unpacked bytes',
   },
   nestingTooDeep: { maximum: 32, unit: 'nested elements' },
+  tooManySymbols: {
+    maximum: 600000,
+    unit: 'XML elements, ABC lines or characters in an ABC tune',
+  },
   tooManyNotes: { maximum: 40000, unit: 'notes and rests' },
   tooManyBars: { maximum: 2000, unit: 'bars' },
   tooManyVoices: { maximum: 64, unit: 'voices' },

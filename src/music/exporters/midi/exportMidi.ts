@@ -64,13 +64,14 @@ function createConductorTrack(
     const hasSameTime =
       span.timeSig === previous?.timeSig &&
       span.bar.durationBeats === previous.bar.durationBeats;
-    // A signature on the second bar tells programs that detect pickups where that bar starts.
-    if (!hasSameTime || index === 1) {
+    // Importers distrust signatures that appear only once, which may be a program's defaults.
+    const isSecondBar = index === 1;
+    if (!hasSameTime || isSecondBar) {
       events.push(
         createTimeEvent(span.startTick, getActualTimeSignature(span)),
       );
     }
-    if (span.key !== previous?.key) {
+    if (span.key !== previous?.key || isSecondBar) {
       events.push(createKeyEvent(span.startTick, span.key));
     }
   });

@@ -48,6 +48,7 @@ export class AbcVoice {
   readonly pitches = new PitchResolver();
 
   private timeSig: string | undefined;
+  private openingTimeSig: string | undefined;
   private explicitUnitTicks: number | undefined;
   /** Fractional inside a tuplet, so that rounding errors do not add up. */
   private position = 0;
@@ -71,9 +72,9 @@ export class AbcVoice {
     if (this.explicitUnitTicks) {
       return this.explicitUnitTicks;
     }
-    const timeSig = this.structure.marks.find(mark => mark.timeSig)?.timeSig;
     const isShortBar =
-      getFullBarTicks(timeSig ?? DEFAULT_TIME_SIG) < 0.75 * TICKS_PER_WHOLE;
+      getFullBarTicks(this.openingTimeSig ?? DEFAULT_TIME_SIG) <
+      0.75 * TICKS_PER_WHOLE;
     return TICKS_PER_WHOLE / (isShortBar ? 16 : 8);
   }
 
@@ -83,6 +84,7 @@ export class AbcVoice {
       this.explicitUnitTicks = parseUnitTicks(text);
     } else if (field === 'M') {
       this.timeSig = parseMeter(text);
+      this.openingTimeSig ??= this.timeSig;
       this.addMark({ timeSig: this.timeSig });
     } else {
       this.applyKeyField(text);
@@ -136,7 +138,10 @@ export class AbcVoice {
   }
 
   private addMark(signs: BarSigns, tick = this.tick): void {
-    this.structure.marks.push({ ...signs, tick });
+    assertWithinLimit(
+      'tooManyNotes',
+      this.structure.marks.push({ ...signs, tick }),
+    );
   }
 
   /** Applies the pending decorations to what starts at `startTick`, and returns whether one is a fermata. */
@@ -254,7 +259,10 @@ export class AbcVoice {
 
   private startEnding(passes: number[]): void {
     this.openEnding = { startTick: this.tick, endTick: this.tick, passes };
-    this.structure.endings.push(this.openEnding);
+    assertWithinLimit(
+      'tooManyBars',
+      this.structure.endings.push(this.openEnding),
+    );
   }
 
   private closeBar(): void {

@@ -142,6 +142,10 @@ class TuneReader {
 
 export function parseAbcTune(tune: AbcTune): ParsedScore {
   const lines = [...tune.fileHeader, ...tune.lines];
+  assertWithinLimit(
+    'tooManySymbols',
+    lines.reduce((sum, line) => sum + line.text.length, 0),
+  );
   const reader = new TuneReader();
   for (const line of lines) {
     parseAtLocation({ line: line.lineNumber }, () => reader.readLine(line));

@@ -1,5 +1,6 @@
 import { decodeText, readDeclaredEncoding } from '../decodeText';
 import { ImportError } from '../importError';
+import { assertWithinLimit, IMPORT_LIMITS } from '../limits';
 import { decodeAbcText } from './text';
 
 export interface AbcLine {
@@ -41,7 +42,12 @@ function readLines(source: string): AbcLine[] {
   const lines: AbcLine[] = [];
   let isInTextBlock = false;
   let isAfterBlankLine = false;
-  source.split(/\r\n?|\n/).forEach((rawText, index) => {
+  const rawLines = source.split(
+    /\r\n?|\n/,
+    IMPORT_LIMITS.tooManySymbols.maximum + 1,
+  );
+  assertWithinLimit('tooManySymbols', rawLines.length);
+  rawLines.forEach((rawText, index) => {
     const text = rawText.trim();
     const blockEdge = TEXT_BLOCK_PATTERN.exec(text)?.[1];
     isInTextBlock = blockEdge ? blockEdge === 'begin' : isInTextBlock;

@@ -97,6 +97,19 @@ function listBarlineTicks(changes: TimeSigChange[], endTick: number): number[] {
   return barlineTicks;
 }
 
+/** Sequencers pad a pickup to a whole bar, often after an empty bar for the count-in. */
+function skipLeadingSilence(
+  notes: ParsedNote[],
+  barlineTicks: number[],
+): number {
+  const firstOnsetTick = findMinimum(notes, note => note.startTick).startTick;
+  const barStartTick =
+    barlineTicks.filter(tick => tick <= firstOnsetTick).pop() ?? 0;
+  return (
+    firstOnsetTick - ((firstOnsetTick - barStartTick) % DOWNBEAT_STEP_TICKS)
+  );
+}
+
 /** Bars quantised notes. A file with several time signature events is taken at its word. */
 export function findBarLines(
   notes: ParsedNote[],
@@ -111,16 +124,9 @@ export function findBarLines(
   } else if (stated.length < 2) {
     changes = [inferFirstBar(notes, candidates, stated.length > 0)];
   }
-  const firstOnsetTick = notes.reduce(
-    (tick, note) => Math.min(tick, note.startTick),
-    endTick,
-  );
   const barlineTicks = listBarlineTicks(changes, endTick);
-  const lastSilentBarline =
-    barlineTicks.filter(tick => tick <= firstOnsetTick).pop() ?? 0;
   const startTick =
-    firstOnsetTick -
-    ((firstOnsetTick - lastSilentBarline) % DOWNBEAT_STEP_TICKS);
+    stated.length < 2 ? skipLeadingSilence(notes, barlineTicks) : 0;
   return {
     startTick,
     barlineTicks: barlineTicks.filter(tick => tick > startTick),

@@ -1,9 +1,9 @@
 import { TICKS_PER_QUARTER } from '../../time';
 import { findMinimum, groupBy } from '../../collections';
+import { findWrittenTick, isNearDivision, roundToDivision } from '../noteGrid';
 
-/** Divisions of a quarter note that notation programs write, simplest first. */
-const WRITTEN_DIVISIONS = [1, 2, 4, 3, 8, 6, 16, 12, 5, 7];
-const WRITTEN_TOLERANCE_TICKS = 0.012 * TICKS_PER_QUARTER;
+/** Coarse enough that a player does not hit them by chance. */
+const SEQUENCED_DIVISIONS = [8, 6, 5, 7];
 const MIN_WRITTEN_SHARE = 0.9;
 
 /** Divisions that a player can be told to have meant, with the error in beats that each must save. */
@@ -17,31 +17,17 @@ const PLAYED_DIVISION_COSTS = [
 const COLLISION_COST = 0.1;
 const MIN_CLICK_COHERENCE = 0.5;
 
-export function roundToDivision(tick: number, division: number): number {
-  const stepTicks = TICKS_PER_QUARTER / division;
-  return Math.round(tick / stepTicks) * stepTicks;
-}
-
-function isOnDivision(tick: number, division: number): boolean {
-  return (
-    Math.abs(roundToDivision(tick, division) - tick) <= WRITTEN_TOLERANCE_TICKS
-  );
-}
-
 /** Tells whether a program, not a player, timed these onsets. */
 export function isSequenced(onsetTicks: number[]): boolean {
-  const writtenCount = onsetTicks.filter(
-    tick => isOnDivision(tick, 8) || isOnDivision(tick, 6),
+  const writtenCount = onsetTicks.filter(tick =>
+    SEQUENCED_DIVISIONS.some(division => isNearDivision(tick, division)),
   ).length;
   return writtenCount >= MIN_WRITTEN_SHARE * onsetTicks.length;
 }
 
 /** Removes the error of a tick or two that sequencers add. */
 export function snapSequencedTick(tick: number): number {
-  return roundToDivision(
-    tick,
-    WRITTEN_DIVISIONS.find(division => isOnDivision(tick, division)) ?? 4,
-  );
+  return findWrittenTick(tick) ?? roundToDivision(tick, 4);
 }
 
 /**

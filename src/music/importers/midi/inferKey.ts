@@ -109,11 +109,9 @@ export function resolveKeys(
   const [{ tonic, mode }] = keyCandidates;
   const endTick = getEndTick(notes);
   const keys = statedKeys.filter(change => change.tick < endTick);
-  const signatureCount = new Set(keys.map(change => change.key.fifths)).size;
   if (
-    signatureCount > 1 ||
-    (signatureCount === 1 &&
-      !isContradicted(keys[0].key, { tonic, mode }, shares))
+    keys.length > 1 ||
+    (keys.length === 1 && !isContradicted(keys[0].key, { tonic, mode }, shares))
   ) {
     return { keys, keyCandidates: [] };
   }

@@ -97,7 +97,9 @@ describe('rhythm', () => {
   test('keeps played triplets', () => {
     const melody = 'C4 D4 E4/3 F4/3 G4/3 A4';
     const { score } = importMidi(
-      buildMidiNotes(melody, { getPlayedBeat: addJitter }),
+      buildMidiNotes(melody, {
+        getPlayedBeat: beat => (beat + addJitter(beat)) / 2,
+      }),
     );
     expect(formatPart(score)).toBe(melody);
   });

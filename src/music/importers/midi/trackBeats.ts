@@ -1,7 +1,7 @@
 /** Finds the beat of a performance that ignores the file's tempo, by beam search. */
 
 import { TICKS_PER_QUARTER } from '../../time';
-import { roundToDivision } from './beatGrid';
+import { roundToDivision } from '../noteGrid';
 
 export interface PlayedChord {
   onsetSec: number;

@@ -39,7 +39,7 @@ export class PartReader {
   private position = 0;
   private chordPosition = 0;
 
-  readMeasure(elements: XmlElement[]): Measure {
+  readMeasure(elements: XmlElement[]): void {
     const measure: Measure = {
       ranges: [],
       marks: [],
@@ -59,7 +59,6 @@ export class PartReader {
       );
     }
     measure.fullTicks = getFullBarTicks(this.timeSig);
-    return measure;
   }
 
   /** Returns one track per staff. Call it after the measures have been joined. */

@@ -90,6 +90,14 @@ test.each([
   });
 });
 
+test('a triplet in 256 divisions is made exact', () => {
+  const notes = [85, 85, 86].map(duration => buildXmlNote('C4', duration));
+  const score = importMeasures(
+    `<attributes><divisions>256</divisions></attributes>${notes.join('')}`,
+  );
+  expect(formatPart(score)).toBe('C4/3 C4/3 C4/3');
+});
+
 test('a transposing part is read at sounding pitch', () => {
   const score = importMeasures(
     '<attributes><key><fifths>2</fifths></key>' +

@@ -52,9 +52,11 @@ class ScoreHandler implements XmlHandler {
     const bar = /^\d+$/.test(measureNumber)
       ? Number(measureNumber)
       : part.measures.length + 1;
-    const measure = parseAtLocation({ bar }, () => part.readMeasure(elements));
-    this.noteCount += measure.ranges.length;
+    this.noteCount += elements.filter(
+      element => element.name === 'note',
+    ).length;
     assertWithinLimit('tooManyNotes', this.noteCount);
+    parseAtLocation({ bar }, () => part.readMeasure(elements));
   }
 }
 

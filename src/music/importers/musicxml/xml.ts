@@ -25,6 +25,7 @@ const NO_ATTRIBUTES = {};
 function createParser(handler: XmlHandler): Parser {
   const ancestors: XmlElement[] = [];
   let openElement: XmlElement | undefined;
+  let elementCount = 0;
   const appendText = (rawText: string): void => {
     if (openElement) {
       openElement.rawText += rawText;
@@ -37,6 +38,7 @@ function createParser(handler: XmlHandler): Parser {
         : NO_ATTRIBUTES;
       openElement = { name, attributes, children: [], rawText: '' };
       assertWithinLimit('nestingTooDeep', ancestors.push(openElement));
+      assertWithinLimit('tooManySymbols', ++elementCount);
     })
     .on('text', appendText)
     .on('cdata', text => appendText(text.replace(/&/g, '&amp;')))
@@ -44,8 +46,7 @@ function createParser(handler: XmlHandler): Parser {
       openElement = undefined;
       const element = ancestors.pop();
       if (element && !handler.consumeElement(element, ancestors)) {
-        const siblings = ancestors[ancestors.length - 1]?.children ?? [];
-        assertWithinLimit('tooManyNotes', siblings.push(element));
+        ancestors[ancestors.length - 1]?.children.push(element);
       }
     });
 }

@@ -12,6 +12,7 @@ import {
 import { buildBars, type Barring } from './buildBars';
 import { buildPart } from './buildPart';
 import type { Line } from './chordVoicing';
+import { restoreExactTuplets } from './exactTuplets';
 import { createHeadings, findUnreadableText } from './headings';
 import {
   inferLineEnds,
@@ -150,9 +151,10 @@ function buildScore(
  * one to four tracks to use in place of those that appear to be sung.
  */
 export function reduceScore(
-  parsed: ParsedScore,
+  source: ParsedScore,
   trackIndexes?: number[],
 ): ImportResult {
+  const parsed = restoreExactTuplets(source);
   const tracks = parsed.tracks.map(profileTrack);
   const selection = trackIndexes
     ? {
