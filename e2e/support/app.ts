@@ -121,6 +121,8 @@ export async function setAirplaneMode(
   isEnabled: boolean,
 ): Promise<void> {
   if (isEnabled) {
+    // Chromium counts a page that Playwright serves as public, and would block its calls to loopback.
+    await page.context().grantPermissions(['local-network-access']);
     await page.route('/**', async route =>
       route.fulfill({ response: await route.fetch() }),
     );

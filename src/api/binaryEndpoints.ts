@@ -3,18 +3,19 @@ import { api, type Upload } from './endpoints.generated';
 interface Chunk {
   mediaKey: string;
   chunkIndex: number;
-  bytes: Uint8Array;
+  /** From `files.createRangeBody`. */
+  body: object;
 }
 
-/** React Native cannot build a Blob from bytes, so these endpoints use byte arrays. */
+/** React Native cannot create the Blob that generated endpoints would take. */
 export const binaryApi = api.injectEndpoints({
   endpoints: build => ({
     uploadChunk: build.mutation<Upload, Chunk>({
-      query: ({ mediaKey, chunkIndex, bytes }) => ({
+      query: ({ mediaKey, chunkIndex, body }) => ({
         url: `/media/${mediaKey}/chunks/${chunkIndex}`,
         method: 'PUT',
         headers: { 'Content-Type': 'application/octet-stream' },
-        body: bytes,
+        body,
       }),
     }),
     getSheetRecording: build.mutation<ArrayBuffer, string>({

@@ -17,6 +17,12 @@ export interface Files {
     offset: number,
     byteCount: number,
   ): Promise<Uint8Array>;
+  /** Returns a range as a body for `fetch`. It is valid until the next call. */
+  createRangeBody(
+    path: string,
+    offset: number,
+    byteCount: number,
+  ): Promise<object>;
   /** Creates or replaces the file, and creates its directory. */
   writeFile(path: string, bytes: Uint8Array): Promise<void>;
   /** Overwrites or extends an existing file. `offset` is at most its size. */

@@ -31,6 +31,8 @@ export function createBrowserFiles(): Files {
     readFile: async path => readBytes(await readBlob(path)),
     readRange: async (path, offset, byteCount) =>
       readBytes((await readBlob(path)).slice(offset, offset + byteCount)),
+    createRangeBody: async (path, offset, byteCount) =>
+      (await readBlob(path)).slice(offset, offset + byteCount),
     writeFile: (path, bytes) =>
       writeBlob(path, new Blob([new Uint8Array(bytes)])),
     async writeRange(path, offset, bytes) {

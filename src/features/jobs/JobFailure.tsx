@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Job } from '../../api/endpoints.generated';
 import { useRequest } from '../../api/useRequest';
@@ -11,7 +11,12 @@ import { dismissJob } from '../../sync/transcriptions/jobActions';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { StateView } from '../../ui/StateView';
-import { DiscardDraftSheet } from '../new-sheet/DiscardDraftSheet';
+
+const SOURCE_ROUTES = {
+  mic: 'Record',
+  upload: 'Upload',
+  link: 'Link',
+} as const;
 
 interface JobFailureProps {
   job: Job;
@@ -23,61 +28,59 @@ export function JobFailure({ job, draft }: JobFailureProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const dismissal = useRequest();
-  const [isConfirming, setIsConfirming] = useState(false);
+  const restart = useRequest();
+  const retry = useRequest();
   const { error = 'analysis_failed' } = job;
   const reason = t(`jobs.failures.${error}.message`);
+  const errorMessage = restart.errorMessage ?? retry.errorMessage;
+  const isWorthRetrying = draft !== undefined && error === 'analysis_failed';
 
-  async function discardJob(): Promise<void> {
-    setIsConfirming(false);
+  async function replaceSource(): Promise<void> {
     if (draft) {
       dispatch(discardDraft(draft.id));
     }
     await dispatch(dismissJob(job.id));
     if (navigation.isFocused()) {
+      navigation.dispatch(StackActions.replace(SOURCE_ROUTES[job.source]));
+    }
+  }
+
+  async function closeJob(): Promise<void> {
+    await dispatch(dismissJob(job.id));
+    // With a draft, JobScreen opens Preview instead.
+    if (!draft && navigation.isFocused()) {
       navigation.goBack();
     }
   }
 
   return (
-    <>
-      <StateView
-        icon={TriangleAlert}
-        title={t(`jobs.failures.${error}.title`)}
-        message={job.refunded ? `${reason} ${t('jobs.refunded')}` : reason}
-      >
-        {dismissal.errorMessage !== undefined && (
-          <Banner isError message={dismissal.errorMessage} />
-        )}
-        {draft ? (
-          <>
-            <Button
-              label={t(
-                error === 'no_notes' ? 'jobs.backToRecording' : 'common.retry',
-              )}
-              isBusy={dismissal.isPending}
-              onPress={() => dismissal.run(() => dispatch(dismissJob(job.id)))}
-            />
-            <Button
-              variant="secondary"
-              label={t('newSheet.discard.action')}
-              onPress={() => setIsConfirming(true)}
-            />
-          </>
-        ) : (
+    <StateView
+      icon={TriangleAlert}
+      title={t(`jobs.failures.${error}.title`)}
+      message={job.refunded ? `${reason} ${t('jobs.refunded')}` : reason}
+    >
+      {errorMessage !== undefined && <Banner isError message={errorMessage} />}
+      {isWorthRetrying ? (
+        <Button
+          label={t('common.retry')}
+          isBusy={retry.isPending}
+          onPress={() => retry.run(closeJob)}
+        />
+      ) : (
+        <>
           <Button
-            label={t('common.done')}
-            isBusy={dismissal.isPending}
-            onPress={() => dismissal.run(discardJob)}
+            label={t(`jobs.replaceSource.${job.source}`)}
+            isBusy={restart.isPending}
+            onPress={() => restart.run(replaceSource)}
           />
-        )}
-      </StateView>
-      <DiscardDraftSheet
-        isVisible={isConfirming}
-        source={job.source}
-        onConfirm={() => dismissal.run(discardJob)}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+          <Button
+            variant="secondary"
+            label={t(draft ? 'jobs.keepDraft' : 'common.done')}
+            isBusy={retry.isPending}
+            onPress={() => retry.run(closeJob)}
+          />
+        </>
+      )}
+    </StateView>
   );
 }

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import CircleArrowDown from 'lucide-react-native/icons/circle-arrow-down';
 import Cloud from 'lucide-react-native/icons/cloud';
 import FileMusic from 'lucide-react-native/icons/file-music';
+import History from 'lucide-react-native/icons/history';
 import Link from 'lucide-react-native/icons/link';
 import Mic from 'lucide-react-native/icons/mic';
 import PenLine from 'lucide-react-native/icons/pen-line';
@@ -16,10 +18,10 @@ import { SolfaLine } from '../../notation/SolfaLine';
 import type { SheetEntry } from '../../sync/sheets/sheetEntry';
 import { useAppSelector } from '../../sync/storeHooks';
 import { Card } from '../../ui/Card';
-import { Icon } from '../../ui/Icon';
+import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { KeyTile } from '../../ui/Tile';
-import { spacing } from '../../ui/tokens';
+import { spacing, type ColorName } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
 import { usePreference } from '../preferences/usePreference';
 import { formatSheetDate } from './formatSheetDate';
@@ -34,6 +36,40 @@ const ORIGIN_ICONS = {
   hymn: BookOpen,
   choir: UsersRound,
 };
+
+interface Caption {
+  icon: IconComponent;
+  color: ColorName;
+  details: string[];
+}
+
+/** A lost edit replaces the usual details, so that its author learns of it without opening the sheet. */
+function getCaption(
+  entry: SheetEntry,
+  accountId: string | undefined,
+  t: TFunction,
+): Caption {
+  if (entry.lostVersionId) {
+    return {
+      icon: History,
+      color: 'primary',
+      details: [t('library.notices.lostEditTitle')],
+    };
+  }
+  const origin = isOwnSheet(entry, accountId) ? entry.source : 'choir';
+  const details = [
+    t(
+      entry.isRecoveredCopy
+        ? 'library.row.recovered'
+        : `library.row.sources.${origin}`,
+    ),
+    t('library.row.partCounts', { returnObjects: true })[
+      entry.partNames.length - 1
+    ],
+    formatSheetDate(entry.updatedAt, new Date(), t),
+  ];
+  return { icon: ORIGIN_ICONS[origin], color: 'textSecondary', details };
+}
 
 interface SheetRowProps extends AccessibilityProps {
   entry: SheetEntry;
@@ -54,18 +90,7 @@ export function SheetRow({
   const accountId = useAppSelector(state => state.account?.id);
 
   const title = entry.title || t('library.row.untitled');
-  const origin = isOwnSheet(entry, accountId) ? entry.source : 'choir';
-  const details = [
-    t(
-      entry.isRecoveredCopy
-        ? 'library.row.recovered'
-        : `library.row.sources.${origin}`,
-    ),
-    t('library.row.partCounts', { returnObjects: true })[
-      entry.partNames.length - 1
-    ],
-    formatSheetDate(entry.updatedAt, new Date(), t),
-  ];
+  const { icon, details, color } = getCaption(entry, accountId, t);
   const keyName = `${t(
     `common.tonicSyllable.${entry.key.mode}`,
   )} ${getTonicName(entry.key)}`;
@@ -95,10 +120,10 @@ export function SheetRow({
           solfa={entry.openingSolfa[naming] ?? entry.openingSolfa.standard}
         />
         <View style={styles.details}>
-          <Icon icon={ORIGIN_ICONS[origin]} color="textSecondary" size={14} />
+          <Icon icon={icon} color={color} size={14} />
           <Text
             variant="caption"
-            color="textSecondary"
+            color={color}
             maxFontScale={1.5}
             numberOfLines={lineCount}
             style={styles.texts}

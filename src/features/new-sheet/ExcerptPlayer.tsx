@@ -18,7 +18,7 @@ import type { ExcerptRange } from './excerptRange';
 interface ExcerptPlayerProps {
   fileName: string;
   range: ExcerptRange;
-  /** A take's levels. A file has none, and shows a plain bar. */
+  /** A take's levels. A picked file has none, and shows no waveform. */
   levels?: number[];
 }
 
@@ -48,6 +48,17 @@ export function ExcerptPlayer({
 
   return (
     <View>
+      {levels && (
+        <View style={styles.waveform}>
+          <Waveform
+            height={120}
+            highlightedFraction={isPlaying ? fraction : 1}
+            getBarHeights={barCount =>
+              resampleLevels(levels, barCount).map(getBarHeight)
+            }
+          />
+        </View>
+      )}
       <View style={styles.player}>
         <RoundButton
           size={54}
@@ -58,17 +69,7 @@ export function ExcerptPlayer({
           onPress={isPlaying ? stopPlaying : startPlaying}
         />
         <View style={styles.progress}>
-          {levels ? (
-            <Waveform
-              height={56}
-              highlightedFraction={isPlaying ? fraction : 1}
-              getBarHeights={barCount =>
-                resampleLevels(levels, barCount).map(getBarHeight)
-              }
-            />
-          ) : (
-            <ProgressBar fraction={fraction} label={t('jobs.progress')} />
-          )}
+          <ProgressBar fraction={fraction} label={t('jobs.progress')} />
           <View style={styles.times}>
             <Text variant="caption" color="textSecondary" maxFontScale={1.5}>
               {formatDuration(positionSec)}
@@ -107,6 +108,7 @@ export function ExcerptPlayer({
 }
 
 const styles = StyleSheet.create({
+  waveform: { marginBottom: spacing.gap },
   player: { flexDirection: 'row', alignItems: 'center', gap: spacing.margin },
   progress: { flex: 1, gap: 6 },
   times: { flexDirection: 'row', justifyContent: 'space-between' },

@@ -29,6 +29,7 @@ import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { StateView } from '../../ui/StateView';
+import { ChargeNote } from './ChargeNote';
 import { DiscardDraftSheet } from './DiscardDraftSheet';
 import { DraftForm } from './DraftForm';
 import { ExcerptPlayer } from './ExcerptPlayer';
@@ -40,6 +41,11 @@ function needsRangeChooser({ source, durationSec }: Draft): boolean {
   return (
     source === 'link' || durationSec === null || durationSec > MAX_EXCERPT_SEC
   );
+}
+
+/** Rounds up to a tenth. */
+function getMegabytes({ byteCount = 0 }: Draft): number {
+  return Math.ceil((10 * byteCount) / 2 ** 20) / 10;
 }
 
 function DraftPreview({ draft }: { draft: Draft }): ReactElement {
@@ -65,7 +71,9 @@ function DraftPreview({ draft }: { draft: Draft }): ReactElement {
   const header = (
     <Header
       title={t('newSheet.preview.title')}
-      subtitle={t(`newSheet.preview.sources.${draft.source}`)}
+      subtitle={t(`newSheet.preview.sources.${draft.source}`, {
+        megabytes: getMegabytes(draft),
+      })}
       onBack={navigation.goBack}
       actions={
         <IconButton
@@ -111,6 +119,7 @@ function DraftPreview({ draft }: { draft: Draft }): ReactElement {
         )}
       </Card>
       <DraftForm options={draft} onChange={changeOptions} />
+      <ChargeNote draft={draft} />
       <DiscardDraftSheet
         isVisible={isDiscarding}
         source={draft.source}

@@ -2,7 +2,7 @@ import type { Refusal } from '../../api/endpoints.generated';
 import { refreshAccount } from '../../sync/session/sessionActions';
 import { selectIsOnline } from '../../sync/statusSlice';
 import { useAppStore } from '../../sync/storeHooks';
-import { getRefusal, type Draft } from '../../sync/transcriptions/draft';
+import { getAllowance, type JobKind } from '../../sync/transcriptions/draft';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import type { PaywallReason } from '../paywall/paywallSlice';
 import { usePaywall } from '../paywall/usePaywall';
@@ -11,8 +11,6 @@ const PAYWALL_REASONS: Partial<Record<Refusal, PaywallReason>> = {
   weekly_quota_exhausted: 'quota',
   link_requires_plan: 'link',
 };
-
-type JobKind = Pick<Draft, 'source' | 'forChoir'>;
 
 /**
  * Returns a function that takes the user through sign-in and the paywall, as
@@ -26,7 +24,7 @@ export function useRequireAllowance(): (kind: JobKind) => Promise<boolean> {
 
   function getPaywallReason(kind: JobKind): PaywallReason | undefined {
     const { account } = store.getState();
-    const refusal = account && getRefusal(account, kind);
+    const refusal = account && getAllowance(account, kind).refusal;
     return refusal ? PAYWALL_REASONS[refusal] : undefined;
   }
 

@@ -20,12 +20,19 @@ export function createUploadDraft(
   defaultTitle: string,
 ): AppThunk<Promise<string>> {
   return async (dispatch, _, { files }) => {
+    const byteCount = await files.getByteCount(file.path);
     const durationSec = await readDurationSec(files, file.path);
     const fileName = `${createUuid()}.${getPlayableExtension(file.name)}`;
     await files.moveFile(file.path, getDraftPath(files, fileName));
     const title = getTitle(file.name) || defaultTitle;
     return dispatch(
-      createDraft({ source: 'upload', fileName, title, durationSec }),
+      createDraft({
+        source: 'upload',
+        fileName,
+        title,
+        durationSec,
+        byteCount,
+      }),
     );
   };
 }

@@ -8,11 +8,11 @@ export const auth = {
     },
     learn: {
       title: 'Learn your part',
-      message: 'Hear it loud, slow it down, loop the hard bars.',
+      message: 'Hear it loud, slow it down and loop it.',
     },
     hymns: {
       title: 'Carry the hymnbook',
-      message: 'Hymns in four parts, even with no connection.',
+      message: 'Hymns in four parts, even offline.',
     },
     continueAsGuest: 'Continue without an account',
   },
@@ -38,7 +38,7 @@ export const auth = {
     checking: 'Checking the code…',
     resend: 'Send a new code',
     resendIn:
-      'Not there? Look in your spam folder, or ask for a new code in {{time}}.',
+      'Not there? Look in your spam folder.\nYou can ask for a new code in {{time}}.',
     resent: 'A new code is on its way',
   },
   signOut: {

@@ -26,7 +26,8 @@ export const jobs = {
     pending: '{{step}}: to come',
   },
   advice: {
-    waiting: 'It’s saved on this phone, and will be sent by itself.',
+    waiting:
+      'Your song is saved on this phone. It will be sent as soon as it can be.',
     uploading:
       'You can use the rest of the app. If you close it, sending carries on when you come back.',
     running: 'You can leave this screen. We’ll tell you when it’s ready.',
@@ -58,7 +59,12 @@ export const jobs = {
     },
   },
   refunded: 'It didn’t use up one of your songs.',
-  backToRecording: 'Back to the recording',
+  replaceSource: {
+    mic: 'Record again',
+    upload: 'Choose another file',
+    link: 'Paste another link',
+  },
+  keepDraft: 'Go back to this one',
   backToLibrary: 'Go to Library',
   openSheet: 'Open my sheet',
   cancel: 'Cancel transcription',
@@ -70,7 +76,7 @@ export const jobs = {
     title: 'This sounds like “{{title}}”',
     message: 'The hymnbook has it in four parts.',
     refundMessage:
-      'The hymnbook has it in four parts. Use that instead, and this won’t count as one of your songs.',
+      'Use the hymnbook’s four parts instead, and this song is free.',
     accept: 'Open the hymn',
     decline: 'Keep mine',
     chooseText: 'Which words?',

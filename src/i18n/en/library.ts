@@ -51,7 +51,7 @@ export const library = {
     notDownloaded: 'Not downloaded',
   },
   status: {
-    offline: 'You’re offline. Sheets with a green arrow still open.',
+    offline: 'You’re offline. Downloaded sheets still open.',
     offlineWithChanges:
       'You’re offline. Your changes are saved and will be sent later.',
     syncFailed: 'We couldn’t sync just now. Everything is saved on this phone.',

@@ -27,7 +27,7 @@ export const newSheet = {
     title: 'Ready to transcribe',
     sources: {
       mic: 'Your recording',
-      upload: 'From this phone',
+      upload: '{{megabytes}} MB to send',
       link: 'From a link',
     },
     listen: 'Listen',
@@ -54,6 +54,13 @@ export const newSheet = {
     choirPartsMessage: 'Write soprano, alto, tenor and bass',
     forChoir: 'For the choir',
     forChoirMessage: 'Share the sheet with {{choir}}',
+    charges: {
+      guest: 'Free. You’ll sign in next, with no card.',
+      weekly_one: 'Uses your last free song this week.',
+      weekly_other:
+        'Uses 1 of the {{count}} free songs you have left this week.',
+      credit: 'Uses a song you bought.',
+    },
     transcribe: 'Transcribe',
     offline: 'You’re offline. It will be sent when you’re connected again.',
     kept: 'Kept at the top of your library',

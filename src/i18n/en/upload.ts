@@ -6,11 +6,11 @@ export const upload = {
     'If it’s longer than three minutes, you’ll choose the part to transcribe.',
   document: {
     title: 'Choose a file',
-    message: 'A voice note, an MP3 or any other recording',
+    message: 'A voice note, MP3 or other audio',
   },
   video: {
     title: 'Choose a video',
-    message: 'From your photos. We only use its sound',
+    message: 'From this phone’s gallery',
   },
   reading: 'Getting your file…',
   defaultTitle: 'Uploaded song',

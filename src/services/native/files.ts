@@ -1,15 +1,10 @@
 import * as fs from '@dr.pogodin/react-native-fs';
-import { Buffer } from 'buffer';
+import { fromByteArray, toByteArray } from 'base64-js';
 import type { Files } from '../files';
 
 /** Only the app's own files are here, so that sign-out can empty it. */
 export const CACHE_DIRECTORY = `${fs.CachesDirectoryPath}/dohray`;
-
-function encodeBase64(bytes: Uint8Array): string {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length).toString(
-    'base64',
-  );
-}
+const REQUEST_BODY_PATH = `${CACHE_DIRECTORY}/request-body`;
 
 export async function deletePath(path: string): Promise<void> {
   if (await fs.exists(path)) {
@@ -29,16 +24,22 @@ export function createNativeFiles(): Files {
     cacheDirectory: CACHE_DIRECTORY,
     hasFile: fs.exists,
     getByteCount: async path => (await fs.stat(path)).size,
-    readFile: async path =>
-      Buffer.from(await fs.readFile(path, 'base64'), 'base64'),
+    readFile: async path => toByteArray(await fs.readFile(path, 'base64')),
     readRange: async (path, offset, byteCount) =>
-      Buffer.from(await fs.read(path, byteCount, offset, 'base64'), 'base64'),
+      toByteArray(await fs.read(path, byteCount, offset, 'base64')),
+    // React Native sends a `uri` body natively. Bytes would be converted from and to base64 on the JavaScript thread.
+    async createRangeBody(path, offset, byteCount) {
+      const base64 = await fs.read(path, byteCount, offset, 'base64');
+      await prepareDestination(REQUEST_BODY_PATH);
+      await fs.writeFile(REQUEST_BODY_PATH, base64, 'base64');
+      return { uri: encodeURI(`file://${REQUEST_BODY_PATH}`) };
+    },
     async writeFile(path, bytes) {
       await prepareDestination(path);
-      await fs.writeFile(path, encodeBase64(bytes), 'base64');
+      await fs.writeFile(path, fromByteArray(bytes), 'base64');
     },
     writeRange: (path, offset, bytes) =>
-      fs.write(path, encodeBase64(bytes), offset, 'base64'),
+      fs.write(path, fromByteArray(bytes), offset, 'base64'),
     async moveFile(sourcePath, destinationPath) {
       await prepareDestination(destinationPath);
       await fs.moveFile(sourcePath, destinationPath);

@@ -1,4 +1,4 @@
-import { Buffer } from 'buffer';
+import { toByteArray } from 'base64-js';
 import { Linking } from 'react-native';
 import { AudioManager } from 'react-native-audio-api';
 import AudioRecord from 'react-native-audio-record';
@@ -14,11 +14,6 @@ import { deletePath } from './files';
 /** Android's VOICE_RECOGNITION source has no gain control or noise suppression. */
 const ANDROID_AUDIO_SOURCE = 6;
 
-function decodeSamples(base64: string): Int16Array {
-  const bytes = Buffer.from(base64, 'base64');
-  return new Int16Array(bytes.buffer, bytes.byteOffset, bytes.length / 2);
-}
-
 const openInput: OpenInput = async ({ onSamples, onInterrupted }) => {
   await acquireAudioSession('recording');
   const removeInterruptionListener =
@@ -30,7 +25,9 @@ const openInput: OpenInput = async ({ onSamples, onInterrupted }) => {
     audioSource: ANDROID_AUDIO_SOURCE,
     wavFile: 'capture.wav',
   });
-  AudioRecord.on('data', base64 => onSamples(decodeSamples(base64)));
+  AudioRecord.on('data', base64 =>
+    onSamples(new Int16Array(toByteArray(base64).buffer)),
+  );
   AudioRecord.start();
   return async () => {
     removeInterruptionListener();

@@ -13,6 +13,9 @@ export function createMemoryFiles(
     return bytes;
   }
 
+  const readRange: Files['readRange'] = async (path, offset, byteCount) =>
+    getBytes(path).subarray(offset, offset + byteCount);
+
   return {
     contents,
     documentDirectory: '/documents',
@@ -20,8 +23,8 @@ export function createMemoryFiles(
     hasFile: async path => contents.has(path),
     getByteCount: async path => getBytes(path).length,
     readFile: async path => getBytes(path),
-    readRange: async (path, offset, byteCount) =>
-      getBytes(path).subarray(offset, offset + byteCount),
+    readRange,
+    createRangeBody: readRange,
     async writeFile(path, bytes) {
       contents.set(path, bytes);
     },

@@ -13,6 +13,7 @@ export function setSheetShared(
     await dispatch(pushSheet(sheetId));
     const { shareSheet, unshareSheet } = api.endpoints;
     await dispatch(callApi(isShared ? shareSheet : unshareSheet, sheetId));
-    await dispatch(syncSheets());
+    // The change has been made, so a failure to fetch it is left to the background sync.
+    await Promise.allSettled([dispatch(syncSheets())]);
   };
 }

@@ -1,8 +1,8 @@
 import type {
   Account,
+  Allowance,
   JobSource,
   NewJob,
-  Refusal,
 } from '../../api/endpoints.generated';
 import type { AppErrorCode } from '../../api/errors';
 import { hyphenateText } from '../../music/lyrics/verseSyntax';
@@ -28,6 +28,8 @@ export interface DraftMedia {
   sourceUrl?: string;
   /** Null when the file or site does not state it. */
   durationSec: number | null;
+  /** The size of a picked file. */
+  byteCount?: number;
   /** A take's loudness over time, each from 0 to 1. */
   levels?: number[];
 }
@@ -64,13 +66,15 @@ export function createJobRequest(draft: Draft): NewJob {
   };
 }
 
-/** Returns the code with which the server would refuse the draft's job, if any. */
-export function getRefusal(
+export type JobKind = Pick<Draft, 'source' | 'forChoir'>;
+
+/** Returns how the server would charge such a job, or why it would refuse it. */
+export function getAllowance(
   { allowances }: Account,
-  { source, forChoir }: Pick<Draft, 'source' | 'forChoir'>,
-): Refusal | undefined {
+  { source, forChoir }: JobKind,
+): Allowance {
   if (source === 'link') {
-    return (forChoir ? allowances.choirLink : allowances.link).refusal;
+    return forChoir ? allowances.choirLink : allowances.link;
   }
-  return (forChoir ? allowances.choirRecording : allowances.recording).refusal;
+  return forChoir ? allowances.choirRecording : allowances.recording;
 }

@@ -9,8 +9,8 @@ import { changeStatus } from '../statusSlice';
 import { flushLibrary } from '../storage/persistence';
 import {
   createJobRequest,
+  getAllowance,
   getDraftPath,
-  getRefusal,
   type Draft,
 } from './draft';
 import { receiveJob } from './jobActions';
@@ -40,7 +40,7 @@ function checkUpload(draft: Draft, path: string): AppThunk<Promise<void>> {
     if (!(await files.hasFile(path))) {
       throw new AppError('recording_missing', `Draft ${draft.id} has no file`);
     }
-    const refusal = getRefusal(await dispatch(refreshAccount()), draft);
+    const { refusal } = getAllowance(await dispatch(refreshAccount()), draft);
     if (refusal) {
       throw new AppError(
         refusal,
@@ -72,7 +72,7 @@ function uploadFile(
         return;
       }
       const offset = chunkIndex * chunkSizeBytes;
-      const bytes = await files.readRange(
+      const body = await files.createRangeBody(
         path,
         offset,
         Math.min(chunkSizeBytes, sizeBytes - offset),
@@ -81,7 +81,7 @@ function uploadFile(
         callApi(binaryApi.endpoints.uploadChunk, {
           mediaKey,
           chunkIndex,
-          bytes,
+          body,
         }),
       );
     }
