@@ -42,9 +42,7 @@ export function SwitchRow({
       }}
       trailing={
         <View style={[styles.track, value && styles.activeTrack]}>
-          <Animated.View
-            style={[styles.thumb, value && styles.activeThumb, thumbPosition]}
-          />
+          <Animated.View style={[styles.thumb, thumbPosition]} />
         </View>
       }
     />
@@ -63,7 +61,7 @@ const useStyles = createThemedStyles(colors => ({
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: radii.pill,
-    backgroundColor: colors.textSecondary,
+    backgroundColor: 'white',
+    boxShadow: '0 1px 3px rgba(0, 0, 0, 0.35)',
   },
-  activeThumb: { backgroundColor: 'white' },
 }));
