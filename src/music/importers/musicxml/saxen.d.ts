@@ -1,18 +1,17 @@
 declare module 'saxen' {
-  export class Parser {
-    on(
-      event: 'openTag',
-      listener: (
-        name: string,
-        getAttributes: () => Record<string, string>,
-      ) => void,
-    ): this;
-    on(event: 'closeTag', listener: () => void): this;
-    on(event: 'text' | 'cdata', listener: (text: string) => void): this;
+  interface ParserEvents {
+    openTag(name: string, getAttributes: () => Record<string, string>): void;
+    closeTag(): void;
+    text(rawText: string): void;
+    cdata(text: string): void;
     /** `line` is zero-based and relative to the chunk being written. */
-    on(
-      event: 'error',
-      listener: (error: Error, getContext: () => { line: number }) => void,
+    error(error: Error, getContext: () => { line: number }): void;
+  }
+
+  export class Parser {
+    on<Name extends keyof ParserEvents>(
+      name: Name,
+      listener: ParserEvents[Name],
     ): this;
     write(chunk: string): this;
     end(): void;

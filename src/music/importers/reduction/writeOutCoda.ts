@@ -1,4 +1,4 @@
-import type { Bar, Note, Score } from '../../score';
+import type { Bar, Score } from '../../score';
 import { getBarSpans, type BarSpan } from '../../time';
 import { groupBy } from '../../collections';
 import { assertWithinLimit } from '../limits';
