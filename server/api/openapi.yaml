@@ -126,10 +126,26 @@ paths:
   /auth/social/{provider}/callback:
     parameters:
       - $ref: '#/components/parameters/Provider'
+    get:
+      operationId: receiveSocialRedirect
+      tags: [external]
+      summary: Google's response
+      security: []
+      parameters:
+        - name: state
+          in: query
+          required: true
+          schema: { type: string, maxLength: 200 }
+        - name: code
+          in: query
+          schema: { type: string, maxLength: 2048 }
+      responses:
+        '303': { $ref: '#/components/responses/Redirect' }
+        default: { $ref: '#/components/responses/Failure' }
     post:
       operationId: receiveSocialCallback
       tags: [external]
-      summary: The provider's `form_post` response
+      summary: Apple's response
       security: []
       requestBody:
         required: true

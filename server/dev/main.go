@@ -18,6 +18,7 @@ import (
 	"github.com/wneessen/go-mail"
 	"golang.org/x/sync/errgroup"
 
+	"dohray/server/dev/localdb"
 	"dohray/server/dev/standin"
 	"dohray/server/internal/app"
 	"dohray/server/internal/auth"
@@ -30,8 +31,8 @@ import (
 var defaultEnvironment = map[string]string{
 	"LISTEN_ADDRESS":  "127.0.0.1:8080",
 	"SESSION_SECRET":  "a secret for development, and for nothing else",
-	"DATABASE_URL":    "postgres://127.0.0.1:5432/dohray_dev",
-	"REDIS_URL":       "redis://127.0.0.1:6379",
+	"DATABASE_URL":    localdb.DefaultDatabaseURL,
+	"REDIS_URL":       localdb.DefaultRedisURL,
 	"REDIS_NAMESPACE": "dohray-dev",
 	"MEDIA_DIRECTORY": "../.data/media",
 	"SMTP_HOST":       "127.0.0.1",
@@ -64,11 +65,11 @@ func runServer(useCannedJobs bool) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	if err := createDatabaseIfMissing(ctx, settings.DatabaseURL); err != nil {
+	if err := localdb.CreateIfMissing(ctx, settings.DatabaseURL); err != nil {
 		return err
 	}
 	analyser := &standin.Analyser{}
-	externals, err := createExternals(settings)
+	externals, err := createExternals(ctx, settings)
 	if err != nil {
 		return err
 	}
@@ -105,8 +106,8 @@ func parseSettings() (config.Config, error) {
 	return config.Parse(environment)
 }
 
-func createExternals(settings config.Config) (app.Externals, error) {
-	externals, err := app.NewExternals(settings)
+func createExternals(ctx context.Context, settings config.Config) (app.Externals, error) {
+	externals, err := app.NewExternals(ctx, settings)
 	if err != nil {
 		return app.Externals{}, err
 	}

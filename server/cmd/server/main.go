@@ -45,7 +45,7 @@ func runServer(role string) error {
 	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
 	defer stop()
 
-	externals, err := app.NewExternals(settings)
+	externals, err := app.NewExternals(ctx, settings)
 	if err != nil {
 		return err
 	}

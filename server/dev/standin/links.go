@@ -5,9 +5,7 @@ import (
 	"strings"
 
 	"dohray/server/internal/apierror"
-	"dohray/server/internal/audio"
 	"dohray/server/internal/link"
-	"dohray/server/internal/transcribe/singer"
 )
 
 // A link that contains sampleMarker is never fetched.
@@ -47,11 +45,7 @@ func (l Links) DownloadAudio(ctx context.Context, url, outputPath string) error 
 		return l.Real.DownloadAudio(ctx, url, outputPath)
 	case strings.Contains(url, privateMarker), strings.Contains(url, removedMarker):
 		return errUnreadable
+	default:
+		return WriteSinging(ctx, outputPath, sampleDurationSec)
 	}
-	verse := singer.SingCarefully(cannedSoprano, cannedTempoBPM)
-	samples := make([]float32, sampleDurationSec*audio.SampleRate)
-	for offset := 0; offset < len(samples); offset += len(verse) {
-		copy(samples[offset:], verse)
-	}
-	return audio.WriteFile(ctx, outputPath, samples, "-f", "wav")
 }

@@ -50,7 +50,13 @@ func CreateScore(hasFourParts bool) score.Score {
 	}
 }
 
-// WriteSinging writes the canned melody, sung for about ten seconds, as a WAV file.
-func WriteSinging(ctx context.Context, path string) error {
-	return audio.WriteFile(ctx, path, singer.SingCarefully(cannedSoprano, cannedTempoBPM), "-f", "wav")
+// WriteSinging writes a WAV file in which the canned melody, which lasts about
+// eleven seconds, is sung again and again.
+func WriteSinging(ctx context.Context, path string, durationSec int) error {
+	verse := singer.SingCarefully(cannedSoprano, cannedTempoBPM)
+	samples := make([]float32, durationSec*audio.SampleRate)
+	for offset := 0; offset < len(samples); offset += len(verse) + audio.SampleRate {
+		copy(samples[offset:], verse)
+	}
+	return audio.WriteFile(ctx, path, samples, "-f", "wav")
 }

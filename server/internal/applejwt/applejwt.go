@@ -24,7 +24,7 @@ type Signer struct {
 // NewSigner parses the key's .p8 file.
 func NewSigner(key config.AppleKey) (Signer, error) {
 	if key.IssuerID == "" || key.KeyID == "" {
-		return Signer{}, errors.New("KEY_FILE also needs ISSUER_ID and KEY_ID")
+		return Signer{}, errors.New("ISSUER_ID and KEY_ID must be set")
 	}
 	privateKey, err := jwt.ParseECPrivateKeyFromPEM([]byte(key.PEM))
 	if err != nil {

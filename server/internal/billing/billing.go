@@ -26,6 +26,8 @@ const (
 const (
 	kindSubscription = "sub"
 	kindSong         = "song"
+
+	storeTimeout = 20 * time.Second
 )
 
 var errClaimed = apierror.New(apierror.PurchaseClaimed, "the purchase belongs to another account")
@@ -42,8 +44,8 @@ type Transaction struct {
 	// ID stays the same across a subscription's renewals.
 	ID        string
 	ProductID string
-	// BuyerID is the account that the app named when buying, or uuid.Nil.
-	BuyerID     uuid.UUID
+	// BuyerID is the account id that the app gave to the store, if any.
+	BuyerID     string
 	PurchasedAt time.Time
 	// ExpiresAt is zero for a song.
 	ExpiresAt time.Time
@@ -99,10 +101,22 @@ func (s *Service) GrantPurchase(ctx context.Context, userID uuid.UUID, receipt R
 		}
 		return s.applyTransaction(ctx, receipt.Store, transaction)
 	})
-	if err != nil || transaction.Acknowledge == nil {
+	if err != nil {
 		return err
 	}
-	return transaction.Acknowledge(context.WithoutCancel(ctx))
+	return acknowledgeTransaction(context.WithoutCancel(ctx), transaction)
+}
+
+func acknowledgeTransaction(ctx context.Context, transaction Transaction) error {
+	if transaction.Acknowledge == nil {
+		return nil
+	}
+	ctx, cancel := context.WithTimeout(ctx, storeTimeout)
+	defer cancel()
+	if err := transaction.Acknowledge(ctx); err != nil {
+		return apierror.Wrap(apierror.StoreUnavailable, "the purchase is granted but not acknowledged; send it again", err)
+	}
+	return nil
 }
 
 func (s *Service) fetchTransaction(ctx context.Context, receipt Receipt) (Transaction, error) {
@@ -110,6 +124,8 @@ func (s *Service) fetchTransaction(ctx context.Context, receipt Receipt) (Transa
 	if !isConfigured {
 		return Transaction{}, apierror.New(apierror.StoreUnavailable, "the server has no credentials for store %q", receipt.Store)
 	}
+	ctx, cancel := context.WithTimeout(ctx, storeTimeout)
+	defer cancel()
 	transaction, err := store.FetchTransaction(ctx, receipt.ProductID, receipt.StoreTxID)
 	// A subscription may have moved to the other plan since the receipt was issued.
 	if err == nil && getKind(transaction.ProductID) != getKind(receipt.ProductID) {
@@ -120,9 +136,10 @@ func (s *Service) fetchTransaction(ctx context.Context, receipt Receipt) (Transa
 
 // checkBuyer refuses a transaction that was made for another existing account.
 func (s *Service) checkBuyer(ctx context.Context, userID uuid.UUID, transaction Transaction) error {
+	buyerID, _ := uuid.Parse(transaction.BuyerID) // An absent or malformed id matches no user.
 	var otherBuyerCount int64
 	err := s.DB.Query(ctx).Table("users").
-		Where("id = ? AND id <> ? AND deletion_requested_at IS NULL", transaction.BuyerID, userID).Count(&otherBuyerCount).Error
+		Where("id = ? AND id <> ? AND deletion_requested_at IS NULL", buyerID, userID).Count(&otherBuyerCount).Error
 	if err == nil && otherBuyerCount > 0 {
 		return errClaimed
 	}

@@ -93,8 +93,8 @@ func (s *Service) refreshPurchase(ctx context.Context, receipt Receipt) error {
 	if err != nil {
 		return err
 	}
-	if err := s.applyTransaction(ctx, receipt.Store, transaction); err != nil || transaction.Acknowledge == nil {
+	if err := s.applyTransaction(ctx, receipt.Store, transaction); err != nil {
 		return err
 	}
-	return transaction.Acknowledge(ctx)
+	return acknowledgeTransaction(ctx, transaction)
 }

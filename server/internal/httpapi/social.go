@@ -18,6 +18,13 @@ func (s *Server) StartSocialSignIn(ctx context.Context, request StartSocialSignI
 	return RedirectResponse{Headers: RedirectResponseHeaders{Location: location}}, err
 }
 
+// ReceiveSocialRedirect implements GET /auth/social/{provider}/callback.
+func (s *Server) ReceiveSocialRedirect(ctx context.Context, request ReceiveSocialRedirectRequestObject) (ReceiveSocialRedirectResponseObject, error) {
+	callback := social.Callback{State: request.Params.State, Code: request.Params.Code}
+	location, err := s.Social.ReceiveCallback(ctx, request.Provider, callback)
+	return RedirectResponse{Headers: RedirectResponseHeaders{Location: location}}, err
+}
+
 // ReceiveSocialCallback implements POST /auth/social/{provider}/callback.
 func (s *Server) ReceiveSocialCallback(ctx context.Context, request ReceiveSocialCallbackRequestObject) (ReceiveSocialCallbackResponseObject, error) {
 	callback := social.Callback{State: request.Body.State, Code: request.Body.Code, UserJSON: request.Body.User}

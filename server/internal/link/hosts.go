@@ -42,7 +42,17 @@ func ParseHosts(hostsJSON string) (Hosts, error) {
 	if err := json.Unmarshal([]byte(cmp.Or(hostsJSON, defaultHostsJSON)), &hosts); err != nil {
 		return nil, fmt.Errorf("parse LINK_HOSTS_FILE: %w", err)
 	}
+	for _, host := range hosts {
+		if len(host.Domains) == 0 || len(host.Extractors) == 0 || slices.ContainsFunc(host.Extractors, isUnrestrictedExtractor) {
+			return nil, fmt.Errorf("link host %q needs domains, and extractors other than generic, default and all", host.Name)
+		}
+	}
 	return hosts, nil
+}
+
+// isUnrestrictedExtractor reports whether the name makes yt-dlp read any page.
+func isUnrestrictedExtractor(name string) bool {
+	return slices.Contains([]string{"generic", "default", "all"}, strings.ToLower(name))
 }
 
 // FindHost returns the allowed site of a link, without fetching anything.

@@ -25,12 +25,12 @@ const sendTimeout = 10 * time.Second
 // ErrUnregistered means that a device token will never work again.
 var ErrUnregistered = errors.New("the device token is no longer registered")
 
-// Notice is a notification. SheetID is empty when the job failed.
+// Notice is a notification.
 type Notice struct {
-	Title   string `json:"title"`
-	Body    string `json:"body"`
-	JobID   string `json:"jobId"`
-	SheetID string `json:"sheetId,omitempty"`
+	Title string
+	Body  string
+	// Data tells the app what to open: jobId, and sheetId if the job is done.
+	Data map[string]string
 }
 
 // Sender delivers notices on one platform.
@@ -94,13 +94,12 @@ func composeNotice(finished job.Job) Notice {
 		return Notice{
 			Title: "We couldn't write that one down",
 			Body:  fmt.Sprintf("“%s” didn't use one of your songs. Tap to see why.", finished.Request.Title),
-			JobID: finished.ID.String(),
+			Data:  map[string]string{"jobId": finished.ID.String()},
 		}
 	}
 	return Notice{
-		Title:   "Your sheet is ready",
-		Body:    fmt.Sprintf("Tap to read “%s”.", finished.Request.Title),
-		JobID:   finished.ID.String(),
-		SheetID: finished.SheetID.String(),
+		Title: "Your sheet is ready",
+		Body:  fmt.Sprintf("Tap to read “%s”.", finished.Request.Title),
+		Data:  map[string]string{"jobId": finished.ID.String(), "sheetId": finished.SheetID.String()},
 	}
 }

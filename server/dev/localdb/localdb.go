@@ -1,4 +1,5 @@
-package main
+// Package localdb finds the PostgreSQL and Redis servers of development and tests.
+package localdb
 
 import (
 	"context"
@@ -8,7 +9,14 @@ import (
 	"github.com/jackc/pgx/v5"
 )
 
-func createDatabaseIfMissing(ctx context.Context, databaseURL string) error {
+// The defaults of DATABASE_URL and REDIS_URL.
+const (
+	DefaultDatabaseURL = "postgres://127.0.0.1:5432/dohray_dev"
+	DefaultRedisURL    = "redis://127.0.0.1:6379"
+)
+
+// CreateIfMissing creates the database that databaseURL names.
+func CreateIfMissing(ctx context.Context, databaseURL string) error {
 	settings, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return fmt.Errorf("DATABASE_URL: %w", err)
