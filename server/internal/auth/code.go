@@ -5,6 +5,7 @@ import (
 	"crypto/hmac"
 	"crypto/rand"
 	"crypto/sha256"
+	"errors"
 	"fmt"
 	"math/big"
 	"time"
@@ -62,7 +63,8 @@ func (c *Codes) Send(ctx context.Context, email string) error {
 	// A code that was mailed must work even if the client has disconnected.
 	ctx = context.WithoutCancel(ctx)
 	if err := c.Mailer.SendCode(ctx, email, code); err != nil {
-		return apierror.Wrap(apierror.MailUnavailable, "the code could not be sent", err)
+		refundErr := c.Limiter.RefundRequest(ctx, codesPerEmail, email)
+		return apierror.Wrap(apierror.MailUnavailable, "the code could not be sent", errors.Join(err, refundErr))
 	}
 	stored := signInCode{Email: email, CodeHash: c.hashCode(email, code), ExpiresAt: c.Now().Add(CodeLifetime)}
 	return c.DB.Query(ctx).Clauses(clause.OnConflict{UpdateAll: true}).Create(&stored).Error

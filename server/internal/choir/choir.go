@@ -87,7 +87,7 @@ func (s *Service) GetRoster(ctx context.Context, userID uuid.UUID) (Roster, erro
 // Create starts a choir, unless the user already directs one.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, name string) error {
 	return s.DB.Transact(ctx, func(ctx context.Context) error {
-		if err := s.Quota.LockUser(ctx, userID); err != nil {
+		if err := s.DB.LockUser(ctx, userID); err != nil {
 			return err
 		}
 		status, err := s.Quota.GetStatus(ctx, userID)

@@ -47,6 +47,11 @@ func (db *DB) Transact(ctx context.Context, run func(ctx context.Context) error)
 	return nil
 }
 
+// LockUser serialises the checks of a user's limits until the transaction ends.
+func (db *DB) LockUser(ctx context.Context, userID uuid.UUID) error {
+	return db.Query(ctx).Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error
+}
+
 // RunAfterCommit calls hook when the transaction of ctx commits, or at once if
 // there is none. A client that disconnects does not cancel the hook.
 func RunAfterCommit(ctx context.Context, hook func(context.Context)) {

@@ -31,7 +31,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, request Request)
 	}
 	var job Job
 	err := s.DB.Transact(ctx, func(ctx context.Context) (err error) {
-		if err := s.Quota.LockUser(ctx, userID); err != nil {
+		if err := s.DB.LockUser(ctx, userID); err != nil {
 			return err
 		}
 		if job, err = s.Get(ctx, userID, request.ID); apierror.HasCode(err, apierror.NotFound) {

@@ -37,9 +37,6 @@ func (u Upload) CountChunks() int {
 
 // StartUpload creates the upload, or returns the progress of an existing one.
 func (s *Service) StartUpload(ctx context.Context, userID, key uuid.UUID, sizeBytes int64) (Upload, error) {
-	if err := s.checkPendingLimits(ctx, userID, key, sizeBytes); err != nil {
-		return Upload{}, err
-	}
 	created := mediaFile{
 		ID:        uuid.New(),
 		UserID:    userID,
@@ -47,7 +44,13 @@ func (s *Service) StartUpload(ctx context.Context, userID, key uuid.UUID, sizeBy
 		SizeBytes: sizeBytes,
 		ExpiresAt: new(s.Now().Add(uploadIdleLifetime)),
 	}
-	if err := s.DB.Query(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&created).Error; err != nil {
+	err := s.DB.Transact(ctx, func(ctx context.Context) error {
+		if err := s.checkPendingLimits(ctx, userID, key, sizeBytes); err != nil {
+			return err
+		}
+		return s.DB.Query(ctx).Clauses(clause.OnConflict{DoNothing: true}).Create(&created).Error
+	})
+	if err != nil {
 		return Upload{}, fmt.Errorf("create upload: %w", err)
 	}
 	file, err := s.renewUpload(ctx, userID, key)
@@ -116,6 +119,9 @@ func (s *Service) renewUpload(ctx context.Context, userID, key uuid.UUID) (media
 }
 
 func (s *Service) checkPendingLimits(ctx context.Context, userID, key uuid.UUID, sizeBytes int64) error {
+	if err := s.DB.LockUser(ctx, userID); err != nil {
+		return err
+	}
 	var others struct{ FileCount, TotalBytes int64 }
 	err := s.selectFiles(ctx).Select("count(*) AS file_count, coalesce(sum(size_bytes), 0) AS total_bytes").
 		Where("user_id = ? AND upload_key <> ?", userID, key).Scan(&others).Error

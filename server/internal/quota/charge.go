@@ -18,13 +18,8 @@ type charge struct {
 	WeekEnd time.Time
 }
 
-// LockUser serialises the user's charges until the transaction ends.
-func (s *Service) LockUser(ctx context.Context, userID uuid.UUID) error {
-	return s.DB.Query(ctx).Exec("SELECT FROM users WHERE id = ? FOR NO KEY UPDATE", userID).Error
-}
-
 // ChargeJob records the job's charge, or returns the refusal. The transaction
-// must hold LockUser.
+// must hold DB.LockUser.
 func (s *Service) ChargeJob(ctx context.Context, userID, jobID uuid.UUID, kind JobKind) (Source, error) {
 	status, err := s.GetStatus(ctx, userID)
 	if err != nil {
@@ -81,7 +76,7 @@ func (s *Service) CheckHarmony(ctx context.Context, use HarmonyUse) (Source, err
 func (s *Service) ChargeHarmony(ctx context.Context, use HarmonyUse) (Source, error) {
 	var source Source
 	err := s.DB.Transact(ctx, func(ctx context.Context) (err error) {
-		if err := s.LockUser(ctx, use.UserID); err != nil {
+		if err := s.DB.LockUser(ctx, use.UserID); err != nil {
 			return err
 		}
 		if source, err = s.CheckHarmony(ctx, use); err != nil || source != SourceTrial {

@@ -34,8 +34,7 @@ func NewLimiter(client *redis.Client, namespace string) *Limiter {
 // CountRequest counts one request by subject, and fails when the rule is exceeded.
 // It also fails when Redis is unreachable, because the rules guard against guessing.
 func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) error {
-	key := fmt.Sprintf("%s:%s:%x", l.namespace, rule.Name, sha256.Sum256([]byte(subject)))
-	result, err := l.limiter.Allow(ctx, key, redis_rate.Limit{Rate: rule.Count, Burst: rule.Count, Period: rule.Period})
+	result, err := l.addCost(ctx, rule, subject, 1)
 	if err != nil {
 		return apierror.Wrap(apierror.Unavailable, "the rate limiter is unavailable", err)
 	}
@@ -44,4 +43,15 @@ func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) e
 			rule.Name, result.RetryAfter.Round(time.Second))
 	}
 	return nil
+}
+
+// RefundRequest undoes CountRequest for a request that the server failed to serve.
+func (l *Limiter) RefundRequest(ctx context.Context, rule Rule, subject string) error {
+	_, err := l.addCost(ctx, rule, subject, -1)
+	return err
+}
+
+func (l *Limiter) addCost(ctx context.Context, rule Rule, subject string, cost int) (*redis_rate.Result, error) {
+	key := fmt.Sprintf("%s:%s:%x", l.namespace, rule.Name, sha256.Sum256([]byte(subject)))
+	return l.limiter.AllowN(ctx, key, redis_rate.Limit{Rate: rule.Count, Burst: rule.Count, Period: rule.Period}, cost)
 }

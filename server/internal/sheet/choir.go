@@ -41,9 +41,11 @@ func (s *Service) RevokeChoirSheets(ctx context.Context, choirID, userID uuid.UU
 			continue
 		}
 		if isChoirActive {
-			if err := s.giveCopyToChoir(ctx, choirID, shared.ID); err != nil {
+			copyID, err := s.giveCopyToChoir(ctx, choirID, shared.ID)
+			if err != nil {
 				return err
 			}
+			revokedIDs = append(revokedIDs, copyID)
 		}
 		if err := s.withdrawSheet(ctx, shared); err != nil {
 			return err
@@ -102,12 +104,12 @@ func (s *Service) lockChoirSheets(ctx context.Context, choirID uuid.UUID) ([]sha
 	return sheets, s.lockLibraries(ctx, userIDs)
 }
 
-func (s *Service) giveCopyToChoir(ctx context.Context, choirID, sheetID uuid.UUID) error {
+func (s *Service) giveCopyToChoir(ctx context.Context, choirID, sheetID uuid.UUID) (uuid.UUID, error) {
 	copyID, err := s.copySheet(ctx, sheetID, false)
 	if err != nil {
-		return err
+		return uuid.Nil, err
 	}
-	return s.grantToChoir(ctx, choirID, copyID)
+	return copyID, s.grantToChoir(ctx, choirID, copyID)
 }
 
 // copySheet creates a row with the sheet's content and choir, but without its
