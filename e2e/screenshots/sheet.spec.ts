@@ -1,11 +1,11 @@
-import { openApp, openSheet } from '../support/app';
-import { expect, pressButton, test } from '../support/fixtures';
+import { openApp, openSheet, setAirplaneMode } from '../support/app';
+import { expect, openTab, pressButton, test } from '../support/fixtures';
 import { buildHymnSheet, buildTranscribedSheet } from '../support/sampleSheets';
+import { findInScore, showSheet } from '../support/score';
+import { createSession, storeSheet } from '../support/server';
 
 test('a four-part sheet', async ({ page, captureScreen }) => {
-  const sheet = buildHymnSheet();
-  await openApp(page, { sheets: [sheet] });
-  await openSheet(page, sheet.title);
+  await showSheet(page, buildHymnSheet());
   await page.getByRole('group', { name: 'Doh is G' }).waitFor();
   await captureScreen('sheet');
 
@@ -31,9 +31,7 @@ test('a four-part sheet', async ({ page, captureScreen }) => {
 });
 
 test('correcting a sheet', async ({ page, captureScreen }) => {
-  const sheet = buildHymnSheet();
-  await openApp(page, { sheets: [sheet] });
-  await openSheet(page, sheet.title);
+  await showSheet(page, buildHymnSheet());
   await pressButton(page, 'Edit');
   await pressButton(page, 'Next note');
   await captureScreen('edit');
@@ -42,9 +40,7 @@ test('correcting a sheet', async ({ page, captureScreen }) => {
 });
 
 test('a new transcription', async ({ page, captureScreen }) => {
-  const sheet = buildTranscribedSheet({ hasRecording: true });
-  await openApp(page, { sheets: [sheet] });
-  await openSheet(page, sheet.title);
+  await showSheet(page, buildTranscribedSheet({ hasRecording: true }));
   await expect(page.getByText('60%')).toBeVisible();
   await captureScreen('doh-chooser');
   await pressButton(page, 'Choose another key');
@@ -68,5 +64,41 @@ test('a new transcription', async ({ page, captureScreen }) => {
   await page
     .getByRole('textbox', { name: 'Verses' })
     .fill('Ẹ fi ọpẹ́ f’Ólúwa,\nỌlọ́run Ẹ̀mí Mímọ́ wa');
+  await findInScore(page, 'Words:').waitFor();
   await captureScreen('words');
+});
+
+test('a hymn', async ({ page, captureScreen }) => {
+  await openApp(page);
+  await openTab(page, 'Hymns');
+  await openSheet(page, 'Abide with me');
+  await findInScore(page, 'Doh is').waitFor();
+  await captureScreen('sheet-hymn');
+  await pressButton(page, 'Verse 1');
+  await captureScreen('sheet-verses');
+});
+
+test('harmonising a melody', async ({ page, captureScreen }) => {
+  await showSheet(
+    page,
+    buildTranscribedSheet({ keyConfirmed: true }),
+    await createSession(),
+  );
+  await pressButton(page, 'Harmonise');
+  await captureScreen('harmonise-trial');
+  await pressButton(page, 'Write the parts');
+  await page.getByText('Written by Dohray').waitFor();
+  await captureScreen('sheet-harmonised');
+});
+
+test('a sheet that is not on the phone', async ({ page, captureScreen }) => {
+  const session = await createSession();
+  const sheet = buildHymnSheet();
+  await storeSheet(session, sheet);
+  await openApp(page, { session });
+  await page.getByText(sheet.title).waitFor();
+  await setAirplaneMode(page, true);
+  await openSheet(page, sheet.title);
+  await page.getByText('Not on this phone yet').waitFor();
+  await captureScreen('sheet-offline');
 });

@@ -25,10 +25,11 @@ import { DetailsSheet } from './DetailsSheet';
 import { EditableSheetLoader } from './EditableSheetLoader';
 import { EditPanel } from './EditPanel';
 import { ReviewRow } from './ReviewRow';
+import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useNoteEditor, type NoteEditor } from './useNoteEditor';
 import { useSheetEditor } from './useSheetEditor';
 
-const SIDE_PANEL_WIDTH = 350;
+const SIDE_PANEL_WIDTH = 364;
 
 type EditParams = {
   sheetId: string;
@@ -47,7 +48,13 @@ function EditHeader({
   const navigation = useNavigation();
   const { undo, redo, canUndo, canRedo } = useSheetEditor(editor.sheet.id);
   const isPlaying = usePlayerState(player, state => state.isPlaying);
+  const { isNarrow } = useBreakpoints();
   const { partName, note, beat } = editor.selection;
+  const part = t(`common.partName.${partName}`);
+  const location = t(
+    note.bar === 0 ? 'editor.pickupLocation' : 'editor.location',
+    { part, bar: note.bar, beat },
+  );
 
   function togglePlayback(): void {
     if (isPlaying) {
@@ -61,14 +68,7 @@ function EditHeader({
   return (
     <Header
       title={t('editor.title')}
-      subtitle={t(
-        note.bar === 0 ? 'editor.pickupLocation' : 'editor.location',
-        {
-          part: t(`common.partName.${partName}`),
-          bar: note.bar,
-          beat,
-        },
-      )}
+      subtitle={isNarrow ? part : location}
       onBack={navigation.goBack}
       actions={
         <>
@@ -111,6 +111,7 @@ function SheetEditorView({
   });
   const isPlaying = usePlayerState(player, state => state.isPlaying);
   const dialogs = useDialogs<'details'>();
+  const isKeyboardVisible = useIsKeyboardVisible();
   const hasSidePanel = isShort && isWide;
   const panel = (
     <EditPanel editor={editor} onOpenDetails={() => dialogs.open('details')} />
@@ -120,14 +121,18 @@ function SheetEditorView({
       <Screen
         isWide
         isScrollable={false}
-        header={<EditHeader editor={editor} player={player} />}
+        header={
+          !(isShort && isKeyboardVisible) && (
+            <EditHeader editor={editor} player={player} />
+          )
+        }
         footer={
           !hasSidePanel && <View style={styles.bottomPanel}>{panel}</View>
         }
       >
         <View style={styles.columns}>
           <View style={styles.music}>
-            <ReviewRow editor={editor} />
+            {!isKeyboardVisible && <ReviewRow editor={editor} />}
             <ScoreCard
               score={sheet}
               verseIndex={editor.verseIndex}

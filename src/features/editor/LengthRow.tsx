@@ -42,5 +42,5 @@ export function LengthRow({ editor }: { editor: NoteEditor }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.xs },
-  chip: { paddingHorizontal: 0 },
+  chip: { flexBasis: 0, paddingHorizontal: 0 },
 });

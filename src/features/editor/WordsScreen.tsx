@@ -5,15 +5,10 @@ import {
   type StaticScreenProps,
 } from '@react-navigation/native';
 import Languages from 'lucide-react-native/icons/languages';
-import {
-  useDeferredValue,
-  useMemo,
-  useRef,
-  useState,
-  type ReactElement,
-} from 'react';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDebounce } from 'use-debounce';
 import type { Sheet } from '../../music/sheet';
 import { Button } from '../../ui/Button';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
@@ -30,6 +25,8 @@ import { useSheetEditor } from './useSheetEditor';
 import { VersesField } from './VersesField';
 import { applyWordsDraft, readWordsDraft } from './wordsDraft';
 
+const PREVIEW_DELAY_MS = 150;
+
 function WordsEditor({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -42,7 +39,7 @@ function WordsEditor({ sheet }: { sheet: Sheet }): ReactElement {
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isSaved = useRef(false);
   const languageName = useLanguageName(draft.lang);
-  const previewedDraft = useDeferredValue(draft);
+  const [previewedDraft] = useDebounce(draft, PREVIEW_DELAY_MS);
   const preview = useMemo(
     () => applyWordsDraft(sheet, previewedDraft),
     [sheet, previewedDraft],
@@ -77,6 +74,7 @@ function WordsEditor({ sheet }: { sheet: Sheet }): ReactElement {
       }
     />
   );
+  const hasRoomForBars = !(isKeyboardVisible && isShort);
   const hidesPreview = isKeyboardVisible && !isWide;
   const footer = hidesPreview ? (
     <Button
@@ -96,7 +94,12 @@ function WordsEditor({ sheet }: { sheet: Sheet }): ReactElement {
 
   return (
     <>
-      <Screen isWide isScrollable={false} header={header} footer={footer}>
+      <Screen
+        isWide
+        isScrollable={false}
+        header={hasRoomForBars && header}
+        footer={hasRoomForBars && footer}
+      >
         <View style={[styles.panes, isWide && styles.columns]}>
           <VersesField
             text={draft.text}

@@ -1,4 +1,4 @@
-import type { ThunkAction, UnknownAction } from '@reduxjs/toolkit';
+import { freeze, type ThunkAction, type UnknownAction } from '@reduxjs/toolkit';
 import type { Sheet } from '../../music/sheet';
 import type { DataContext, DataState } from '../../sync/dataStore';
 import { saveSheet } from '../../sync/sheets/sheetActions';
@@ -38,6 +38,8 @@ export function editSheet(
     if (fields.length === 0) {
       return null;
     }
+    // Immer would otherwise visit every note that the edit moved.
+    after.parts.forEach(part => freeze(part));
     dispatch(saveSheet(after));
     dispatch(recordEdit({ before, after, fields, mergeKey }));
     return after;

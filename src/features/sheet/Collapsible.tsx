@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import Animated, {
   useAnimatedStyle,
   withTiming,
@@ -12,7 +12,7 @@ interface CollapsibleProps {
   children: ReactNode;
 }
 
-/** Slides its content up out of view, and gives the space to what follows. */
+/** Slides its content out of view. Tall content scrolls, so it never takes all the space. */
 export function Collapsible({
   isCollapsed,
   children,
@@ -23,14 +23,20 @@ export function Collapsible({
     opacity: withTiming(isCollapsed ? 0 : 1, { duration: DURATION_MS }),
   }));
   return (
-    <View aria-hidden={isCollapsed} style={styles.clip}>
+    <ScrollView
+      aria-hidden={isCollapsed}
+      alwaysBounceVertical={false}
+      style={styles.viewport}
+    >
       <Animated.View style={slide}>
         <View onLayout={event => setHeight(event.nativeEvent.layout.height)}>
           {children}
         </View>
       </Animated.View>
-    </View>
+    </ScrollView>
   );
 }
 
-const styles = StyleSheet.create({ clip: { overflow: 'hidden' } });
+const styles = StyleSheet.create({
+  viewport: { flexGrow: 0, maxHeight: '65%' },
+});

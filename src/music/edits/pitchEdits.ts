@@ -1,3 +1,4 @@
+import { replaceFields } from '../replaceFields';
 import type { Key, Note, Score } from '../score';
 import { getDegree } from '../spelling';
 import { getNoteBarSpan } from '../time';
@@ -36,7 +37,9 @@ function changeTiedNotes<S extends Score>(
 ): S {
   const { part, firstIndex, lastIndex } = locateNote(score, position);
   const notes = part.notes.map((note, index) =>
-    index >= firstIndex && index <= lastIndex ? { ...note, ...fields } : note,
+    index >= firstIndex && index <= lastIndex
+      ? replaceFields(note, fields)
+      : note,
   );
   return replaceNotes(score, part, notes);
 }

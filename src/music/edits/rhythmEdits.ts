@@ -1,5 +1,6 @@
 /** Edits inside one part that move no other note. Each returns `score` itself when it cannot apply. */
 import { setSyllables } from '../lyrics/syllables';
+import { replaceFields } from '../replaceFields';
 import type { Note, Score } from '../score';
 import { convertBeatsToTicks, TICKS_PER_QUARTER } from '../time';
 import { locateNote, replaceNotes, type NotePosition } from './position';
@@ -130,7 +131,7 @@ export function toggleFermata<S extends Score>(
           edited,
           affectedPart,
           affectedPart.notes.map(other =>
-            isAffected(other) ? { ...other, fermata } : other,
+            isAffected(other) ? replaceFields(other, { fermata }) : other,
           ),
         ),
       score,
@@ -149,7 +150,7 @@ export function toggleTie<S extends Score>(
     return score;
   }
   const notes = [...part.notes];
-  notes[noteIndex] = { ...note, tie: !note.tie, slur: undefined };
+  notes[noteIndex] = replaceFields(note, { tie: !note.tie, slur: undefined });
   if (!note.tie) {
     const first = notes[firstIndex];
     notes[firstIndex] = setSyllables(first, combineSyllables(first, next));

@@ -1,3 +1,5 @@
+import isEqual from 'fast-deep-equal';
+import { replaceFields } from '../replaceFields';
 import type { Bar, Key, Score } from '../score';
 import { getMetricOffsetTicks } from '../solfa/pulses';
 import { convertTicksToBeats, getBarSpans, getFullBarTicks } from '../time';
@@ -17,19 +19,6 @@ export interface Section {
   startSigns: Pick<Bar, 'repeatStart' | 'segno'>;
   endSigns: Pick<Bar, 'repeatEnd' | 'fine' | 'jump'>;
 }
-
-const BAR_FIELDS = [
-  'number',
-  'durationBeats',
-  'timeSig',
-  'key',
-  'repeatStart',
-  'repeatEnd',
-  'endings',
-  'segno',
-  'fine',
-  'jump',
-] as const;
 
 /** Whether a sign, an ending or a change of signature stands between the two. */
 export function hasSignBetween(first: Section, second: Section): boolean {
@@ -103,24 +92,24 @@ function createSectionBars(
   previous: Section,
   firstNumber: number,
 ): Bar[] {
-  const bars = getBarLengths(section).map((ticks, index) => ({
+  const { timeSig, key, endings, startSigns, endSigns } = section;
+  const bars: Bar[] = getBarLengths(section).map((ticks, index) => ({
     number: firstNumber + index,
     durationBeats: convertTicksToBeats(ticks),
-    endings: section.endings,
+    ...(endings && { endings }),
   }));
-  Object.assign(bars[0], section.startSigns, {
-    timeSig: section.timeSig === previous.timeSig ? undefined : section.timeSig,
-    key: section.key === previous.key ? undefined : section.key,
+  bars[0] = replaceFields(bars[0], {
+    ...startSigns,
+    timeSig: timeSig === previous.timeSig ? undefined : timeSig,
+    key: key === previous.key ? undefined : key,
   });
-  Object.assign(bars[bars.length - 1], section.endSigns);
+  bars[bars.length - 1] = replaceFields(bars[bars.length - 1], endSigns);
   return bars;
 }
 
 function shareUnchangedBars(bars: Bar[], oldBars: Bar[]): Bar[] {
   const shared = bars.map((bar, index) =>
-    BAR_FIELDS.every(field => bar[field] === oldBars[index]?.[field])
-      ? oldBars[index]
-      : bar,
+    isEqual(bar, oldBars[index]) ? oldBars[index] : bar,
   );
   const isUnchanged =
     shared.length === oldBars.length &&

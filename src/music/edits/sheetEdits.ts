@@ -1,3 +1,4 @@
+import isEqual from 'fast-deep-equal';
 import { getKeyFifths } from '../key';
 import type { Key, Score } from '../score';
 
@@ -48,10 +49,7 @@ export function applyGeneratedParts<S extends Score>(
   source: Score,
   parts: Score['parts'],
 ): S {
-  return score.parts[0] === source.parts[0] &&
-    score.bars.length === source.bars.length
-    ? { ...score, parts }
-    : score;
+  return isEqual(score.parts[0], source.parts[0]) ? { ...score, parts } : score;
 }
 
 /** A soprano that is left alone becomes the melody again. */

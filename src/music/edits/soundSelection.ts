@@ -1,4 +1,5 @@
 import { hasSyllable, setSyllables } from '../lyrics/syllables';
+import { replaceFields } from '../replaceFields';
 import type { Part, Score } from '../score';
 import { locateNote, replaceNotes, type NotePosition } from './position';
 import {
@@ -79,15 +80,15 @@ export function passOnWords(selection: SoundSelection): SoundSelection | null {
   }
   if (previousIndex >= 0) {
     const previous = sounds[previousIndex].note;
+    const withWords = prefersNext
+      ? previous
+      : setSyllables(previous, combineSyllables(previous, note));
     sounds[previousIndex] = {
       ...sounds[previousIndex],
-      note: {
-        ...(prefersNext
-          ? previous
-          : setSyllables(previous, combineSyllables(previous, note))),
+      note: replaceFields(withWords, {
         slur: previous.slur && note.slur,
         lineEnd: previous.lineEnd || note.lineEnd,
-      },
+      }),
     };
   }
   return { ...selection, sounds };

@@ -6,6 +6,7 @@ import {
   joinSyllables,
   setSyllables,
 } from '../lyrics/syllables';
+import { replaceFields } from '../replaceFields';
 import type { Bar, Note } from '../score';
 import { convertBeatsToTicks, convertTicksToBeats } from '../time';
 
@@ -15,17 +16,6 @@ export interface Sound {
   note: Note;
   durationTicks: number;
 }
-
-const NO_ONSET_FIELDS = {
-  syllable: undefined,
-  laterSyllables: undefined,
-  recordingSec: undefined,
-};
-const NO_RELEASE_FIELDS = {
-  slur: undefined,
-  fermata: undefined,
-  lineEnd: undefined,
-};
 
 export function createRest(durationTicks: number): Sound {
   return {
@@ -51,13 +41,12 @@ export function combineSyllables(first: Note, second: Note): string[] {
 
 /** Makes one sound of two, at the pitch of the first that is not a rest. */
 export function mergeSounds(first: Sound, second: Sound): Sound {
-  const note = {
-    ...(isRest(first) ? second : first).note,
+  const note = replaceFields((isRest(first) ? second : first).note, {
     tie: second.note.tie,
     slur: second.note.slur,
     fermata: first.note.fermata || second.note.fermata,
     lineEnd: first.note.lineEnd || second.note.lineEnd,
-  };
+  });
   return {
     note: hasSyllable(second.note)
       ? setSyllables(note, combineSyllables(first.note, second.note))
@@ -106,11 +95,21 @@ export function splitSound(
   headTicks: number,
   { isTied }: { isTied: boolean } = { isTied: false },
 ): [Sound, Sound] {
-  const tie = isTied && note.midiPitch !== null;
+  const head = replaceFields(note, {
+    tie: isTied && note.midiPitch !== null,
+    slur: undefined,
+    fermata: undefined,
+    lineEnd: undefined,
+  });
+  const tail = replaceFields(note, {
+    syllable: undefined,
+    laterSyllables: undefined,
+    recordingSec: undefined,
+  });
   return [
-    { note: { ...note, ...NO_RELEASE_FIELDS, tie }, durationTicks: headTicks },
+    { note: head, durationTicks: headTicks },
     {
-      note: { ...note, ...NO_ONSET_FIELDS },
+      note: tail,
       durationTicks: durationTicks - headTicks,
     },
   ];
@@ -136,7 +135,7 @@ function removeBrokenLinks(notes: Note[]): Note[] {
     }
     const nextPitch = notes[index + 1]?.midiPitch ?? null;
     if (nextPitch === null) {
-      return { ...note, tie: false, slur: undefined };
+      return replaceFields(note, { tie: false, slur: undefined });
     }
     return note.tie && nextPitch !== note.midiPitch
       ? { ...note, tie: false }

@@ -8,7 +8,12 @@ import {
   writeLineEnds,
   writeSyllables,
 } from './slots';
-import { getLyricPart, joinSyllables, setSyllables } from './syllables';
+import {
+  getLyricPart,
+  joinSyllables,
+  setSyllable,
+  setSyllables,
+} from './syllables';
 import type { Verse } from './verseSyntax';
 
 /** A line of a later verse is fitted to the tune's when this close in syllables. */
@@ -80,6 +85,15 @@ function flowLineEnds(notes: Note[], firstVerse: Verse): Note[] {
   ]);
 }
 
+/** A syllable that only the first verse sang must not turn into a refrain. */
+function keepFirstVerseExtras(notes: Note[], oldNotes: Note[]): Note[] {
+  return notes.map((note, index) =>
+    !note.laterSyllables && oldNotes[index].laterSyllables?.join('') === ''
+      ? setSyllable(note, 1, '')
+      : note,
+  );
+}
+
 /**
  * Replaces the words under the lyric part, one syllable to a slot. The first
  * verse sets the line ends, and what it has beyond the other verses is a refrain.
@@ -106,5 +120,9 @@ export function flowVerses<S extends Score>(score: S, verses: Verse[]): S {
       verseIndex,
     );
   });
-  return replaceWords(score, part, notes);
+  return replaceWords(
+    score,
+    part,
+    wrappedVerses.length > 1 ? keepFirstVerseExtras(notes, tune) : notes,
+  );
 }

@@ -1,3 +1,4 @@
+import { replaceFields } from '../replaceFields';
 import type { Note, Part, PartName, Score } from '../score';
 import { getLyricPart, getSyllables, hasSyllable } from './syllables';
 
@@ -32,12 +33,11 @@ function removeWords(part: Part): Part {
   }
   const notes = part.notes.map(note =>
     hasWordMarks(note)
-      ? {
-          ...note,
+      ? replaceFields(note, {
           syllable: undefined,
           laterSyllables: undefined,
           lineEnd: undefined,
-        }
+        })
       : note,
   );
   return { ...part, notes };

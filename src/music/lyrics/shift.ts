@@ -1,3 +1,4 @@
+import { replaceFields } from '../replaceFields';
 import type { Note } from '../score';
 import {
   getSlotIndices,
@@ -105,7 +106,9 @@ export function toggleSlur(
   const nextIndex = noteIndex + 1;
   const slur = !notes[noteIndex].slur;
   let result = [...notes];
-  result[noteIndex] = { ...notes[noteIndex], slur: slur || undefined };
+  result[noteIndex] = replaceFields(notes[noteIndex], {
+    slur: slur || undefined,
+  });
   result[nextIndex] = setSyllables(notes[nextIndex], []);
   for (let verseIndex = 0; verseIndex < verseCount; verseIndex += 1) {
     const slots = readSlots(notes, verseIndex);

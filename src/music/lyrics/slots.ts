@@ -1,4 +1,5 @@
 /** A slot is a note that starts a syllable, with the notes up to the next slot. */
+import { replaceFields } from '../replaceFields';
 import type { Note } from '../score';
 import {
   getSyllable,
@@ -70,14 +71,21 @@ export function writeSyllables(
 ): Note[] {
   const written = [...notes];
   const syllables = slots.map(slot => slot.syllable);
+  const isInSungLine = convertSlotsToVerse(slots).flatMap(line =>
+    new Array<boolean>(line.length).fill(line.some(Boolean)),
+  );
   slotIndices.forEach((noteIndex, slotIndex) => {
     const syllable =
       slotIndex === slotIndices.length - 1
         ? joinSyllables(syllables.slice(slotIndex))
         : syllables[slotIndex] ?? '';
     const note = notes[noteIndex];
-    // Writing an empty syllable after a verse's end would hide the refrain.
-    if (slotIndex < slots.length || getSyllable(note, verseIndex) !== '') {
+    // An empty syllable outside the verse's own lines would hide the refrain.
+    if (
+      syllable !== '' ||
+      isInSungLine[slotIndex] ||
+      getSyllable(note, verseIndex) !== ''
+    ) {
       written[noteIndex] = setSyllable(note, verseIndex, syllable);
     }
   });
@@ -103,7 +111,9 @@ export function writeLineEnds(
   return notes.map((note, index) =>
     Boolean(note.lineEnd) === lineEndIndices.has(index)
       ? note
-      : { ...note, lineEnd: lineEndIndices.has(index) || undefined },
+      : replaceFields(note, {
+          lineEnd: lineEndIndices.has(index) || undefined,
+        }),
   );
 }
 

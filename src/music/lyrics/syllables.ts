@@ -1,3 +1,4 @@
+import { replaceFields } from '../replaceFields';
 import type { Note, Part, PartName, Score } from '../score';
 
 /** Returns the note's syllable in the zero-based verse, or an empty string. */
@@ -25,11 +26,10 @@ export function setSyllables(note: Note, syllables: string[]): Note {
   if ([syllable, ...later].join('\n') === getSyllables(note).join('\n')) {
     return note;
   }
-  return {
-    ...note,
+  return replaceFields(note, {
     syllable: syllable || undefined,
     laterSyllables: later.length > 0 ? later : undefined,
-  };
+  });
 }
 
 export function setSyllable(

@@ -79,6 +79,15 @@ test('lines that only the first verse has are a refrain', () => {
   expect(score.parts[0].notes[4].laterSyllables).toBeUndefined();
 });
 
+test('a line that a later verse skips whole is a refrain', () => {
+  const score = setVerses(
+    tune,
+    'Praise ye the Lord\nO God our help',
+    '_ _ _ _\nIn years gone by',
+  );
+  expect(score.parts[0].notes[0].laterSyllables).toBeUndefined();
+});
+
 test('a verse that is left out is removed', () => {
   expect(
     getVerseTexts(setVerses(setVerses(tune, 'O God', 'My Lord'), 'O God')),
