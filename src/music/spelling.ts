@@ -23,6 +23,8 @@ const FE_FIFTHS = 6;
 const SE_FIFTHS = 8;
 const ENHARMONIC_FIFTHS = 12;
 const MAX_ALTERATION = 2;
+/** A pitch further away than this many notes is no resolution. The limit keeps a long monotone linear in cost. */
+const MAX_RESOLUTION_DISTANCE = 32;
 
 /** Returns the semitones above doh, from 0 to 11. */
 export function getDegree(midiPitch: number, key: Key): number {
@@ -38,7 +40,8 @@ export function getMelodicPitch(
   if (midiPitch === null) {
     return null;
   }
-  for (let index = noteIndex + 1; index < notes.length; index++) {
+  const endIndex = Math.min(notes.length, noteIndex + MAX_RESOLUTION_DISTANCE);
+  for (let index = noteIndex + 1; index < endIndex; index++) {
     const nextPitch = notes[index].midiPitch;
     if (nextPitch !== null && nextPitch !== midiPitch) {
       return { midiPitch, spelling, resolution: nextPitch - midiPitch };

@@ -11,6 +11,7 @@ import { StyleSheet } from 'react-native';
 import { usePlayerState } from '../../audio/useScorePlayer';
 import { DockButton, DockRow } from '../../ui/Dock';
 import { RoundButton } from '../../ui/RoundButton';
+import { spacing } from '../../ui/tokens';
 import { useFirstNote } from './useFirstNote';
 import type { Practice } from './usePractice';
 
@@ -38,11 +39,13 @@ export function PracticeButtons({
   return (
     <DockRow style={styles.row}>
       <DockButton
+        style={styles.button}
         icon={BellRing}
         label={t('practice.firstNote')}
         onPress={playFirstNote}
       />
       <DockButton
+        style={styles.button}
         role="switch"
         aria-checked={countIn}
         icon={countIn ? Timer : TimerOff}
@@ -57,6 +60,7 @@ export function PracticeButtons({
         onPress={() => (isPlaying ? player.pause() : player.play())}
       />
       <DockButton
+        style={styles.button}
         role="switch"
         aria-checked={isSingingAlong}
         icon={Mic}
@@ -65,6 +69,7 @@ export function PracticeButtons({
         onPress={onToggleSingAlong}
       />
       <DockButton
+        style={styles.button}
         icon={SkipBack}
         label={t('practice.fromTop')}
         onPress={playFromTop}
@@ -73,4 +78,8 @@ export function PracticeButtons({
   );
 }
 
-const styles = StyleSheet.create({ row: { marginHorizontal: -4 } });
+const styles = StyleSheet.create({
+  row: { marginHorizontal: -spacing.xs, alignItems: 'stretch' },
+  // Icons stay level when some labels wrap.
+  button: { justifyContent: 'flex-start', paddingTop: spacing.gap },
+});

@@ -8,10 +8,9 @@ import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
 import { useKeepAwake } from '../../ui/useKeepAwake';
-import { usePreference } from '../preferences/usePreference';
-import { ScoreCard } from '../sheet/ScoreCard';
 import { PracticeButtons } from './PracticeButtons';
 import { PracticeControls } from './PracticeControls';
+import { PracticeScore } from './PracticeScore';
 import { SingAlongPanel } from './SingAlongPanel';
 import { usePractice, type PracticeSong } from './usePractice';
 
@@ -19,9 +18,7 @@ export function PracticeView(song: PracticeSong): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isShort } = useBreakpoints();
-  const [notation] = usePreference('notation');
   const practice = usePractice(song);
-  const { score, partName, loop } = practice;
   const [isSingingAlong, setIsSingingAlong] = useState(false);
   const [missedBars, setMissedBars] = useState<number[]>([]);
   useKeepAwake(useIsFocused());
@@ -33,26 +30,13 @@ export function PracticeView(song: PracticeSong): ReactElement {
       header={
         <Header
           title={t('practice.title')}
-          subtitle={score.title}
+          subtitle={song.score.title}
           onBack={navigation.goBack}
         />
       }
     >
       <View style={[styles.content, isShort && styles.sideBySide]}>
-        <View style={styles.score}>
-          <ScoreCard
-            score={score}
-            transposeSemitones={song.transposeSemitones}
-            // Four parts in both notations are taller than the card.
-            partNames={notation === 'both' ? [partName] : undefined}
-            showsHeadings={false}
-            cursorTick={practice.cursorTick}
-            emphasisedPart={score.parts.length > 1 ? partName : undefined}
-            shadedBars={loop}
-            markedBars={missedBars}
-            onNotePress={({ tick }) => practice.goToTick(tick)}
-          />
-        </View>
+        <PracticeScore practice={practice} missedBars={missedBars} />
         <View style={[styles.panel, isShort && styles.sidePanel]}>
           <ScrollView
             showsVerticalScrollIndicator={false}
@@ -84,7 +68,6 @@ export function PracticeView(song: PracticeSong): ReactElement {
 const styles = StyleSheet.create({
   content: { flex: 1, gap: spacing.sm },
   sideBySide: { flexDirection: 'row', gap: spacing.margin },
-  score: { flex: 1, minHeight: 176 },
   panel: { flexShrink: 1, gap: spacing.sm },
   sidePanel: { width: '44%' },
   controls: { gap: spacing.sm },

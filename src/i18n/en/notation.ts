@@ -9,6 +9,7 @@ export const notation = {
     part: '{{part}}, from bar {{bar}}: {{notes}}',
     partFromPickup: '{{part}}, from the pickup: {{notes}}',
     words: 'Words: {{words}}',
+    partWords: 'Words for {{parts}}: {{words}}',
     terms: {
       high: 'high',
       low: 'low',

@@ -1,36 +1,26 @@
 import { Drawing, type Block } from '../drawing';
-import type { Column } from './column';
-import { SOLFA_ROW_HEIGHT, STAFF_HEIGHT, WORD_LINE_HEIGHT } from './dimensions';
+import { SOLFA_ROW_HEIGHT, STAFF_HEIGHT } from './dimensions';
 import { DIRECTION_ROWS, type DirectionRow } from './directions';
 import { drawSolfa } from './solfa/drawSolfa';
 import { spaceSystem, type SpacedSystem, type SystemContent } from './spacing';
 import { drawBracket, drawStaff, getStaffMargins } from './staff/drawStaff';
-import { drawWords } from './words/drawWords';
+import { drawWordLine } from './words/drawWords';
+import { getWordLines, type WordLine } from './words/wordLines';
 
 const TOP_PADDING = 3;
 const BOTTOM_PADDING = 8;
-const WORD_BOTTOM_PADDING = 2;
-const GAP_WITHOUT_WORDS = 7;
+const GROUP_GAP = 2;
+/** Without words, systems still need room between them. */
+const MIN_SPACE_UNDER_MUSIC = 7;
 
 interface GroupPosition {
   staffTop: number;
   solfaTop: number;
 }
 
-function getWordsHeight(columns: Column[]): number {
-  const lineCount = columns.reduce(
-    (count, { word }) => (word ? Math.max(count, word.lines.length) : count),
-    0,
-  );
-  return lineCount > 0
-    ? lineCount * WORD_LINE_HEIGHT + WORD_BOTTOM_PADDING
-    : GAP_WITHOUT_WORDS;
-}
-
 /**
- * One line of music. From the top: directions, then each group's staff and
- * solfa, with the words under the first group. Only its height is computed
- * until it is drawn.
+ * One line of music. From the top: directions, then each group's staff, solfa
+ * and words. Only its height is computed until it is drawn.
  */
 export class System implements Block {
   readonly startTick: number;
@@ -39,7 +29,7 @@ export class System implements Block {
   /** The extent of the staves and solfa rows. */
   readonly musicTop: number;
   readonly musicBottom: number;
-  readonly wordsTop: number;
+  readonly wordLines: (WordLine & { top: number })[] = [];
   private readonly directionRows: DirectionRow[];
   private readonly groupPositions: GroupPosition[] = [];
 
@@ -68,11 +58,15 @@ export class System implements Block {
       this.groupPositions.push({ staffTop, solfaTop: y });
       y += format.hasSolfa ? group.partNames.length * SOLFA_ROW_HEIGHT : 0;
       groupBottoms.push(y);
-      y += group.firstRowIndex === 0 ? getWordsHeight(columns) : 0;
+      for (const line of getWordLines(columns, group)) {
+        this.wordLines.push({ ...line, top: y });
+        y += line.height;
+      }
+      y += GROUP_GAP;
     }
-    this.wordsTop = groupBottoms[0];
     this.musicBottom = groupBottoms[groupBottoms.length - 1];
-    this.height = y + BOTTOM_PADDING * format.groups.length;
+    this.height =
+      Math.max(y, this.musicBottom + MIN_SPACE_UNDER_MUSIC) + BOTTOM_PADDING;
   }
 
   getSpacing(): SpacedSystem {
@@ -106,7 +100,9 @@ export class System implements Block {
       const [upper, lower] = this.groupPositions;
       drawBracket(drawing, upper.staffTop, lower.staffTop + STAFF_HEIGHT);
     }
-    drawWords(drawing, system.columns, system.columnXs, this.wordsTop);
+    for (const line of this.wordLines) {
+      drawWordLine(drawing, system, line, line.top);
+    }
     return drawing;
   }
 }

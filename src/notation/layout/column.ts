@@ -18,6 +18,8 @@ export interface SolfaEntry {
 }
 
 export interface Word {
+  /** The syllable with any trailing hyphen. */
+  text: string;
   /** More than one only when a note carries a long text. */
   lines: string[];
   /** The word continues on a later note. */
@@ -48,8 +50,9 @@ export interface Column {
   /** Indexed by shown part; sparse. */
   solfaEntries: (SolfaEntry | undefined)[];
   staffNotes: (StaffNote | undefined)[];
-  word: Word | null;
-  /** The previous word is still being sung on this column's note. */
+  /** Indexed by `WordLine.lineIndex`; sparse. */
+  words: (Word | undefined)[];
+  /** The main line's previous word is still being sung on this column's note. */
   extendsWord: boolean;
   /** Accidentals, separators and bridge notes, to the left of x. */
   contentLeftWidth: number;
@@ -81,7 +84,7 @@ export function createColumn(
     hasFermata: false,
     solfaEntries: [],
     staffNotes: [],
-    word: null,
+    words: [],
     extendsWord: false,
     contentLeftWidth: 0,
     leftWidth: 0,

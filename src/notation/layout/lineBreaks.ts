@@ -1,6 +1,7 @@
 import type { Column } from './column';
 import type { ScoreFormat } from './context';
 import { ColumnPlacer, getClosingWidth, getFirstColumnX } from './spacing';
+import { MAIN_LINE } from './words/wordLines';
 
 const LOOSENESS_COST = 100;
 /** A crowded system costs more than a loose one, because its pulses become uneven. */
@@ -8,7 +9,7 @@ const CROWDING_COST = 120;
 const SPLIT_WORD_PENALTY = 4;
 /** For a system that holds only part of a text line together with another line. */
 const MIXED_LINES_PENALTY = 28;
-/** A break is not explored when a later one is cheaper by this much. */
+/** A break inside a text line is not explored when a later one is cheaper by this much. */
 const PRUNING_MARGIN = 25;
 
 /** A possible system: the index of the column after it, and its cost. */
@@ -36,7 +37,7 @@ function findCandidates(
   const startsWithLine = first.startsTextLine || first.tick === 0;
   const candidates: Candidate[] = [];
   let hasInnerLineStart = false;
-  let isInsideWord = first.word?.hasHyphen ?? false;
+  let isInsideWord = first.words[MAIN_LINE]?.hasHyphen ?? false;
   for (let end = start + 1; end < columns.length; end++) {
     const next = columns[end];
     const closingWidth = getClosingWidth(next);
@@ -57,7 +58,7 @@ function findCandidates(
       break;
     }
     hasInnerLineStart ||= next.startsTextLine;
-    isInsideWord = next.word?.hasHyphen ?? isInsideWord;
+    isInsideWord = next.words[MAIN_LINE]?.hasHyphen ?? isInsideWord;
   }
   return candidates;
 }
@@ -87,7 +88,9 @@ export function findLineBreaks(
   const costs = [0];
   const systemStarts = [0];
   for (let start = 0; start < lastIndex; start++) {
-    if (costs[start] === undefined || hasCheaperLaterBreak(costs, start)) {
+    const isPruned =
+      !columns[start].startsTextLine && hasCheaperLaterBreak(costs, start);
+    if (costs[start] === undefined || isPruned) {
       continue;
     }
     for (const { end, cost } of findCandidates(columns, start, format, width)) {

@@ -5,12 +5,11 @@ import { COLUMN_GAP, MARK_GAP } from './dimensions';
 import { getLeftWidth, getPrefixes, type Prefix } from './prefixes';
 import { getStaffHeaderWidth } from './staff/signatures';
 import { getWordRightWidth } from './words/drawWords';
+import { getWordLineIndent } from './words/wordLines';
 
 /** Room for the part letters, and for the brace that joins several rows. */
 const LABELLED_ROW_INDENT = 13;
 const BRACED_ROWS_INDENT = 20;
-/** Words stay clear of the bracket that joins two staves. */
-const MIN_WORD_X = 9;
 /** A system that fills less than this share of the width is left short. */
 const MIN_JUSTIFIED_FILL = 0.45;
 const MIN_JUSTIFIED_LAST_FILL = 0.65;
@@ -26,7 +25,9 @@ const MAX_MARK_SLACK = 5;
 export class ColumnPlacer {
   /** The x of the column placed last. */
   x: number;
-  private wordEdge = MIN_WORD_X;
+  /** Where each line of words is free from. */
+  private readonly wordEdges: number[] = [];
+  private maxWordEdge = 0;
 
   /** `stretch` scales the columns' ideal widths; 0 packs them as tightly as possible. */
   constructor(
@@ -35,7 +36,7 @@ export class ColumnPlacer {
     private readonly stretch: number,
   ) {
     this.x = firstX;
-    this.placeWord();
+    this.placeWords();
   }
 
   place(next: Column): void {
@@ -45,7 +46,7 @@ export class ColumnPlacer {
       idealWidth * this.stretch,
     );
     this.column = next;
-    this.placeWord();
+    this.placeWords();
   }
 
   /** Returns the right edge of a system that ends with a bar line of `closingWidth`. */
@@ -54,15 +55,25 @@ export class ColumnPlacer {
     return Math.max(
       this.x + rightWidth + COLUMN_GAP + closingWidth,
       this.x + idealWidth * this.stretch - END_TRIM,
-      this.wordEdge,
+      this.maxWordEdge,
     );
   }
 
-  private placeWord(): void {
-    const { word } = this.column;
-    if (word) {
-      this.x = Math.max(this.x, this.wordEdge + word.leftWidth);
-      this.wordEdge = this.x + getWordRightWidth(word);
+  private placeWords(): void {
+    const { words } = this.column;
+    for (let line = 0; line < words.length; line++) {
+      const word = words[line];
+      if (word) {
+        const edge = this.wordEdges[line] ?? getWordLineIndent(line);
+        this.x = Math.max(this.x, edge + word.leftWidth);
+      }
+    }
+    for (let line = 0; line < words.length; line++) {
+      const word = words[line];
+      if (word) {
+        this.wordEdges[line] = this.x + getWordRightWidth(word);
+        this.maxWordEdge = Math.max(this.maxWordEdge, this.wordEdges[line]);
+      }
     }
   }
 }

@@ -3,7 +3,6 @@ import { formatPlainVerse } from '../../music/lyrics/verseText';
 import { getSpokenSyllable } from '../../music/solfa/naming';
 import { getBoundingBox, type Box } from '../drawing';
 import type { Column } from '../layout/column';
-import { WORD_LINE_HEIGHT } from '../layout/dimensions';
 import type { System } from '../layout/System';
 
 export interface Description {
@@ -53,22 +52,16 @@ function describeStaffNote(
 
 function describeWords(system: System, t: TFunction): Description[] {
   const { columns, endX } = system.getSpacing();
-  const syllables = columns.flatMap(({ word }) =>
-    word ? word.lines.join(' ') + (word.hasHyphen ? '-' : '') : [],
-  );
-  if (syllables.length === 0) {
-    return [];
-  }
-  const text = t('notation.spoken.words', {
-    words: formatPlainVerse([syllables]),
+  return system.wordLines.map(({ lineIndex, label, top, height }) => {
+    const syllables = columns.flatMap(
+      column => column.words[lineIndex]?.text ?? [],
+    );
+    const words = formatPlainVerse([syllables]);
+    const text = label
+      ? t('notation.spoken.partWords', { parts: [...label].join(', '), words })
+      : t('notation.spoken.words', { words });
+    return { text, box: { x: 0, y: top, width: endX, height } };
   });
-  const box = {
-    x: 0,
-    y: system.wordsTop,
-    width: endX,
-    height: WORD_LINE_HEIGHT,
-  };
-  return [{ text, box }];
 }
 
 /** Returns what a screen reader says for each part of a system, and for its words. */

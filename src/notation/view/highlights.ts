@@ -9,6 +9,7 @@ import {
 } from '../drawing';
 import { NOTE_CENTER_OFFSET } from '../layout/dimensions';
 import type { System } from '../layout/System';
+import { MAIN_LINE } from '../layout/words/wordLines';
 import { isUncertainNote } from '../uncertainNotes';
 
 const MIN_CURSOR_WIDTH = 18;
@@ -33,7 +34,7 @@ export function getCursor(system: System, tick: number): Cursor {
   const passedColumns = columns.filter(column => column.tick <= tick);
   const columnIndex = passedColumns.length - 1;
   const wordTick =
-    passedColumns.filter(column => column.word).pop()?.tick ?? -1;
+    passedColumns.filter(column => column.words[MAIN_LINE]).pop()?.tick ?? -1;
 
   const soundingNotes = new Map<PartName | undefined, Note>();
   for (const region of noteRegions) {

@@ -11,6 +11,7 @@ import type { SpacedSystem } from '../spacing';
 import {
   BRIDGE_FONT,
   BRIDGE_GAP,
+  getLabelX,
   getNameWidth,
   HOLD_DASH,
   OCTAVE_TICK,
@@ -29,8 +30,6 @@ const BAR_LINE_INSET = 2;
 const MARK_INSET = 1;
 const REGION_PADDING = 3.5;
 const MIN_REGION_WIDTH = 11;
-/** Under a staff, the part's letter stands below the clef. */
-const LABEL_X_UNDER_STAFF = 12;
 const BRACE = { leftX: 9.5, rightX: 16, thickness: 1.5 };
 
 function drawName(
@@ -191,7 +190,7 @@ export function drawSolfa(
     const rowTop = top + row * SOLFA_ROW_HEIGHT;
     drawRow(drawing, system, firstRowIndex + row, partName, rowTop);
     if (partName !== 'melody') {
-      const x = hasStaff ? LABEL_X_UNDER_STAFF : 0;
+      const x = getLabelX(system.format);
       const role: Role = { tone: 'part', partName };
       drawing.addText(partName, SMALL_FONT, x, rowTop + BASELINE - 1, role);
     }

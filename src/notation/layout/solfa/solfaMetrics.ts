@@ -1,5 +1,6 @@
 import type { SolfaName } from '../../../music/solfa/naming';
 import type { MeasureText, TextFont } from '../../fonts';
+import type { ScoreFormat } from '../context';
 
 export const BRIDGE_FONT: TextFont = { name: 'serif', size: 10 };
 export const HOLD_DASH = '–';
@@ -14,6 +15,11 @@ export const OCTAVE_TICK = {
   highTop: -0.84,
   lowTop: -0.07,
 };
+
+/** Returns the x of a part's letter, which stands below the clef when there is a staff. */
+export function getLabelX({ hasStaff }: ScoreFormat): number {
+  return hasStaff ? 12 : 0;
+}
 
 export function getNameWidth(
   { syllable, octave }: SolfaName,

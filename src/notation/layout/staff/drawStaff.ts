@@ -68,14 +68,15 @@ export function getStaffMargins(
   };
 }
 
-/** Returns the x at which a glyph of `width` is centred in the bar of `columns[index]`. */
+/** Returns the x at which a glyph of `width` is centred between `columns[index]` and the next bar line. */
 function getCenteredX(
   { columns, nextColumn, columnXs, edgeXs, endX }: SpacedSystem,
   index: number,
   width: number,
 ): number {
-  const { endTick } = columns[index].span;
-  const endIndex = columns.findIndex(({ tick }) => tick === endTick);
+  const endIndex = columns.findIndex(
+    ({ closingLine }, later) => later > index && closingLine,
+  );
   const barEndX =
     endIndex < 0 ? endX - getClosingWidth(nextColumn) : edgeXs[endIndex];
   const barStartX = columnXs[index] - STAFF_SPACE;

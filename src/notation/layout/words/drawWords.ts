@@ -1,6 +1,14 @@
-import type { Drawing, Role } from '../../drawing';
-import type { Column, Word } from '../column';
-import { NOTE_CENTER_OFFSET, WORD_FONT, WORD_LINE_HEIGHT } from '../dimensions';
+import { SECONDARY, type Drawing, type Role } from '../../drawing';
+import type { Word } from '../column';
+import {
+  NOTE_CENTER_OFFSET,
+  SMALL_FONT,
+  WORD_FONT,
+  WORD_LINE_HEIGHT,
+} from '../dimensions';
+import type { SpacedSystem } from '../spacing';
+import { getLabelX } from '../solfa/solfaMetrics';
+import { MAIN_LINE, type WordLine } from './wordLines';
 
 const WORD_BASELINE = 14;
 const WORD_SPACE = 4.5;
@@ -16,34 +24,48 @@ export function getWordRightWidth(word: Word): number {
   return word.width - word.leftWidth + gap;
 }
 
-/** Returns the index of the next column with a word, and of the last note before it that the word covers. */
+/** Returns where the line's next word starts, if the system has one, and where the last note of this word ends. */
 function findWordEnd(
-  columns: Column[],
+  { columns, columnXs }: SpacedSystem,
+  lineIndex: number,
   wordIndex: number,
-): { nextWordIndex: number; lastNoteIndex: number } {
-  let lastNoteIndex = wordIndex;
-  let index = wordIndex + 1;
-  for (; index < columns.length && !columns[index].word; index++) {
-    if (columns[index].extendsWord) {
-      lastNoteIndex = index;
+): { nextWordX: number | null; lastNoteX: number } {
+  let lastNoteX = columnXs[wordIndex];
+  for (let index = wordIndex + 1; index < columns.length; index++) {
+    const nextWord = columns[index].words[lineIndex];
+    if (nextWord) {
+      return { nextWordX: columnXs[index] - nextWord.leftWidth, lastNoteX };
+    }
+    if (lineIndex === MAIN_LINE && columns[index].extendsWord) {
+      lastNoteX = columnXs[index] + 2 * NOTE_CENTER_OFFSET;
     }
   }
-  return { nextWordIndex: index, lastNoteIndex };
+  return { nextWordX: null, lastNoteX };
 }
 
 /** Draws syllables, the hyphens between them and the lines that extend a melisma. */
-export function drawWords(
+export function drawWordLine(
   drawing: Drawing,
-  columns: Column[],
-  columnXs: number[],
+  system: SpacedSystem,
+  { lineIndex, label }: WordLine,
   top: number,
 ): void {
-  columns.forEach(({ word, tick }, index) => {
+  if (label) {
+    drawing.addText(
+      label,
+      SMALL_FONT,
+      getLabelX(system.format),
+      top + WORD_BASELINE,
+      SECONDARY,
+    );
+  }
+  system.columns.forEach(({ words, tick }, index) => {
+    const word = words[lineIndex];
     if (!word) {
       return;
     }
-    const role: Role = { tone: 'primary', wordTick: tick };
-    const leftX = columnXs[index] - word.leftWidth;
+    const role: Role = label ? SECONDARY : { tone: 'primary', wordTick: tick };
+    const leftX = system.columnXs[index] - word.leftWidth;
     const rightX = leftX + word.width;
     let y = top + WORD_BASELINE - WORD_LINE_HEIGHT;
     for (const line of word.lines) {
@@ -51,22 +73,17 @@ export function drawWords(
       drawing.addText(line, WORD_FONT, leftX, y, role);
     }
 
-    const { nextWordIndex, lastNoteIndex } = findWordEnd(columns, index);
-    const nextWord = columns[nextWordIndex]?.word;
-    const nextX = nextWord
-      ? columnXs[nextWordIndex] - nextWord.leftWidth
-      : Infinity;
+    const { nextWordX, lastNoteX } = findWordEnd(system, lineIndex, index);
     if (word.hasHyphen) {
-      const hyphenX = nextWord
-        ? (rightX + nextX - HYPHEN_WIDTH) / 2
+      const hyphenX = nextWordX
+        ? (rightX + nextWordX - HYPHEN_WIDTH) / 2
         : rightX + HYPHEN_GAP;
       drawing.addText('-', WORD_FONT, hyphenX, y, role);
       return;
     }
     const extenderX = rightX + EXTENDER_GAP;
-    const lastNoteRightX = columnXs[lastNoteIndex] + 2 * NOTE_CENTER_OFFSET;
     const extenderWidth =
-      Math.min(lastNoteRightX, nextX - WORD_SPACE) - extenderX;
+      Math.min(lastNoteX, (nextWordX ?? Infinity) - WORD_SPACE) - extenderX;
     if (extenderWidth >= MIN_EXTENDER_WIDTH) {
       drawing.addRect(extenderX, y, extenderWidth, EXTENDER_THICKNESS, role);
     }

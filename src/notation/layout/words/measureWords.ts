@@ -1,11 +1,12 @@
 import { getSyllable, hasSyllable } from '../../../music/lyrics/syllables';
-import type { Note } from '../../../music/score';
+import type { Note, Part } from '../../../music/score';
 import { findBarStartIndex } from '../../../music/solfa/cells';
 import { convertBeatsToTicks } from '../../../music/time';
 import type { MeasureText } from '../../fonts';
 import type { GetColumn, Word } from '../column';
 import type { LayoutContext } from '../context';
 import { NOTE_CENTER_OFFSET, WORD_FONT } from '../dimensions';
+import { getPartLineIndex, MAIN_LINE } from './wordLines';
 import { wrapText } from './wrapText';
 
 /** Longer text on one note wraps, so that it fits the narrowest system. */
@@ -31,7 +32,7 @@ function createWord(text: string, measureText: MeasureText): Word {
     width / 2 - NOTE_CENTER_OFFSET,
     MAX_WORD_LEFT_WIDTH,
   );
-  return { lines, hasHyphen, leftWidth, width };
+  return { text, lines, hasHyphen, leftWidth, width };
 }
 
 /** Rests after a line's last note belong to that line, up to the end of the bar. */
@@ -69,56 +70,67 @@ export function markTextLines(
   return offsets;
 }
 
-/** While the lyric part rests, the first shown part that has words supplies them. */
-function findCueNotes({ rows }: LayoutContext, rest: Note): Note[] {
-  const endTicks = convertBeatsToTicks(rest.beat + rest.durationBeats);
-  for (const { part } of rows) {
-    const cueNotes = part.notes
-      .slice(
-        findBarStartIndex(part.notes, rest.bar),
-        findBarStartIndex(part.notes, rest.bar + 1),
-      )
-      .filter(
-        note =>
-          hasSyllable(note) &&
-          note.beat >= rest.beat &&
-          convertBeatsToTicks(note.beat) < endTicks,
-      );
-    if (cueNotes.length > 0) {
-      return cueNotes;
-    }
-  }
-  return [];
+function getBarNotes({ notes }: Part, barNumber: number): Note[] {
+  return notes.slice(
+    findBarStartIndex(notes, barNumber),
+    findBarStartIndex(notes, barNumber + 1),
+  );
 }
 
+/** Parts are often punctuated differently where they sing the same words. */
+function getComparableText(notes: Note[], verseIndex: number): string {
+  return notes
+    .map(note => getSungText(note, verseIndex))
+    .join('')
+    .replace(/[-\s.,;:!?]/g, '')
+    .toLowerCase();
+}
+
+function markMelismas(
+  { lyricPart: { notes }, format }: LayoutContext,
+  barNumber: number,
+  getColumn: GetColumn,
+): void {
+  let index = Math.max(1, findBarStartIndex(notes, barNumber));
+  for (; notes[index]?.bar === barNumber; index++) {
+    const { slur, tie } = notes[index - 1];
+    if (notes[index].midiPitch !== null && (slur || (tie && format.hasStaff))) {
+      const column = getColumn(convertBeatsToTicks(notes[index].beat));
+      column.extendsWord = !column.words[MAIN_LINE];
+    }
+  }
+}
+
+/** Adds the lyric part's words, and those of each part that sings other words in this bar. */
 export function measureWords(
   context: LayoutContext,
   barNumber: number,
   getColumn: GetColumn,
 ): void {
-  const { notes } = context.lyricPart;
+  const { lyricPart, rows } = context;
   const { verseIndex, measureText } = context.format.options;
 
-  function addWord(note: Note, previous: Note | undefined): void {
-    const text = getSungText(note, verseIndex);
-    if (text) {
-      getColumn(convertBeatsToTicks(note.beat)).word = createWord(
-        text,
-        measureText,
-      );
-    } else if (previous?.slur || (previous?.tie && context.format.hasStaff)) {
-      getColumn(convertBeatsToTicks(note.beat)).extendsWord = true;
+  function addWords(notes: Note[], lineIndex: number): void {
+    for (const note of notes) {
+      const text = getSungText(note, verseIndex);
+      if (text) {
+        const column = getColumn(convertBeatsToTicks(note.beat));
+        column.words[lineIndex] = createWord(text, measureText);
+      }
     }
   }
 
-  let index = findBarStartIndex(notes, barNumber);
-  for (; notes[index]?.bar === barNumber; index++) {
-    if (notes[index].midiPitch === null) {
-      findCueNotes(context, notes[index]).forEach(cueNote =>
-        addWord(cueNote, undefined),
-      );
-    } else {
-      addWord(notes[index], notes[index - 1]);
+  const mainNotes = getBarNotes(lyricPart, barNumber);
+  addWords(mainNotes, MAIN_LINE);
+  markMelismas(context, barNumber, getColumn);
+  rows.forEach(({ part }, rowIndex) => {
+    const notes = part === lyricPart ? [] : getBarNotes(part, barNumber);
+    if (
+      notes.some(hasSyllable) &&
+      getComparableText(notes, verseIndex) !==
+        getComparableText(mainNotes, verseIndex)
+    ) {
+      addWords(notes, getPartLineIndex(rowIndex));
     }
-  }
+  });
 }
