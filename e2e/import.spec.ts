@@ -1,5 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import type { Account } from '../src/api/endpoints.generated';
+import { encodeMidiFile } from '../src/music/exporters/midi/encodeMidiFile';
+import { exportMusicXml } from '../src/music/exporters/musicxml/exportMusicXml';
+import { buildMidiNotes, buildZip } from '../src/music/importers/testing/files';
 import { buildSheet } from '../src/music/testing/buildScore';
 import { openApp, openSheet, restartApp, setAirplaneMode } from './support/app';
 import { expect, pressButton, test } from './support/fixtures';
@@ -80,6 +83,20 @@ test.describe('without an account', () => {
     await expect(
       page.getByRole('heading', { name: 'Dejlig er den himmel blå' }),
     ).toBeVisible();
+  });
+
+  test('a compressed MusicXML file opens', async ({ page }) => {
+    const document = exportMusicXml(buildSheet('C4 E4 G4 C4'));
+    await pickScoreFile(page, 'round.mxl', buildZip({ 'round.xml': document }));
+    await expect(page.getByRole('group', { name: 'Doh is C' })).toBeVisible();
+  });
+
+  test('a MIDI file in an unclear key opens the doh chooser', async ({
+    page,
+  }) => {
+    const bytes = encodeMidiFile([buildMidiNotes('C4 D4 G4 A4 D4')]);
+    await pickScoreFile(page, 'chant.mid', Buffer.from(bytes));
+    await expect(page.getByText('Which one sounds like doh?')).toBeVisible();
   });
 
   test('a failure names the line', async ({ page }) => {
