@@ -27,7 +27,7 @@ function searchSections(query: string): Record<Section, HymnSummary[]> {
 
 export function HymnsScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useBreakpoints();
+  const { isNarrow, isShort } = useBreakpoints();
   const [query, setQuery] = useState('');
   const [section, setSection] = useState<Section>('words');
   const matches = useMemo(() => searchSections(query), [query]);
@@ -49,7 +49,7 @@ export function HymnsScreen(): ReactElement {
         <View style={isShort && styles.fill}>
           <SearchField
             value={query}
-            placeholder={t('hymns.search')}
+            placeholder={t(isNarrow ? 'hymns.shortSearch' : 'hymns.search')}
             onChangeText={setQuery}
           />
         </View>

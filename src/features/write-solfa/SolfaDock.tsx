@@ -3,10 +3,14 @@ import Grid3x3 from 'lucide-react-native/icons/grid-3x3';
 import KeyboardIcon from 'lucide-react-native/icons/keyboard';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import Music2 from 'lucide-react-native/icons/music-2';
+import Play from 'lucide-react-native/icons/play';
+import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import type { ScorePlayer } from '../../audio/scorePlayer';
+import { usePlayerState } from '../../audio/useScorePlayer';
 import { Dock, DockButton, DockRow } from '../../ui/Dock';
 import { spacing } from '../../ui/tokens';
 import { SolfaKeypad } from './SolfaKeypad';
@@ -15,6 +19,7 @@ import type { SolfaEditor } from './useSolfaEditor';
 
 interface SolfaDockProps {
   editor: SolfaEditor;
+  player: ScorePlayer;
   /** The solfa keypad is shown in place of the phone's keyboard. */
   usesKeypad: boolean;
   onToggleKeypad: () => void;
@@ -23,12 +28,14 @@ interface SolfaDockProps {
 
 export function SolfaDock({
   editor,
+  player,
   usesKeypad,
   onToggleKeypad,
   onOpenDialog,
 }: SolfaDockProps): ReactElement {
   const { t } = useTranslation();
   const pasteText = usePaste(editor.applyEdit);
+  const isPlaying = usePlayerState(player, state => state.isPlaying);
   return (
     <Dock style={styles.dock}>
       <DockRow>
@@ -52,6 +59,13 @@ export function SolfaDock({
           label={t('common.undo')}
           disabled={!editor.canUndo}
           onPress={editor.undo}
+        />
+        <DockButton
+          icon={isPlaying ? Square : Play}
+          label={t(isPlaying ? 'writeSolfa.stop' : 'writeSolfa.play')}
+          isActive={isPlaying}
+          disabled={!editor.result.score}
+          onPress={() => (isPlaying ? player.stop() : player.play())}
         />
         <DockButton
           icon={usesKeypad ? KeyboardIcon : Grid3x3}

@@ -1,18 +1,12 @@
-import Play from 'lucide-react-native/icons/play';
-import Square from 'lucide-react-native/icons/square';
 import { useCallback, useMemo, type ReactElement } from 'react';
-import { useTranslation } from 'react-i18next';
-import { usePlayerState } from '../../audio/useScorePlayer';
+import type { SharedValue } from 'react-native-reanimated';
 import type { SolfaProblem } from '../../music/importers/solfa/problems';
 import type { TitledScore } from '../../music/sheet';
 import type { PressedNote } from '../../notation/view/noteLocation';
 import { ScoreView } from '../../notation/view/ScoreView';
 import { Card } from '../../ui/Card';
-import { IconButton } from '../../ui/IconButton';
 import { createThemedStyles } from '../../ui/theme';
-import { spacing } from '../../ui/tokens';
 import { usePreference } from '../preferences/usePreference';
-import { usePlayback } from '../sheet/usePlayback';
 import { createCaret } from './editorText';
 import { EmptyPreview } from './EmptyPreview';
 import { findCaretBar } from './problemNotice';
@@ -21,19 +15,17 @@ import type { SolfaEditor } from './useSolfaEditor';
 interface SolfaPreviewProps {
   editor: SolfaEditor;
   problems: SolfaProblem[];
+  cursorTick: SharedValue<number>;
 }
 
 /** Shades the caret's bar and marks the bars with mistakes. A tap moves the caret. */
 function PreviewScore({
   editor,
   problems,
+  cursorTick,
   score,
 }: SolfaPreviewProps & { score: TitledScore }): ReactElement {
-  const { t } = useTranslation();
-  const styles = useStyles();
   const [naming] = usePreference('solfaNaming');
-  const { player, cursorTick } = usePlayback({ score, transposeSemitones: 0 });
-  const isPlaying = usePlayerState(player, state => state.isPlaying);
   const { barRanges } = editor.result;
   const { applyEdit, parsedSelection } = editor;
   const caretBar = findCaretBar(barRanges, parsedSelection)?.barNumber;
@@ -70,26 +62,15 @@ function PreviewScore({
   );
 
   return (
-    <>
-      <ScoreView
-        score={score}
-        notation="solfa"
-        naming={naming}
-        cursorTick={cursorTick}
-        shadedBars={shadedBars}
-        markedBars={markedBars}
-        onNotePress={moveCaret}
-      />
-      <IconButton
-        isOutlined
-        isFilled
-        icon={isPlaying ? Square : Play}
-        color="primary"
-        label={t(isPlaying ? 'writeSolfa.stop' : 'writeSolfa.play')}
-        onPress={() => (isPlaying ? player.stop() : player.play())}
-        style={styles.playButton}
-      />
-    </>
+    <ScoreView
+      score={score}
+      notation="solfa"
+      naming={naming}
+      cursorTick={cursorTick}
+      shadedBars={shadedBars}
+      markedBars={markedBars}
+      onNotePress={moveCaret}
+    />
   );
 }
 
@@ -112,11 +93,5 @@ const useStyles = createThemedStyles(colors => ({
     flex: 1,
     overflow: 'hidden',
     backgroundColor: colors.scoreBackground,
-  },
-  playButton: {
-    position: 'absolute',
-    right: spacing.sm,
-    bottom: spacing.sm,
-    backgroundColor: colors.surface,
   },
 }));

@@ -13,6 +13,7 @@ import { SolfaField } from './SolfaField';
 import { SolfaHeader } from './SolfaHeader';
 import { SolfaNotices } from './SolfaNotices';
 import { SolfaPreview } from './SolfaPreview';
+import { usePreviewPlayback } from './usePreviewPlayback';
 import { useSolfaEditor } from './useSolfaEditor';
 import type { SolfaDraft } from './useStoredDraft';
 
@@ -24,6 +25,7 @@ export function SolfaWorkspace({ draft }: { draft: SolfaDraft }): ReactElement {
   const [usesKeypad, setUsesKeypad] = useState(true);
   const inputRef = useRef<TextInput>(null);
   const { result, parsedSelection } = editor;
+  const { player, cursorTick } = usePreviewPlayback(result.score);
   const problems = useMemo(
     () =>
       result.problems.filter(
@@ -51,7 +53,11 @@ export function SolfaWorkspace({ draft }: { draft: SolfaDraft }): ReactElement {
     >
       <View style={[styles.panes, isShort && styles.row]}>
         <View style={styles.growingPane}>
-          <SolfaPreview editor={editor} problems={problems} />
+          <SolfaPreview
+            editor={editor}
+            problems={problems}
+            cursorTick={cursorTick}
+          />
           <SolfaNotices
             editor={editor}
             problem={problems[0]}
@@ -67,6 +73,7 @@ export function SolfaWorkspace({ draft }: { draft: SolfaDraft }): ReactElement {
           <SolfaDock
             editor={editor}
             usesKeypad={usesKeypad}
+            player={player}
             onToggleKeypad={toggleKeypad}
             onOpenDialog={dialogs.open}
           />

@@ -39,6 +39,5 @@ export function readCaretRows(current: EditorText): CaretRows {
 export function isCaretInRow(current: EditorText): boolean {
   const [lineText] = current.text.slice(getLineStart(current)).split('\n', 1);
   const [{ kind }] = readLines(lineText);
-  // A row that so far holds only marks, such as "-" or ".", has no letters.
-  return kind === 'row' || kind === 'label' || !/[a-z\d]/i.test(lineText);
+  return kind === 'row' || kind === 'label' || kind === 'blank';
 }

@@ -27,7 +27,7 @@ describe('a note key', () => {
     expect(typeSounds('2/4\ns |', 'drm')).toBe('2/4\ns |d :r |m');
   });
 
-  test.each(['d.', 'd.,', 'd :', 'A: ', 'd |Segno '])(
+  test.each(['d.', 'd.,', 'd :', 'A: ', 'A: :', 'd :r\n:', 'd |Segno '])(
     'adds no mark after %j',
     text => {
       expect(typeSounds(text, 'r')).toBe(`${text}r`);

@@ -1,6 +1,7 @@
 export const hymns = {
   title: 'Hymns',
   search: 'Title, first line, number or metre',
+  shortSearch: 'Search hymns',
   sectionLabel: 'Part of the hymnbook',
   sectionWithTotal: '{{name}} · {{total}}',
   searchAdvice:

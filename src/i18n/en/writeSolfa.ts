@@ -20,7 +20,7 @@ export const writeSolfa = {
     title: 'Your sheet appears here',
     message: 'Tap the notes below, or paste a message.',
     paste: 'Paste solfa',
-    showExample: 'See an example',
+    showExample: 'Example',
     example: `Amazing grace
 Doh is G
 Time: 3/4
@@ -35,7 +35,7 @@ That saved a wretch like me`,
     message: 'Write them on a line of their own, like d :r :m |f :s :l',
   },
   tools: {
-    headings: 'Key, time',
+    headings: 'Key',
     signs: 'Insert',
     paste: 'Paste',
     keyboard: 'Words',

@@ -31,6 +31,13 @@ describe('headings', () => {
     });
   });
 
+  test.each([
+    ['a hymn number', '23. Harvest\nDoh is G\nd:r', '23. Harvest'],
+    ['a chorus label between its rows', 'Harvest\nd:r\nChorus\nm:f', 'Harvest'],
+  ])('finds the title of a text with %s', (_, text, title) => {
+    expect(importSolfa(text).title).toBe(title);
+  });
+
   test('takes free text above the music as title and credits', () => {
     expect(importSolfa('Harvest song\nby E. Amu\nd:r')).toMatchObject({
       title: 'Harvest song',
@@ -122,6 +129,16 @@ describe('words', () => {
     expect(importVerses('d:r\nPraise him\n\nm:f\nThank him')).toEqual([
       'Praise him\nThank him',
     ]);
+  });
+
+  test('reads words that stand above their rows', () => {
+    expect(importVerses('Praise him\nd:r\nThank him\nm:f')).toEqual([
+      'Praise him\nThank him',
+    ]);
+  });
+
+  test('composes accents and drops control characters', () => {
+    expect(importVerses('d:r\n1. Ba\u0300-ba\u0000')).toEqual(['B\u00e0ba']);
   });
 
   test('sets a refrain after the first verse', () => {

@@ -1,12 +1,12 @@
 import { createKeyFromFifths } from '../../key';
 import type { PartName } from '../../score';
 import type { Headings } from './headings';
-import { readLines, VERSE_NUMBER_PATTERN, type Line } from './lines';
+import { readLines, type Line } from './lines';
 import type { SolfaProblem } from './problems';
 import type { Row } from './slots';
 import { hasSpelledOutNames } from './syllables';
 import { tokenizeRow } from './tokens';
-import { readWords, type Words } from './words';
+import { isStanzaLabel, readWords, type Words } from './words';
 
 /** Typed solfa, sorted into headings, rows and words. */
 export interface SolfaDocument extends Words {
@@ -19,6 +19,7 @@ export interface SolfaDocument extends Words {
 }
 
 export const DEFAULT_KEY = createKeyFromFifths(0, 'major');
+const FIRST_VERSE_PATTERN = /^(?:1[.)]|verse 1\b)/i;
 
 /** `opening` supplies the key and time of the rows above the first heading. */
 export function readBlocks(lines: Line[], opening: Headings): Row[][] {
@@ -48,13 +49,33 @@ export function readBlocks(lines: Line[], opening: Headings): Row[][] {
     .filter(block => block.length > 0);
 }
 
+/** Whether each line of words stands above its row, as is common in messages. */
+function hasWordsAboveRows(kinds: Line['kind'][]): boolean {
+  const firstRowIndex = kinds.indexOf('row');
+  const lastRowIndex = kinds.lastIndexOf('row');
+  return (
+    kinds[firstRowIndex - 1] === 'words' &&
+    kinds.slice(firstRowIndex, lastRowIndex).includes('words') &&
+    !kinds.slice(lastRowIndex).includes('words')
+  );
+}
+
 /** Returns the index of the first line of music or verses, or else `lines.length`. */
 export function findBodyIndex(lines: Line[]): number {
-  const index = lines.findIndex(
-    ({ kind, text }) =>
-      kind === 'row' || kind === 'label' || VERSE_NUMBER_PATTERN.test(text),
+  const kinds = lines.map(({ kind, text }) =>
+    isStanzaLabel(text) ? 'blank' : kind,
   );
-  return index < 0 ? lines.length : index;
+  // One numbered line is a title with its hymn number, and several are a verse.
+  const index = lines.findIndex(
+    ({ kind, text }, lineIndex) =>
+      kind === 'row' ||
+      kind === 'label' ||
+      (FIRST_VERSE_PATTERN.test(text) && kinds[lineIndex + 1] === 'words'),
+  );
+  if (index < 0) {
+    return lines.length;
+  }
+  return kinds[index] === 'row' && hasWordsAboveRows(kinds) ? index - 1 : index;
 }
 
 export function readDocument(text: string): SolfaDocument {

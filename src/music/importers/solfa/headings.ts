@@ -83,6 +83,8 @@ function readField(name: string, value: string): Headings | undefined {
     case 'metre':
     case 'meter':
       return readSignatures(value) ?? { metre: value };
+    case 'tempo':
+      return /\d/.test(value) ? undefined : { credit: value };
     case 'credit':
       return { credit: value };
     case 'language':

@@ -8,7 +8,7 @@ function describeProblem(problem: SolfaProblem): [ImportErrorCode, string] {
     case 'textTooLong':
       return [
         'fileTooLarge',
-        `text exceeds ${MAX_SOLFA_CHARACTERS} characters or the limit on bars or notes`,
+        `text exceeds ${MAX_SOLFA_CHARACTERS} characters or the limit on line length, bars or notes`,
       ];
     case 'tooManyWords':
       return [

@@ -30,14 +30,21 @@ export const VERSE_NUMBER_PATTERN =
 /** What chat apps add to copied text: sender and time, bold marks, direction marks. */
 const CHAT_MARKUP_PATTERN =
   /^\[\d[^\]\n]{4,30}\] [^:\n]{1,40}:|```|[*\u200b-\u200f\u202a-\u202e\u2060\ufeff]/gm;
+/** Anything that is neither printable nor white space. */
+const CONTROL_CHARACTER_PATTERN = /[^\s -\uffff]/g;
+/** A ruled line, or "Verse" without a number, only divides the text. */
+const BLANK_LINE_PATTERN = /^(?:[-=_~.]{3,}|verse:?)?$/i;
 const DIRECTION_PATTERN = /\([^()]*\)|D\.[CS]\.|\b(?:al )?fine\b|\bsegno\b/gi;
 
 /**
  * A row has mostly note names between its pulse marks. Without marks it must
- * have nothing else, and among verses only single letters, because "la la" is words.
+ * have nothing else, and among verses a single-letter name, because "la la" is words.
  */
 function isRow(text: string, isAmongVerses: boolean): boolean {
   const words = text.replace(DIRECTION_PATTERN, '').match(/[a-zà-ỿ]+/gi) ?? [];
+  if (words.length === 0) {
+    return /[:|!]/.test(text) || (!isAmongVerses && /^[-., ]+$/.test(text));
+  }
   const noteCount = words.filter(
     word => word === 'x' || readSyllables(word, false).length > 0,
   ).length;
@@ -49,10 +56,8 @@ function isRow(text: string, isAmongVerses: boolean): boolean {
   if (words.length > 2 && words.every(word => /^[a-z]$/.test(word))) {
     return noteCount > otherCount;
   }
-  const hasSingleLetter = words.some(word => word.length === 1);
-  return (
-    noteCount > 0 && otherCount === 0 && (hasSingleLetter || !isAmongVerses)
-  );
+  const isPlainSolfa = !isAmongVerses || /\b[drmfslt]\b/.test(text);
+  return noteCount > 0 && otherCount === 0 && isPlainSolfa;
 }
 
 /** "s:" and "t:" are notes, unless "a:" or "b:" labels a row in the same letter case. */
@@ -81,11 +86,11 @@ interface LineContext {
 }
 
 function readLine(text: string, start: number, context: LineContext): Line {
-  const line = { text, start, end: start + text.length };
-  if (text === '' || /^[-=_~.]{4,}$/.test(text)) {
+  const line = { text: text.normalize('NFC'), start, end: start + text.length };
+  if (BLANK_LINE_PATTERN.test(text)) {
     return { ...line, kind: 'blank' };
   }
-  const headings = readHeading(text);
+  const headings = readHeading(line.text);
   if (headings) {
     return { ...line, kind: 'heading', headings };
   }
@@ -113,9 +118,9 @@ function readLine(text: string, start: number, context: LineContext): Line {
 
 export function readLines(text: string): Line[] {
   // Blanking keeps every other character at its offset.
-  const plainText = text.replace(CHAT_MARKUP_PATTERN, markup =>
-    ' '.repeat(markup.length),
-  );
+  const plainText = text
+    .replace(CONTROL_CHARACTER_PATTERN, ' ')
+    .replace(CHAT_MARKUP_PATTERN, markup => ' '.repeat(markup.length));
   const context: LineContext = {
     labelLetters: findLabelLetters(plainText),
     isAmongVerses: false,

@@ -10,7 +10,8 @@ import { createScore, exceedsMusicLimits, setVerses } from './typedScore';
 import { readBars } from './writtenBars';
 import { readPulses } from './writtenPulses';
 
-export const MAX_SOLFA_CHARACTERS = 100_000;
+export const MAX_SOLFA_CHARACTERS = 50_000;
+const MAX_LINE_CHARACTERS = 5_000;
 
 /** One answer to each question that the text can leave open. */
 export interface SolfaReading {
@@ -80,7 +81,10 @@ export function parseSolfa(
   text: string,
   preferred: Partial<SolfaReading> = {},
 ): SolfaResult {
-  if (text.length > MAX_SOLFA_CHARACTERS) {
+  if (
+    text.length > MAX_SOLFA_CHARACTERS ||
+    text.split(/[\r\n]/).some(line => line.length > MAX_LINE_CHARACTERS)
+  ) {
     return createEmptyResult('textTooLong', {});
   }
   const document = readDocument(text);

@@ -62,6 +62,12 @@ test('refuses text past the limit', () => {
   ]);
 });
 
+test('reports words that need more verses than a sheet holds', () => {
+  expect(findProblems(`d:r\n1. ${'sing '.repeat(41)}`)).toMatchObject([
+    { code: 'tooManyWords' },
+  ]);
+});
+
 test('import names the line and bar of the first problem', () => {
   expect(() => importSolfa('3/4\n|d:r:m|\n|f:q:l|')).toThrow(
     'line 3: bar 2: unknown symbol "q"',

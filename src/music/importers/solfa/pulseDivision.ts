@@ -38,17 +38,15 @@ export function getPulseOffsets(separators: Separator[]): number[] {
   if (separators.length === 1 && separators[0] === '‘') {
     return [0, 2 / 3];
   }
-  // "d.,r" abbreviates "d.-,r".
-  const abbreviationIndex = separators.indexOf('.,');
-  if (abbreviationIndex >= 0) {
-    const expanded = [...separators];
-    expanded.splice(abbreviationIndex, 1, '.', ',');
-    return getPulseOffsets(expanded).filter(
-      (_, index) => index !== abbreviationIndex + 1,
-    );
-  }
-  return divideSpan(
-    separators,
-    separators.includes('.') ? ['.', ',', '‘'] : ['‘', ','],
+  // "d.,r" abbreviates "d.-,r", so the position of that dash is left out.
+  const expanded = separators.flatMap<Separator>(separator =>
+    separator === '.,' ? ['.', ','] : separator,
   );
+  const isWritten = separators.flatMap(separator =>
+    separator === '.,' ? [false, true] : true,
+  );
+  return divideSpan(
+    expanded,
+    expanded.includes('.') ? ['.', ',', '‘'] : ['‘', ','],
+  ).filter((_, index) => index === 0 || isWritten[index - 1]);
 }

@@ -85,7 +85,7 @@ const TOKEN_RULES: TokenRule[] = [
   createMarkRule(/\|\|:(?=\S)/y, 'doubleBar', 'repeatStart'),
   createMarkRule(/\|\|:|𝄆/y, 'repeatStart'),
   createMarkRule(/\|\||\/\/|‖/y, 'doubleBar'),
-  createMarkRule(/[|¦│]/y, 'bar'),
+  createMarkRule(/[|¦│]|I\b/y, 'bar'),
   createMarkRule(/!/y, 'medium'),
   createMarkRule(/[/\\]/y, 'slash'),
   createRule(/[-–—−_~]/y, { kind: 'hold' }),

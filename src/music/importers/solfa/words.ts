@@ -10,6 +10,13 @@ export interface Words {
   extraVerses: string[];
 }
 
+/** Whether the line only announces a stanza, as "Chorus" and "Verse 2" do. */
+export function isStanzaLabel(text: string): boolean {
+  return [VERSE_NUMBER_PATTERN, REFRAIN_LABEL_PATTERN].some(
+    pattern => pattern.exec(text)?.[0] === text,
+  );
+}
+
 /**
  * Collects the lines of each verse. Unnumbered words after a row continue the
  * first verse, and after a blank line they begin the next one.
