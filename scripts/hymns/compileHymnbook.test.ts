@@ -11,7 +11,7 @@ function buildHymn(number: number, ...lines: string[]) {
   const score = importSolfa(lines.join('\n'));
   return createHymn(`hymn-${number}`, number, {
     ...score,
-    tune: '',
+    tune: `Tune ${number}`,
     metre: '',
   });
 }
@@ -45,6 +45,16 @@ test('keeps two melodies of one text', () => {
       buildHymn(102, OTHER_MELODY, WORDS),
     ),
   ).toEqual([101, 102]);
+});
+
+test('removes a hymn with the same text and tune name', () => {
+  const original = buildHymn(101, MELODY, WORDS);
+  const variant = {
+    ...buildHymn(102, OTHER_MELODY, WORDS),
+    tune: original.tune,
+  };
+
+  expect(compileNumbers(original, variant)).toEqual([101]);
 });
 
 test('removes a tune whose melody a hymn already has', () => {

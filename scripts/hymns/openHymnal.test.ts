@@ -57,6 +57,12 @@ test('rejoins a bar that is split at a line end', () => {
   expect(hymn.bars.map(bar => bar.durationBeats)).toEqual([4, 4]);
 });
 
+test('corrects a time signature that the bars contradict', () => {
+  const [hymn] = readScore({ music: 'C D E | F G A | B c2 |]' }).hymns;
+
+  expect(hymn.timeSig).toBe('3/4');
+});
+
 test('leaves out a score with any other terms', () => {
   const terms = 'music and setting public domain. Words: Copyright 2010';
 
