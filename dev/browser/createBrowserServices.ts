@@ -1,5 +1,6 @@
 import type { Services } from '../../src/services/services';
 import { createBrowserAudio } from './services/audio';
+import { createBrowserCrashReporter } from './services/crashReporter';
 import { createBrowserFiles } from './services/files';
 import { createBrowserFonts } from './services/fonts';
 import { createBrowserHaptics } from './services/haptics';
@@ -7,6 +8,7 @@ import { createBrowserKeepAwake } from './services/keepAwake';
 import { createBrowserMediaPlayback } from './services/mediaPlayback';
 import { createBrowserMicrophone } from './services/microphone';
 import { createBrowserNetwork } from './services/network';
+import { createBrowserNotices } from './services/notices';
 import { createBrowserPdf } from './services/pdf';
 import { createBrowserPickers } from './services/pickers';
 import { createBrowserSharing } from './services/sharing';
@@ -18,6 +20,7 @@ export function createBrowserServices(apiUrl: string): Services {
     apiUrl,
     audio: createBrowserAudio(),
     clipboard: navigator.clipboard,
+    crashReporter: createBrowserCrashReporter(),
     files: createBrowserFiles(),
     fonts: createBrowserFonts(),
     haptics: createBrowserHaptics(),
@@ -25,6 +28,7 @@ export function createBrowserServices(apiUrl: string): Services {
     mediaPlayback: createBrowserMediaPlayback(),
     microphone: createBrowserMicrophone(),
     network: createBrowserNetwork(),
+    notices: createBrowserNotices(),
     pdf: createBrowserPdf(),
     pickers: createBrowserPickers(),
     sharing: createBrowserSharing(),

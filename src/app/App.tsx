@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { ErrorBoundary } from 'react-error-boundary';
 import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import {
@@ -12,7 +11,7 @@ import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { ToastProvider } from '../ui/Toast';
-import { CrashScreen } from './CrashScreen';
+import { CrashBoundary } from './CrashBoundary';
 import { RootNavigation } from './RootNavigation';
 import { StoreProvider } from './StoreProvider';
 import { ThemedRoot } from './ThemedRoot';
@@ -24,11 +23,11 @@ export function App({ services }: { services: Services }): ReactElement {
         <ServicesContext value={services}>
           <I18nextProvider i18n={i18n}>
             <ThemedRoot preference="system">
-              <ErrorBoundary FallbackComponent={CrashScreen}>
+              <CrashBoundary>
                 <StoreProvider>
                   <Screens />
                 </StoreProvider>
-              </ErrorBoundary>
+              </CrashBoundary>
             </ThemedRoot>
           </I18nextProvider>
         </ServicesContext>
@@ -42,12 +41,12 @@ function Screens(): ReactElement {
   const [theme] = usePreference('theme');
   return (
     <ThemedRoot preference={theme}>
-      <ErrorBoundary FallbackComponent={CrashScreen}>
+      <CrashBoundary>
         <ToastProvider>
           <RootNavigation />
           <StorageFailureToast />
         </ToastProvider>
-      </ErrorBoundary>
+      </CrashBoundary>
     </ThemedRoot>
   );
 }

@@ -1,5 +1,6 @@
 import type { AudioService } from './audio';
 import type { Clipboard } from './clipboard';
+import type { CrashReporter } from './crashReporter';
 import type { Files } from './files';
 import type { Fonts } from './fonts';
 import type { Haptics } from './haptics';
@@ -7,6 +8,7 @@ import type { KeepAwake } from './keepAwake';
 import type { MediaPlayback } from './mediaPlayback';
 import type { Microphone } from './microphone';
 import type { Network } from './network';
+import type { Notices } from './notices';
 import type { Pdf } from './pdf';
 import type { Pickers } from './pickers';
 import type { Sharing } from './sharing';
@@ -19,6 +21,7 @@ export interface Services {
   apiUrl: string;
   audio: AudioService;
   clipboard: Clipboard;
+  crashReporter: CrashReporter;
   files: Files;
   fonts: Fonts;
   haptics: Haptics;
@@ -26,6 +29,7 @@ export interface Services {
   mediaPlayback: MediaPlayback;
   microphone: Microphone;
   network: Network;
+  notices: Notices;
   pdf: Pdf;
   pickers: Pickers;
   sharing: Sharing;

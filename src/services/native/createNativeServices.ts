@@ -1,6 +1,7 @@
 import type { Services } from '../services';
 import { createNativeAudio } from './audio';
 import { createNativeClipboard } from './clipboard';
+import { createNativeCrashReporter } from './crashReporter';
 import { createNativeFiles } from './files';
 import { createNativeFonts } from './fonts';
 import { createNativeHaptics } from './haptics';
@@ -8,6 +9,7 @@ import { createNativeKeepAwake } from './keepAwake';
 import { createNativeMediaPlayback } from './mediaPlayback';
 import { createNativeMicrophone } from './microphone';
 import { createNativeNetwork } from './network';
+import { createNativeNotices } from './notices';
 import { createNativePdf } from './pdf';
 import { createNativePickers } from './pickers';
 import { createNativeSharing } from './sharing';
@@ -20,11 +22,15 @@ export interface NativeSettings {
   sentryDsn?: string;
 }
 
-export function createNativeServices({ apiUrl }: NativeSettings): Services {
+export function createNativeServices({
+  apiUrl,
+  sentryDsn,
+}: NativeSettings): Services {
   return {
     apiUrl,
     audio: createNativeAudio(),
     clipboard: createNativeClipboard(),
+    crashReporter: createNativeCrashReporter(sentryDsn),
     files: createNativeFiles(),
     fonts: createNativeFonts(),
     haptics: createNativeHaptics(),
@@ -32,6 +38,7 @@ export function createNativeServices({ apiUrl }: NativeSettings): Services {
     mediaPlayback: createNativeMediaPlayback(),
     microphone: createNativeMicrophone(),
     network: createNativeNetwork(),
+    notices: createNativeNotices(),
     pdf: createNativePdf(),
     pickers: createNativePickers(),
     sharing: createNativeSharing(),
