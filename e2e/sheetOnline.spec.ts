@@ -70,7 +70,7 @@ test('an edit can still be undone after it has synced', async ({ page }) => {
   await showSheet(page, buildHymnSheet(), await createSession());
   await pressButton(page, 'Edit');
   const saved = page.waitForResponse(response =>
-    /"field":"S"/.test(response.request().postData() ?? ''),
+    /"field":"bars"/.test(response.request().postData() ?? ''),
   );
   await chooseOption(page, '2');
   await (await saved).finished();

@@ -29,11 +29,7 @@ import { useHarmonise } from './useHarmonise';
 import { useOpenCopy } from './useOpenCopy';
 import { useScoreSession } from './useScoreSession';
 
-const LibrarySheet = memo(function LibrarySheet({
-  sheet,
-}: {
-  sheet: Sheet;
-}): ReactElement {
+function LibrarySheet({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
@@ -110,7 +106,9 @@ const LibrarySheet = memo(function LibrarySheet({
       <HarmoniseSheet sheet={sheet} harmoniser={harmoniser} />
     </>
   );
-});
+}
+
+const MemoisedLibrarySheet = memo(LibrarySheet);
 
 /** While Edit covers this screen, its edits need no second layout and schedule here. */
 function SheetWhileFocused({ sheet }: { sheet: Sheet }): ReactElement {
@@ -119,7 +117,7 @@ function SheetWhileFocused({ sheet }: { sheet: Sheet }): ReactElement {
   if (isFocused && shownSheet !== sheet) {
     setShownSheet(sheet);
   }
-  return <LibrarySheet sheet={shownSheet} />;
+  return <MemoisedLibrarySheet sheet={shownSheet} />;
 }
 
 export function SheetScreen({

@@ -120,11 +120,19 @@ function positionSound(sound: Sound, bar: number, offsetTicks: number): Note {
   const { note } = sound;
   const beat = convertTicksToBeats(offsetTicks);
   const durationBeats = convertTicksToBeats(sound.durationTicks);
-  return note.bar === bar &&
+  if (
+    note.bar === bar &&
     note.beat === beat &&
     note.durationBeats === durationBeats
-    ? note
-    : { ...note, bar, beat, durationBeats };
+  ) {
+    return note;
+  }
+  // On Hermes, assignments are faster than further fields after the spread.
+  const moved = { ...note };
+  moved.bar = bar;
+  moved.beat = beat;
+  moved.durationBeats = durationBeats;
+  return moved;
 }
 
 /** Drops a tie to another pitch, and a slur to a rest. */

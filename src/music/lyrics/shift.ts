@@ -13,10 +13,7 @@ import { joinSyllables, separateSyllables, setSyllables } from './syllables';
 const EMPTY_SLOT: SlotText = { syllable: '', endsLine: false };
 
 /** Returns the slot that contains the note, or the first slot for a leading rest. */
-export function findSlotIndex(
-  slotIndices: number[],
-  noteIndex: number,
-): number {
+function findSlotIndex(slotIndices: number[], noteIndex: number): number {
   return Math.max(
     0,
     slotIndices.filter(index => index <= noteIndex).length - 1,
