@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from './theme';
 
@@ -42,7 +42,7 @@ export function Waveform({
       style={{ height }}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}
     >
-      <Svg width="100%" height={height}>
+      <Svg width={width} height={height} style={StyleSheet.absoluteFill}>
         <Path
           {...stroke}
           stroke={colors.primary}

@@ -54,7 +54,7 @@ export function CodeField({
 }
 
 const useStyles = createThemedStyles(colors => ({
-  field: { flexDirection: 'row', gap: 6, maxWidth: 420 },
+  field: { flexDirection: 'row', gap: 6 },
   box: {
     flex: 1,
     height: 60,

@@ -117,6 +117,7 @@ export function SheetRow({
         </Text>
         <SolfaLine
           size={15}
+          maxFontScale={1.5}
           solfa={entry.openingSolfa[naming] ?? entry.openingSolfa.standard}
         />
         <View style={styles.details}>

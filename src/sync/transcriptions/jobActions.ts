@@ -27,6 +27,9 @@ export function receiveJob(receivedJob: Job): AppThunk {
           uploadedFraction: 0,
         }),
       );
+    } else if (draft.status === 'editing') {
+      // The user cancelled while the request that created the job was under way.
+      void Promise.allSettled([dispatch(dismissJob(job.id))]);
     }
   };
 }

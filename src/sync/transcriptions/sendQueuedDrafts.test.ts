@@ -102,6 +102,17 @@ describe('sending', () => {
     expect(routes.at(-1)).toBe(FIRST_CHUNK);
   });
 
+  test('a job created while the user cancelled is dismissed', async () => {
+    const routes = await sendDrafts({
+      'POST /jobs': () => {
+        device.dispatch(changeDraft({ id: draftId, status: 'editing' }));
+        return buildJob();
+      },
+    });
+    await new Promise(setImmediate);
+    expect(routes.at(-1)).toBe('DELETE /jobs/job');
+  });
+
   test('typed words are sent hyphenated', async () => {
     device.dispatch(changeDraft({ id: draftId, words: 'Holy Lord' }));
     let newJob;
