@@ -395,9 +395,9 @@ paths:
       tags: [sheets]
       summary: Delete a sheet
       description: >-
-        The parameters mean the same as in `SheetEdit`. The choir keeps a shared
-        sheet that its owner deletes, and a later edit from another device
-        overrides the deletion. In both cases `listSheets` reports the sheet again.
+        The parameters mean the same as in `SheetEdit`. `listSheets` reports the
+        sheet again if the choir keeps it, if the caller may not delete it, or if
+        another device edited it later.
       parameters:
         - name: deviceId
           in: query

@@ -3,6 +3,9 @@
 package systemtest
 
 import (
+	"bytes"
+	"net"
+	"net/http"
 	"path/filepath"
 	"syscall"
 	"testing"
@@ -17,6 +20,7 @@ import (
 	"dohray/server/internal/event"
 	"dohray/server/internal/httpapi"
 	"dohray/server/internal/job"
+	"dohray/server/internal/media"
 	"dohray/server/internal/sheet"
 	"dohray/server/internal/testing/apitest"
 )
@@ -58,6 +62,16 @@ func (s scenario) waitUntilAttemptsEnd() {
 		directories, err := filepath.Glob(filepath.Join(s.directory, "dohray-job-*"))
 		return err == nil && len(directories) == 0
 	})
+}
+
+func (s scenario) sendHalfOfRequest(request *http.Request) {
+	var encoded bytes.Buffer
+	require.NoError(s.t, request.Write(&encoded))
+	connection, err := net.Dial("tcp", s.api.address)
+	require.NoError(s.t, err)
+	s.t.Cleanup(func() { connection.Close() })
+	_, err = connection.Write(encoded.Next(encoded.Len() / 2))
+	require.NoError(s.t, err)
 }
 
 func assertDoneAndChargedOnce(t *testing.T, client *apitest.Client, jobID uuid.UUID) {
@@ -117,6 +131,7 @@ func TestUploadResumesAfterTheAPIIsKilled(t *testing.T) {
 	mediaKey, file := uuid.New(), apitest.GetSinging(t)
 	s.client.StartUpload(mediaKey, len(file))
 	s.client.SendChunk(mediaKey, file, 0)
+	s.sendHalfOfRequest(s.client.BuildRequest("PUT /media/"+mediaKey.String()+"/chunks/1", file[media.ChunkSizeBytes:]))
 
 	s.api.stop(syscall.SIGKILL)
 	s.api.start()

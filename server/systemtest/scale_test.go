@@ -68,3 +68,17 @@ func TestTwoWorkersShareJobsAndReportToBothAPIs(t *testing.T) {
 	}
 	assert.Len(t, phone.ListTitles(), 2)
 }
+
+func TestDeletedAccountLeavesNothingInTheBucket(t *testing.T) {
+	t.Parallel()
+	d := startDeployment(t)
+	store := d.useS3()
+	client := d.startAPI().signUp()
+	d.startWorker()
+	client.TranscribeSinging()
+	assert.NotZero(t, store.countObjects(t))
+
+	client.Require("DELETE /account", nil)
+
+	apitest.WaitUntil(t, "the bucket is empty", func() bool { return store.countObjects(t) == 0 })
+}

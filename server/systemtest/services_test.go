@@ -94,13 +94,14 @@ func (s *redisServer) start(t testing.TB) {
 type s3Server struct {
 	bucketURL string
 	isFull    atomic.Bool
+	backend   *s3mem.Backend
 }
 
 func startS3(t testing.TB) *s3Server {
 	backend := s3mem.New()
 	require.NoError(t, backend.CreateBucket("media"))
 	handler := gofakes3.New(backend).Server()
-	server := &s3Server{}
+	server := &s3Server{backend: backend}
 	listener := httptest.NewServer(http.HandlerFunc(func(writer http.ResponseWriter, request *http.Request) {
 		if server.isFull.Load() && request.Method == http.MethodPut {
 			writer.WriteHeader(http.StatusInsufficientStorage)
@@ -111,4 +112,10 @@ func startS3(t testing.TB) *s3Server {
 	t.Cleanup(listener.Close)
 	server.bucketURL = "s3://media?region=test&use_path_style=true&endpoint=" + listener.URL
 	return server
+}
+
+func (s *s3Server) countObjects(t testing.TB) int {
+	objects, err := s.backend.ListBucket("media", nil, gofakes3.ListBucketPage{})
+	require.NoError(t, err)
+	return len(objects.Contents)
 }

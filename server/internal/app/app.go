@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/redis/go-redis/v9"
@@ -30,6 +31,17 @@ import (
 )
 
 const dependencyCheckTimeout = 5 * time.Second
+
+func init() {
+	redis.SetLogger(redisLogger{})
+}
+
+// redisLogger demotes the client's own messages, which repeat the errors that it returns.
+type redisLogger struct{}
+
+func (redisLogger) Printf(ctx context.Context, format string, values ...any) {
+	slog.DebugContext(ctx, fmt.Sprintf(format, values...))
+}
 
 // App is a connected server, which can serve the API, run the worker, or both.
 type App struct {

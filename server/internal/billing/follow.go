@@ -30,23 +30,22 @@ type refundListingStore interface {
 }
 
 // getNextCheckTime checks a subscription daily, at its expiry, and then at
-// doubling intervals. It returns nil once no renewal can come.
-func getNextCheckTime(expiresAt, now time.Time) *time.Time {
-	if now.Sub(expiresAt) > recoveryPeriod {
-		return nil
-	}
-	return new(now.Add(min(max(expiresAt.Sub(now).Abs(), minCheckInterval), maxCheckInterval)))
+// doubling intervals.
+func getNextCheckTime(expiresAt, now time.Time) time.Time {
+	return now.Add(min(max(expiresAt.Sub(now).Abs(), minCheckInterval), maxCheckInterval))
 }
 
 // RefreshSubscriptions asks the stores about the subscriptions that are due.
 func (s *Service) RefreshSubscriptions(ctx context.Context) error {
+	now := s.Now()
 	// Postponing the next check claims the rows among workers, and spaces out retries.
 	var due []Receipt
 	err := s.DB.Query(ctx).Raw(`
 		UPDATE purchases SET next_check_at = ? WHERE id IN (
-			SELECT id FROM purchases WHERE next_check_at <= ? AND user_id IS NOT NULL
+			SELECT id FROM purchases WHERE next_check_at <= ? AND expires_at > ? AND user_id IS NOT NULL
 			ORDER BY next_check_at LIMIT ? FOR UPDATE SKIP LOCKED
-		) RETURNING store, product_id, store_tx_id`, s.Now().Add(failedCheckDelay), s.Now(), refreshBatchSize).Scan(&due).Error
+		) RETURNING store, product_id, store_tx_id`,
+		now.Add(failedCheckDelay), now, now.Add(-recoveryPeriod), refreshBatchSize).Scan(&due).Error
 	if err != nil {
 		return fmt.Errorf("find due subscriptions: %w", err)
 	}

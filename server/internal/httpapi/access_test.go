@@ -75,8 +75,8 @@ func (c testChoir) createGuardedRequests() []guardedRequest {
 		{"POST " + c.path + "/invite-code", nil, notFound, forbidden},
 		{c.buildRemovalRoute(c.addMember()), nil, notFound, forbidden},
 
-		// Deleting what the caller does not have succeeds and changes nothing.
-		{c.director.BuildDeletionRoute(shared.Sheet.ID, 0), nil, success, readOnly},
+		// Deleting what the caller may not delete succeeds and changes nothing.
+		{c.director.BuildDeletionRoute(shared.Sheet.ID, 0), nil, success, success},
 		{"DELETE " + mediaPath, nil, success, success},
 	}
 }

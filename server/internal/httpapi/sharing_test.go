@@ -87,6 +87,16 @@ func TestChoirKeepsASheetThatItsOwnerDeletes(t *testing.T) {
 	assert.Equal(t, choir.details.ID, choir.director.GetSheet(sheetID).Sheet.OwnerID)
 }
 
+func TestMembersDeletionOfAnothersSheetOnlyReportsItAgain(t *testing.T) {
+	choir := startChoir(t)
+	sheetID := shareNewSheet(choir.director, "Anthem").Sheet.ID
+	cursor := choir.member.ListSheets(0).Cursor
+
+	choir.member.DeleteSheet(sheetID)
+
+	assert.Equal(t, choir.director.UserID, choir.member.ListSheets(cursor).Sheets[0].OwnerID)
+}
+
 func TestDirectorCanDeleteTheChoirsCopy(t *testing.T) {
 	choir := startChoir(t)
 	sheetID := shareNewSheet(choir.member, "Anthem").Sheet.ID

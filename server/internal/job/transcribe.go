@@ -20,8 +20,7 @@ import (
 // workDirectoryPattern names the temporary directory of an attempt.
 const workDirectoryPattern = "dohray-job-*"
 
-// BuildContent returns the content of the sheet that a job stores.
-func BuildContent(request Request, analysis Analysis) sheet.Content {
+func buildContent(request Request, analysis Analysis) sheet.Content {
 	return sheet.Content{
 		Score:           analysis.Score,
 		FormatVersion:   sheet.FormatVersion,
@@ -60,7 +59,7 @@ func (a *attempt) transcribeAudio(ctx context.Context) (sheet.Transcription, err
 		SheetID:  a.job.SheetID,
 		OwnerID:  a.job.UserID,
 		ForChoir: request.ForChoir,
-		Content:  BuildContent(request, analysis),
+		Content:  buildContent(request, analysis),
 	}
 	if !request.IsLink() && recordingErr == nil {
 		transcription.RecordingID, recordingErr = a.storeRecording(ctx, excerptPath)

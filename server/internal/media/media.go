@@ -7,6 +7,7 @@ import (
 	"errors"
 	"fmt"
 	"io"
+	"strconv"
 	"time"
 
 	"github.com/google/uuid"
@@ -80,35 +81,43 @@ func (s *Service) SumUserBytes(ctx context.Context, userID uuid.UUID) (int64, er
 // PurgeExpired removes deleted files, abandoned uploads and deleted users' files.
 func (s *Service) PurgeExpired(ctx context.Context) error {
 	// Clearing upload_key first stops an upload from resuming during its removal.
-	var files []mediaFile
+	var mediaIDs []uuid.UUID
 	err := s.DB.Query(ctx).Raw(`
 		UPDATE media_files SET upload_key = NULL WHERE id IN (
 			SELECT id FROM media_files WHERE expires_at <= ? OR user_id IS NULL LIMIT ? FOR UPDATE SKIP LOCKED
-		) RETURNING id, received_chunk_count`, s.Now(), purgeBatchSize).Scan(&files).Error
+		) RETURNING id`, s.Now(), purgeBatchSize).Scan(&mediaIDs).Error
 	if err != nil {
 		return fmt.Errorf("find expired media: %w", err)
 	}
-	for _, file := range files {
-		err = errors.Join(err, s.purgeFile(ctx, file))
+	for _, mediaID := range mediaIDs {
+		err = errors.Join(err, s.purgeFile(ctx, mediaID))
 	}
 	return err
 }
 
-func (s *Service) purgeFile(ctx context.Context, file mediaFile) error {
-	// One more object may exist than was counted, if its writer crashed.
-	for index := range file.ReceivedChunkCount + 1 {
-		if err := s.deleteObject(ctx, file.ID, index); err != nil {
-			return err
+// purgeFile lists the objects, because a crashed writer leaves uncounted ones.
+func (s *Service) purgeFile(ctx context.Context, mediaID uuid.UUID) error {
+	objects := s.Bucket.List(&blob.ListOptions{Prefix: getObjectPrefix(mediaID)})
+	for {
+		object, err := objects.Next(ctx)
+		if errors.Is(err, io.EOF) {
+			return s.DB.Query(ctx).Delete(&mediaFile{ID: mediaID}).Error
+		}
+		if err == nil {
+			err = s.deleteObject(ctx, object.Key)
+		}
+		if err != nil {
+			return fmt.Errorf("purge media file %s: %w", mediaID, err)
 		}
 	}
-	return s.DB.Query(ctx).Delete(&file).Error
 }
 
 // appendObject writes the object at index and counts it. If the file was deleted
 // in the meantime, it removes the object again.
 func (s *Service) appendObject(ctx context.Context, mediaID uuid.UUID, index int, data []byte) error {
+	key := getObjectKey(mediaID, index)
 	options := &blob.WriterOptions{ContentType: "application/octet-stream"}
-	if err := s.Bucket.WriteAll(ctx, getObjectKey(mediaID, index), data, options); err != nil {
+	if err := s.Bucket.WriteAll(ctx, key, data, options); err != nil {
 		return apierror.Wrap(apierror.StorageUnavailable, "the media store refused the write", err)
 	}
 	result := s.selectFiles(ctx).Where("id = ? AND user_id IS NOT NULL AND (expires_at IS NULL OR expires_at > ?)", mediaID, s.Now()).
@@ -116,11 +125,11 @@ func (s *Service) appendObject(ctx context.Context, mediaID uuid.UUID, index int
 	if result.Error != nil || result.RowsAffected > 0 {
 		return result.Error
 	}
-	return errors.Join(apierror.New(apierror.NotFound, "the media file was deleted"), s.deleteObject(ctx, mediaID, index))
+	return errors.Join(apierror.New(apierror.NotFound, "the media file was deleted"), s.deleteObject(ctx, key))
 }
 
-func (s *Service) deleteObject(ctx context.Context, mediaID uuid.UUID, index int) error {
-	err := s.Bucket.Delete(ctx, getObjectKey(mediaID, index))
+func (s *Service) deleteObject(ctx context.Context, key string) error {
+	err := s.Bucket.Delete(ctx, key)
 	if gcerrors.Code(err) == gcerrors.NotFound {
 		return nil
 	}
@@ -135,8 +144,12 @@ func (s *Service) expireFiles(files *gorm.DB) error {
 	return files.Updates(map[string]any{"upload_key": nil, "expires_at": s.Now()}).Error
 }
 
-// getObjectKey spreads objects over 256 directories, which the directory driver
+// getObjectPrefix spreads objects over 256 directories, which the directory driver
 // never has to remove.
+func getObjectPrefix(mediaID uuid.UUID) string {
+	return fmt.Sprintf("%02x/%s.", mediaID[0], mediaID)
+}
+
 func getObjectKey(mediaID uuid.UUID, index int) string {
-	return fmt.Sprintf("%02x/%s.%d", mediaID[0], mediaID, index)
+	return getObjectPrefix(mediaID) + strconv.Itoa(index)
 }

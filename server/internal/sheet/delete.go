@@ -17,8 +17,9 @@ type Deletion struct {
 	AgeMs    int64
 }
 
-// Delete removes the sheet from the user's library, unless another device edited
-// it later. The choir keeps a shared sheet that its owner deletes.
+// Delete removes the sheet from the user's library, unless they may not delete it
+// or another device edited it later. The choir keeps a shared sheet that its owner
+// deletes.
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletion Deletion) error {
 	return s.DB.Transact(ctx, func(ctx context.Context) error {
 		isNew, err := s.advanceSequence(ctx, userID, deletion.SheetID, deletion.DeviceID, deletion.Sequence)
@@ -30,7 +31,7 @@ func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletion Deletio
 			case !caller.canRead():
 				return nil
 			case !caller.canDelete():
-				return newReadOnlyError(caller.sheetID)
+				return s.overrideDeletion(ctx, caller)
 			case caller.isFrozenCopy():
 				return s.revokeEntries(ctx, s.selectOwnEntry(ctx, caller))
 			default:
@@ -48,8 +49,7 @@ func (s *Service) applyDeletion(ctx context.Context, caller *access, deletion De
 	deletedAt := convertAgeToTime(deletion.AgeMs, s.Now())
 	for _, write := range row.Stamps {
 		if write.DeviceID != deletion.DeviceID && write.EditedAt.After(deletedAt) {
-			// The device has dropped the sheet, so the feed must report it again.
-			return s.updateEntries(ctx, s.selectOwnEntry(ctx, caller), columns{})
+			return s.overrideDeletion(ctx, caller)
 		}
 	}
 	if !caller.isOwner() || !caller.isSharedWithActiveChoir() {
@@ -62,6 +62,11 @@ func (s *Service) applyDeletion(ctx context.Context, caller *access, deletion De
 		return err
 	}
 	return s.notifyReaders(ctx, row.ID)
+}
+
+// overrideDeletion reports the sheet again to the device that has dropped it.
+func (s *Service) overrideDeletion(ctx context.Context, caller *access) error {
+	return s.updateEntries(ctx, s.selectOwnEntry(ctx, caller), columns{})
 }
 
 // markDeleted keeps the row for retentionPeriod, so that a later edit can restore it.

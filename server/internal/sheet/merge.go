@@ -2,6 +2,7 @@ package sheet
 
 import (
 	"maps"
+	"reflect"
 	"slices"
 	"time"
 
@@ -113,7 +114,7 @@ func (m *merger) planWrites() map[Field]time.Time {
 
 func (m *merger) mergeField(field Field, editedAt time.Time) {
 	merged := field.copyValue(m.content, m.edit.Sheet.Content)
-	if haveSameJSON(merged, m.content) {
+	if reflect.DeepEqual(merged, m.content) {
 		return
 	}
 	unseenWrites := m.listUnseenWrites(field)

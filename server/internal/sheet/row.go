@@ -54,9 +54,10 @@ func (s *Service) selectSheet(ctx context.Context, sheetID uuid.UUID) *gorm.DB {
 	return s.DB.Query(ctx).Model(&sheetRow{}).Where("id = ?", sheetID)
 }
 
+// loadRow leaves out the columns that setContent derives.
 func (s *Service) loadRow(ctx context.Context, sheetID uuid.UUID) (sheetRow, error) {
 	var row sheetRow
-	if err := s.selectSheet(ctx, sheetID).Take(&row).Error; err != nil {
+	if err := s.selectSheet(ctx, sheetID).Omit("heading", "opening").Take(&row).Error; err != nil {
 		return sheetRow{}, fmt.Errorf("load sheet %s: %w", sheetID, err)
 	}
 	return row, nil
