@@ -7,7 +7,7 @@ import {
   setBackgroundMessageHandler,
   type RemoteMessage,
 } from '@react-native-firebase/messaging';
-import { escapeText } from 'entities/escape';
+import { escapeText } from 'entities';
 import { i18n } from '../../../i18n/i18n';
 import type { Notices } from '../../notices';
 

@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#13110f</color>
+</resources>

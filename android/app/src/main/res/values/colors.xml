@@ -1,0 +1,3 @@
+<resources>
+    <color name="background">#f7f1e6</color>
+</resources>

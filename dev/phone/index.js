@@ -1,0 +1,17 @@
+/** The entry point of debug builds: the real adapters, the local server and a fake store. */
+import 'react-native-get-random-values';
+import { AppRegistry } from 'react-native';
+import Config from 'react-native-config';
+import { name as appName } from '../../app.json';
+import { App } from '../../src/app/App';
+import { createNativeServices } from '../../src/services/native/createNativeServices';
+import { createFakeBilling } from '../fakeBilling';
+
+const services = {
+  ...createNativeServices({
+    apiUrl: Config.API_URL ?? 'http://localhost:8080',
+  }),
+  billing: createFakeBilling(),
+};
+
+AppRegistry.registerComponent(appName, () => () => <App services={services} />);
