@@ -91,6 +91,7 @@ export function useHarmonise(sheet: Sheet): Harmoniser {
       await buyAndRequestParts();
     } else {
       setError(t(`errors.${getErrorCode(result.error)}`));
+      setIsOpen(true);
     }
   }
 
