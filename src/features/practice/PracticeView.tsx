@@ -47,7 +47,7 @@ export function PracticeView(song: PracticeSong): ReactElement {
           <Dock>
             {isSingingAlong && (
               <SingAlongPanel
-                key={partName}
+                key={practice.partName}
                 practice={practice}
                 missedBars={missedBars}
                 onMissedBarsChange={setMissedBars}

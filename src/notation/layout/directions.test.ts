@@ -16,6 +16,7 @@ test.each<[Partial<Bar>, string]>([
   [{ jump: 'daCapo' }, 'D.C.'],
   [{ jump: 'dalSegno' }, 'D.S.'],
   [{ endings: [1, 2] }, '1,2.'],
+  [{ endings: [2, 3, 4] }, '2–4.'],
   [{ timeSig: '2/2' }, '2/2'],
 ])('a bar with %j prints "%s"', (marks, expected) => {
   expect(getTexts(engraveScore(buildWithSecondBar(marks)))).toContain(expected);

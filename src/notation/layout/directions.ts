@@ -51,6 +51,13 @@ const barNumberRow: DirectionRow = {
   },
 };
 
+/** Returns "1,2.", or "2–9." for a longer run of passes. */
+function formatPasses(passes: number[]): string {
+  const lastPass = passes[passes.length - 1];
+  const isRun = passes.length > 2 && lastPass - passes[0] === passes.length - 1;
+  return isRun ? `${passes[0]}–${lastPass}.` : `${passes.join(',')}.`;
+}
+
 function drawEnding(
   drawing: Drawing,
   { columns, nextColumn, edgeXs }: SpacedSystem,
@@ -69,7 +76,7 @@ function drawEnding(
   const rightX = edgeXs[endIndex] - inset;
   drawing.addRect(leftX, top, rightX - leftX, thickness, PRIMARY);
   if (columns[startIndex].startsEnding) {
-    const label = `${columns[startIndex].span.bar.endings?.join(',')}.`;
+    const label = formatPasses(columns[startIndex].span.bar.endings ?? []);
     drawing.addRect(leftX, top, thickness, hookHeight, PRIMARY);
     drawing.addText(
       label,
