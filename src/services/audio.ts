@@ -44,7 +44,7 @@ export interface BufferGraphNode extends GraphNode {
 export interface AudioService {
   /** Takes the device's audio output and resolves with the running graph. */
   startOutput(): Promise<AudioGraph>;
-  /** Suspends the graph and gives the output back to other apps. */
+  /** Ends one `startOutput`. The last suspends the graph and gives the output back to other apps. */
   stopOutput(): Promise<void>;
   /** Decodes a whole file of the `files` service into memory. */
   decodeFile(path: string): Promise<DecodedAudio>;

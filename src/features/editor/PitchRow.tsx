@@ -9,6 +9,7 @@ import { DockRow } from '../../ui/Dock';
 import { IconButton } from '../../ui/IconButton';
 import { Stepper } from '../../ui/Stepper';
 import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import type { NoteEditor } from './useNoteEditor';
 
 interface PitchRowProps {
@@ -42,6 +43,9 @@ function NeighbourButton({
 export function PitchRow({ editor, interval }: PitchRowProps): ReactElement {
   const { t } = useTranslation();
   const { pitch } = editor.selection;
+  useAnnouncement(
+    pitch ? `${pitch.syllable}, ${pitch.name}` : t('editor.rest'),
+  );
 
   function stepPitch(direction: -1 | 1): void {
     const edited = editor.editNote((sheet, position) =>

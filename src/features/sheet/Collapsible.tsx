@@ -23,13 +23,12 @@ export function Collapsible({
     opacity: withTiming(isCollapsed ? 0 : 1, { duration: DURATION_MS }),
   }));
   return (
-    <ScrollView
-      aria-hidden={isCollapsed}
-      alwaysBounceVertical={false}
-      style={styles.viewport}
-    >
+    <ScrollView alwaysBounceVertical={false} style={styles.viewport}>
       <Animated.View style={slide}>
-        <View onLayout={event => setHeight(event.nativeEvent.layout.height)}>
+        <View
+          aria-hidden={isCollapsed}
+          onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        >
           {children}
         </View>
       </Animated.View>

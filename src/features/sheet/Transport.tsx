@@ -47,7 +47,7 @@ export function PlaybackProgress({
   );
   const [width, setWidth] = useState(1);
   const tapGesture = useTapGesture({
-    runOnJS: true,
+    disableReanimated: true,
     onActivate: event => player.seekFraction(event.x / width),
   });
   const labels = [

@@ -16,6 +16,7 @@ import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useBreakpoints } from '../../ui/useBreakpoints';
 import { PlayButton } from './Transport';
 
@@ -100,6 +101,8 @@ export function TransposeDock({
   const styles = useStyles();
   const { haptics } = useServices();
   const { isWide } = useBreakpoints();
+  const keyHeading = formatKeyHeading(transposeKey(musicKey, semitones), t);
+  useAnnouncement(keyHeading);
 
   function transpose(nextSemitones: number): void {
     haptics.trigger('selection');
@@ -110,9 +113,9 @@ export function TransposeDock({
     <Dock>
       <DockRow style={styles.summary}>
         <PlayButton player={player} />
-        <View aria-live="polite" style={styles.fill}>
+        <View style={styles.fill}>
           <Text variant="title" maxFontScale={FIXED_BAR_FONT_SCALE}>
-            {formatKeyHeading(transposeKey(musicKey, semitones), t)}
+            {keyHeading}
           </Text>
           <Text
             variant="caption"

@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { AppState } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 import type { AudioService } from '../audio';
@@ -31,6 +32,8 @@ function addInterruptionListener(listener: () => void): () => void {
 }
 
 export function createNativeAudio(): AudioService {
+  const outputMutex = new Mutex();
+  let holderCount = 0;
   let context: AudioContext | undefined;
 
   function getContext(): AudioContext {
@@ -38,21 +41,32 @@ export function createNativeAudio(): AudioService {
     return context;
   }
 
-  return {
-    async startOutput() {
-      await acquireAudioSession('playback');
-      try {
-        await getContext().resume();
-      } catch (error) {
-        await releaseAudioSession('playback');
-        throw error;
+  async function startOutput(): Promise<AudioContext> {
+    await acquireAudioSession('playback');
+    try {
+      await getContext().resume();
+    } catch (error) {
+      await releaseAudioSession('playback');
+      throw error;
+    }
+    holderCount += 1;
+    return getContext();
+  }
+
+  async function stopOutput(): Promise<void> {
+    holderCount -= 1;
+    try {
+      if (holderCount === 0) {
+        await getContext().suspend();
       }
-      return getContext();
-    },
-    stopOutput: () =>
-      getContext()
-        .suspend()
-        .finally(() => releaseAudioSession('playback')),
+    } finally {
+      await releaseAudioSession('playback');
+    }
+  }
+
+  return {
+    startOutput: () => outputMutex.runExclusive(startOutput),
+    stopOutput: () => outputMutex.runExclusive(stopOutput),
     // Without the scheme, an Android release build looks for a bundled asset.
     decodeFile: path =>
       getContext().decodeAudioData(`file://${encodeURI(path)}`),

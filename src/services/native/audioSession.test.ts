@@ -41,3 +41,28 @@ test('a refused activation leaves no holder', async () => {
   await expect(acquireAudioSession('playback')).rejects.toThrow('Busy');
   expect(listArguments('observeAudioInterruptions')).toEqual([true, false]);
 });
+
+test('activation waits for a deactivation in progress', async () => {
+  await acquireAudioSession('recording');
+  const completions = [];
+  jest
+    .mocked(AudioManager.setAudioSessionActivity)
+    .mockImplementationOnce(async () => {
+      await new Promise(setImmediate);
+      completions.push('deactivated');
+    });
+  await Promise.all([
+    releaseAudioSession('recording'),
+    acquireAudioSession('playback').then(() => completions.push('activated')),
+  ]);
+  await releaseAudioSession('playback');
+  expect(completions).toEqual(['deactivated', 'activated']);
+});
+
+test('a refused deactivation is not an error', async () => {
+  await acquireAudioSession('recording');
+  jest
+    .mocked(AudioManager.setAudioSessionActivity)
+    .mockRejectedValueOnce(new Error('Busy'));
+  await expect(releaseAudioSession('recording')).resolves.toBeUndefined();
+});

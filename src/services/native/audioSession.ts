@@ -1,3 +1,4 @@
+import { Mutex } from 'async-mutex';
 import { AudioManager, type SessionOptions } from 'react-native-audio-api';
 
 type SessionUse = 'playback' | 'recording';
@@ -16,6 +17,8 @@ const RECORDING_OPTIONS: SessionOptions = {
   iosAllowHaptics: true,
 };
 
+/** iOS runs activation and deactivation on a concurrent queue, which could reorder them. */
+const sessionMutex = new Mutex();
 const holderCounts: Record<SessionUse, number> = { playback: 0, recording: 0 };
 
 function getHolderCount(): number {
@@ -28,8 +31,7 @@ function applySessionOptions(): void {
   );
 }
 
-/** Activates the session. Release it once for each call that resolves. */
-export async function acquireAudioSession(use: SessionUse): Promise<void> {
+async function addHolder(use: SessionUse): Promise<void> {
   // On Android this requests audio focus, and a second request would interrupt the first.
   if (getHolderCount() === 0) {
     AudioManager.observeAudioInterruptions(true);
@@ -39,20 +41,30 @@ export async function acquireAudioSession(use: SessionUse): Promise<void> {
   try {
     await AudioManager.setAudioSessionActivity(true);
   } catch (error) {
-    await releaseAudioSession(use);
+    await removeHolder(use);
     throw error;
   }
 }
 
-/** Deactivates the session when its last holder releases it. */
-export async function releaseAudioSession(use: SessionUse): Promise<void> {
+async function removeHolder(use: SessionUse): Promise<void> {
   holderCounts[use] -= 1;
   if (getHolderCount() > 0) {
     applySessionOptions();
     return;
   }
   AudioManager.observeAudioInterruptions(false);
-  await AudioManager.setAudioSessionActivity(false);
+  // iOS can refuse this during a call, which has taken the session anyway.
+  await Promise.allSettled([AudioManager.setAudioSessionActivity(false)]);
+}
+
+/** Activates the session. Release it once for each call that resolves. */
+export function acquireAudioSession(use: SessionUse): Promise<void> {
+  return sessionMutex.runExclusive(() => addHolder(use));
+}
+
+/** Deactivates the session when its last holder releases it. */
+export function releaseAudioSession(use: SessionUse): Promise<void> {
+  return sessionMutex.runExclusive(() => removeHolder(use));
 }
 
 /** Reports that a call or another app took the session. */
