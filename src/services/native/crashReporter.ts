@@ -1,7 +1,7 @@
-import * as Sentry from '@sentry/react-native';
+import { captureException, init, type ErrorEvent } from '@sentry/react-native';
 import { redactAddresses, type CrashReporter } from '../crashReporter';
 
-function redactEvent(event: Sentry.ErrorEvent): Sentry.ErrorEvent {
+function redactEvent(event: ErrorEvent): ErrorEvent {
   // `extra` holds the fields of a rejected object that is not an Error.
   const { extra, request, user, ...redacted } = event;
   for (const exception of redacted.exception?.values ?? []) {
@@ -15,7 +15,7 @@ export function createNativeCrashReporter(
   dsn: string | undefined,
 ): CrashReporter {
   if (dsn) {
-    Sentry.init({
+    init({
       dsn,
       sendDefaultPii: false,
       // Breadcrumbs would record request addresses and console output.
@@ -25,5 +25,5 @@ export function createNativeCrashReporter(
       beforeSend: redactEvent,
     });
   }
-  return { reportError: error => Sentry.captureException(error) };
+  return { reportError: error => captureException(error) };
 }

@@ -21,6 +21,7 @@ function NativeMediaPlayback({
 }: MediaPlaybackProps): ReactElement | null {
   const { audio } = useServices();
   const handle = useRef<AudioTagHandle>(null);
+  const hasStarted = useRef(false);
   const [graph, setGraph] = useState<AudioGraph>();
   const reportInterruption = useEffectEvent(listeners.onEnded);
   const reportError = useEffectEvent(listeners.onError);
@@ -37,6 +38,15 @@ function NativeMediaPlayback({
     };
   }, [audio]);
 
+  /** The library loads the file again, and reports that, when it reaches the end. */
+  function handleLoad(): void {
+    if (!hasStarted.current) {
+      hasStarted.current = true;
+      handle.current?.seekToTime(startSec);
+      handle.current?.play();
+    }
+  }
+
   if (!(graph instanceof AudioContext)) {
     return null;
   }
@@ -46,10 +56,7 @@ function NativeMediaPlayback({
       ref={handle}
       context={graph}
       source={`file://${path}`}
-      onLoad={() => {
-        handle.current?.seekToTime(startSec);
-        handle.current?.play();
-      }}
+      onLoad={handleLoad}
     />
   );
 }

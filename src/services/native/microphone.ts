@@ -9,42 +9,48 @@ import {
   addSessionInterruptionListener,
   releaseAudioSession,
 } from './audioSession';
-import { deletePath } from './files';
 
 /** Android's VOICE_RECOGNITION source has no gain control or noise suppression. */
 const ANDROID_AUDIO_SOURCE = 6;
 
+/** Uses the library as patched: `start` can reject, and no file is written. */
 const openInput: OpenInput = async ({ onSamples, onInterrupted }) => {
   await acquireAudioSession('recording');
-  const removeInterruptionListener =
-    addSessionInterruptionListener(onInterrupted);
   AudioRecord.init({
     sampleRate: MICROPHONE_SAMPLE_RATE,
     channels: 1,
     bitsPerSample: 16,
     audioSource: ANDROID_AUDIO_SOURCE,
-    wavFile: 'capture.wav',
   });
   AudioRecord.on('data', base64 =>
     onSamples(new Int16Array(toByteArray(base64).buffer)),
   );
-  AudioRecord.start();
+  try {
+    await AudioRecord.start();
+  } catch (error) {
+    await releaseAudioSession('recording');
+    throw error;
+  }
+  const removeInterruptionListener =
+    addSessionInterruptionListener(onInterrupted);
   return async () => {
     removeInterruptionListener();
-    const wavPath = await AudioRecord.stop();
-    // The library's file is complete only after `stop`, so callers store the stream instead.
-    // The input is closed even if iOS refuses to deactivate the session during a call.
-    await Promise.allSettled([
-      deletePath(wavPath),
-      releaseAudioSession('recording'),
-    ]);
+    await AudioRecord.stop();
+    await releaseAudioSession('recording');
   };
 };
 
+/** On Android a request backgrounds the app, which stops playback, even if access is already granted. */
+async function requestPermission(): Promise<boolean> {
+  return (
+    (await AudioManager.checkRecordingPermissions()) === 'Granted' ||
+    (await AudioManager.requestRecordingPermissions()) === 'Granted'
+  );
+}
+
 export function createNativeMicrophone(): Microphone {
   return {
-    requestPermission: async () =>
-      (await AudioManager.requestRecordingPermissions()) === 'Granted',
+    requestPermission,
     openSettings: () => Linking.openSettings(),
     startCapture: createExclusiveCapture(openInput),
   };

@@ -12,9 +12,22 @@ function isAuthorised({ authorizationStatus }: NotificationSettings): boolean {
   return authorizationStatus >= AuthorizationStatus.AUTHORIZED;
 }
 
+function hasPermission(): Promise<boolean> {
+  return notifee.getNotificationSettings().then(isAuthorised);
+}
+
+/** On Android a request backgrounds the app for a moment, even if access is already granted. */
+async function requestPermission(): Promise<boolean> {
+  return (
+    (await hasPermission()) || isAuthorised(await notifee.requestPermission())
+  );
+}
+
 /** Registers background handlers, so call it when the bundle loads. */
 export function createNativeNotices(): Notices {
   let onOpened: ((notice: JobNotice) => void) | undefined;
+  /** iOS reports the tap that launched the app only as an event, possibly before anything listens. */
+  let unreportedNotification: Notification | undefined;
 
   function reportOpened(notification: Notification | undefined): void {
     const { jobId, sheetId } = notification?.data ?? {};
@@ -25,6 +38,7 @@ export function createNativeNotices(): Notices {
 
   async function handleEvent({ type, detail }: Event): Promise<void> {
     if (type === EventType.PRESS) {
+      unreportedNotification = onOpened ? undefined : detail.notification;
       reportOpened(detail.notification);
     }
   }
@@ -34,13 +48,14 @@ export function createNativeNotices(): Notices {
 
   return {
     ...openPushChannel(),
-    hasPermission: () => notifee.getNotificationSettings().then(isAuthorised),
-    requestPermission: () => notifee.requestPermission().then(isAuthorised),
+    hasPermission,
+    requestPermission,
     watchOpenedNotices(listener) {
       onOpened = listener;
-      void notifee
-        .getInitialNotification()
-        .then(initial => reportOpened(initial?.notification));
+      void notifee.getInitialNotification().then(initial => {
+        reportOpened(unreportedNotification ?? initial?.notification);
+        unreportedNotification = undefined;
+      });
       return () => {
         onOpened = undefined;
       };
