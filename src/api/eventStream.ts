@@ -27,6 +27,8 @@ export function readEventStream({
       signal.removeEventListener('abort', closeStream);
       socket.onmessage = null;
       socket.onclose = null;
+      // Android ignores `close` while it is still connecting.
+      socket.onopen = () => socket.close();
       socket.close();
       resolve();
     }
