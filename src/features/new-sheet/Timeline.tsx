@@ -38,13 +38,13 @@ export function Timeline({
     `${(100 * seconds) / durationSec}%`;
   const gesture = useCompetingGestures(
     usePanGesture({
-      runOnJS: true,
+      disableReanimated: true,
       activeOffsetX: [-DRAG_THRESHOLD, DRAG_THRESHOLD],
       onUpdate: event => onDrag(getRangeAt(event.x)),
       onDeactivate: event => onChange(getRangeAt(event.x)),
     }),
     useTapGesture({
-      runOnJS: true,
+      disableReanimated: true,
       onActivate: event => onChange(getRangeAt(event.x)),
     }),
   );
