@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { mkdirSync } from 'node:fs';
+import { mkdirSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { loadConfig, runBuild } from 'metro';
 
@@ -9,21 +9,27 @@ const OUTPUT_DIRECTORY = 'build/hermes';
 export const HERMES_BINARY_DIRECTORY =
   process.platform === 'darwin' ? 'osx-bin' : 'linux64-bin';
 
-/** Bundles `entry` as Metro does for a release, runs it on the Hermes VM and returns its output. */
-export async function runOnHermes(entry: string): Promise<string> {
+/**
+ * Bundles `entry` as Metro does for a release, runs it on the Hermes VM and
+ * returns its output. The VM cannot read files, so `input` becomes a global.
+ */
+export async function runOnHermes(
+  entry: string,
+  input: object = {},
+): Promise<string> {
   mkdirSync(OUTPUT_DIRECTORY, { recursive: true });
   const bundlePath = path.join(
     OUTPUT_DIRECTORY,
     `${path.parse(entry).name}.js`,
   );
   const config = { ...(await loadConfig()), reporter: { update(): void {} } };
-  await runBuild(config, {
+  const { code } = await runBuild(config, {
     entry,
-    out: bundlePath,
     platform: 'android',
     dev: false,
     minify: false,
   });
+  writeFileSync(bundlePath, `var input = ${JSON.stringify(input)};\n${code}`);
   return execFileSync(
     `node_modules/hermes-engine-cli/${HERMES_BINARY_DIRECTORY}/hermes`,
     ['-O', '-w', bundlePath],
