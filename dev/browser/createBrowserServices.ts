@@ -1,6 +1,8 @@
 import type { Services } from '../../src/services/services';
 import { createBrowserAudio } from './services/audio';
+import { createBrowserBilling } from './services/billing';
 import { createBrowserCrashReporter } from './services/crashReporter';
+import { createBrowserDeepLinks } from './services/deepLinks';
 import { createBrowserFiles } from './services/files';
 import { createBrowserFonts } from './services/fonts';
 import { createBrowserHaptics } from './services/haptics';
@@ -12,6 +14,7 @@ import { createBrowserNotices } from './services/notices';
 import { createBrowserPdf } from './services/pdf';
 import { createBrowserPickers } from './services/pickers';
 import { createBrowserSharing } from './services/sharing';
+import { createBrowserSocialSignIn } from './services/socialSignIn';
 import { createBrowserStorage } from './services/storage';
 import { createBrowserTokenStore } from './services/tokenStore';
 
@@ -19,8 +22,10 @@ export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
     audio: createBrowserAudio(),
+    billing: createBrowserBilling(),
     clipboard: navigator.clipboard,
     crashReporter: createBrowserCrashReporter(),
+    deepLinks: createBrowserDeepLinks(),
     files: createBrowserFiles(),
     fonts: createBrowserFonts(),
     haptics: createBrowserHaptics(),
@@ -32,6 +37,7 @@ export function createBrowserServices(apiUrl: string): Services {
     pdf: createBrowserPdf(),
     pickers: createBrowserPickers(),
     sharing: createBrowserSharing(),
+    socialSignIn: createBrowserSocialSignIn(apiUrl),
     storage: createBrowserStorage(),
     tokenStore: createBrowserTokenStore(),
   };

@@ -1,6 +1,8 @@
 import type { AudioService } from './audio';
+import type { Billing } from './billing';
 import type { Clipboard } from './clipboard';
 import type { CrashReporter } from './crashReporter';
+import type { DeepLinks } from './deepLinks';
 import type { Files } from './files';
 import type { Fonts } from './fonts';
 import type { Haptics } from './haptics';
@@ -12,6 +14,7 @@ import type { Notices } from './notices';
 import type { Pdf } from './pdf';
 import type { Pickers } from './pickers';
 import type { Sharing } from './sharing';
+import type { SocialSignIn } from './socialSignIn';
 import type { Storage } from './storage';
 import type { TokenStore } from './tokenStore';
 
@@ -20,8 +23,10 @@ export interface Services {
   /** The server's base address, without a trailing slash. */
   apiUrl: string;
   audio: AudioService;
+  billing: Billing;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
+  deepLinks: DeepLinks;
   files: Files;
   fonts: Fonts;
   haptics: Haptics;
@@ -33,6 +38,7 @@ export interface Services {
   pdf: Pdf;
   pickers: Pickers;
   sharing: Sharing;
+  socialSignIn: SocialSignIn;
   storage: Storage;
   tokenStore: TokenStore;
 }

@@ -1,7 +1,9 @@
 import type { Services } from '../services';
 import { createNativeAudio } from './audio';
+import { createNativeBilling } from './billing';
 import { createNativeClipboard } from './clipboard';
 import { createNativeCrashReporter } from './crashReporter';
+import { createNativeDeepLinks } from './deepLinks';
 import { createNativeFiles } from './files';
 import { createNativeFonts } from './fonts';
 import { createNativeHaptics } from './haptics';
@@ -13,6 +15,7 @@ import { createNativeNotices } from './notices';
 import { createNativePdf } from './pdf';
 import { createNativePickers } from './pickers';
 import { createNativeSharing } from './sharing';
+import { createNativeSocialSignIn } from './socialSignIn';
 import { createNativeStorage } from './storage';
 import { createNativeTokenStore } from './tokenStore';
 
@@ -29,8 +32,10 @@ export function createNativeServices({
   return {
     apiUrl,
     audio: createNativeAudio(),
+    billing: createNativeBilling(),
     clipboard: createNativeClipboard(),
     crashReporter: createNativeCrashReporter(sentryDsn),
+    deepLinks: createNativeDeepLinks(),
     files: createNativeFiles(),
     fonts: createNativeFonts(),
     haptics: createNativeHaptics(),
@@ -42,6 +47,7 @@ export function createNativeServices({
     pdf: createNativePdf(),
     pickers: createNativePickers(),
     sharing: createNativeSharing(),
+    socialSignIn: createNativeSocialSignIn(apiUrl),
     storage: createNativeStorage(),
     tokenStore: createNativeTokenStore(),
   };
