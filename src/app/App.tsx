@@ -6,6 +6,7 @@ import {
   SafeAreaProvider,
 } from 'react-native-safe-area-context';
 import { StorageFailureToast } from '../features/library/StorageFailureToast';
+import { PaywallSheet } from '../features/paywall/PaywallSheet';
 import { usePreference } from '../features/preferences/usePreference';
 import { i18n } from '../i18n/i18n';
 import type { Services } from '../services/services';
@@ -44,6 +45,7 @@ function Screens(): ReactElement {
       <CrashBoundary>
         <ToastProvider>
           <RootNavigation />
+          <PaywallSheet />
           <StorageFailureToast />
         </ToastProvider>
       </CrashBoundary>

@@ -2,6 +2,8 @@ import { addListener, combineReducers, type Store } from '@reduxjs/toolkit';
 import { AppState } from 'react-native';
 import { editHistorySlice } from '../features/editor/editHistorySlice';
 import { paywallSlice } from '../features/paywall/paywallSlice';
+import { startReceiptDelivery } from '../features/paywall/receiptDelivery';
+import { receiptsSlice } from '../features/paywall/receiptsSlice';
 import {
   changePreferences,
   loadPreferences,
@@ -18,6 +20,7 @@ const reducer = combineReducers({
   editHistory: editHistorySlice.reducer,
   paywall: paywallSlice.reducer,
   preferences: preferencesSlice.reducer,
+  receipts: receiptsSlice.reducer,
 });
 
 type RootState = ReturnType<typeof reducer>;
@@ -28,6 +31,7 @@ export async function openStore(services: Services): Promise<Store<RootState>> {
     openDataStore<RootState>(reducer, services),
     loadPreferences(services.storage),
   ]);
+  await store.dispatch(startReceiptDelivery(services.billing));
   store.dispatch(changePreferences(preferences));
   store.dispatch(
     addListener({

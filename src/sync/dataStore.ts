@@ -50,7 +50,7 @@ export type AppThunk<Result = void> = ThunkAction<
   UnknownAction
 >;
 export type DataStore<State = DataState> = {
-  dispatch: AppDispatch;
+  dispatch: ThunkDispatch<State, DataContext, UnknownAction>;
 } & Store<State>;
 
 export const dataReducers = {

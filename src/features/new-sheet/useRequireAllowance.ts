@@ -4,11 +4,12 @@ import { selectIsOnline } from '../../sync/statusSlice';
 import { useAppStore } from '../../sync/storeHooks';
 import { getAllowance, type JobKind } from '../../sync/transcriptions/draft';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
-import type { PaywallReason } from '../paywall/paywallSlice';
+import type { PaywallReason } from '../paywall/offers';
 import { usePaywall } from '../paywall/usePaywall';
 
 const PAYWALL_REASONS: Partial<Record<Refusal, PaywallReason>> = {
   weekly_quota_exhausted: 'quota',
+  fair_use_reached: 'fairUse',
   link_requires_plan: 'link',
 };
 

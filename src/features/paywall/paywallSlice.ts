@@ -1,14 +1,21 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-
-export type PaywallReason = 'quota' | 'link' | 'harmony' | 'choir';
+import { changeSession } from '../../api/credentialsSlice';
+import { api } from '../../api/endpoints.generated';
+import { isReasonResolved, type PaywallReason } from './offers';
 
 export interface PaywallState {
   status: 'open' | 'dismissed' | 'purchased';
   /** Kept after closing, for the exit animation. */
   reason: PaywallReason;
+  /** Increases at every opening. */
+  openingNumber: number;
 }
 
-const initialState: PaywallState = { status: 'dismissed', reason: 'quota' };
+const initialState: PaywallState = {
+  status: 'dismissed',
+  reason: 'quota',
+  openingNumber: 0,
+};
 
 export const paywallSlice = createSlice({
   name: 'paywall',
@@ -17,14 +24,29 @@ export const paywallSlice = createSlice({
     showPaywall(state, { payload: reason }: PayloadAction<PaywallReason>) {
       state.status = 'open';
       state.reason = reason;
+      state.openingNumber++;
     },
-    closePaywall(
-      state,
-      { payload: status }: PayloadAction<'dismissed' | 'purchased'>,
-    ) {
-      state.status = status;
+    dismissPaywall(state) {
+      state.status = 'dismissed';
     },
   },
+  extraReducers: builder =>
+    builder
+      .addCase(changeSession, state => {
+        state.status = 'dismissed';
+      })
+      // A purchase, a restore and a late delivery all end with this response.
+      .addMatcher(
+        api.endpoints.verifyPurchase.matchFulfilled,
+        (state, { payload: account }) => {
+          if (
+            state.status === 'open' &&
+            isReasonResolved(state.reason, account)
+          ) {
+            state.status = 'purchased';
+          }
+        },
+      ),
 });
 
-export const { closePaywall, showPaywall } = paywallSlice.actions;
+export const { dismissPaywall, showPaywall } = paywallSlice.actions;

@@ -1,9 +1,6 @@
 import { useStore } from 'react-redux';
-import {
-  showPaywall,
-  type PaywallReason,
-  type PaywallState,
-} from './paywallSlice';
+import type { PaywallReason } from './offers';
+import { showPaywall, type PaywallState } from './paywallSlice';
 
 /** Returns a function that opens the paywall and resolves, when it closes, whether the user bought. */
 export function usePaywall(): (reason: PaywallReason) => Promise<boolean> {
