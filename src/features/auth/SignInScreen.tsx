@@ -10,6 +10,7 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { SocialSignInButtons } from '../social-sign-in/SocialSignInButtons';
 
 const MAX_EMAIL_LENGTH = 254;
 /** Catches a slip without a request. The server decides what is an address. */
@@ -74,6 +75,7 @@ export function SignInScreen(): ReactElement {
           onPress={sendCode}
         />
       </Card>
+      <SocialSignInButtons />
     </Screen>
   );
 }

@@ -29,6 +29,12 @@ export const auth = {
     hint: 'We’ll email you a six-digit code.',
     submit: 'Send my code',
   },
+  social: {
+    or: 'or',
+    google: 'Continue with Google',
+    apple: 'Continue with Apple',
+    reload: 'More ways to sign in',
+  },
   code: {
     title: 'Check your email',
     message: 'We sent a six-digit code to',
