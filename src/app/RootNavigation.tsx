@@ -1,5 +1,12 @@
-import { createStaticNavigation, DefaultTheme } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import {
+  createStaticNavigation,
+  DefaultTheme,
+  useNavigationContainerRef,
+  type ParamListBase,
+} from '@react-navigation/native';
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { parseInviteLink } from '../features/choir/inviteCode';
+import { useServices } from '../services/ServicesContext';
 import { useTheme } from '../ui/theme';
 import { rootStack } from './routes';
 
@@ -7,6 +14,9 @@ const Navigation = createStaticNavigation(rootStack);
 
 export function RootNavigation(): ReactElement {
   const { colors, isDark } = useTheme();
+  const { deepLinks } = useServices();
+  const navigation = useNavigationContainerRef<ParamListBase>();
+  const [isReady, setIsReady] = useState(false);
   const theme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -15,5 +25,24 @@ export function RootNavigation(): ReactElement {
     }),
     [colors, isDark],
   );
-  return <Navigation theme={theme} />;
+
+  // An invite opens above the current screen, which on a first run is Onboarding.
+  useEffect(() => {
+    if (isReady) {
+      return deepLinks.watchUrls(url => {
+        const code = parseInviteLink(url);
+        if (code) {
+          navigation.navigate('JoinChoir', { code });
+        }
+      });
+    }
+  }, [deepLinks, isReady, navigation]);
+
+  return (
+    <Navigation
+      ref={navigation}
+      theme={theme}
+      onReady={() => setIsReady(true)}
+    />
+  );
 }

@@ -1,11 +1,10 @@
 import { FlashList, type ListRenderItemInfo } from '@shopify/flash-list';
 import { useCallback, useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSession } from '../../sync/session/useSession';
 import type { SheetEntry } from '../../sync/sheets/sheetEntry';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { useTheme } from '../../ui/theme';
 import { spacing } from '../../ui/tokens';
 import { TranscriptionCards } from '../jobs/TranscriptionCards';
 import { DeletableSheetRow } from './DeletableSheetRow';
@@ -17,7 +16,7 @@ import {
   type LibraryItem,
 } from './libraryItems';
 import { SyncBanner } from './SyncBanner';
-import { useRefresh } from './useRefresh';
+import { useRefreshControl } from './useRefreshControl';
 
 interface LibraryListProps {
   entries: SheetEntry[];
@@ -41,9 +40,8 @@ export function LibraryList({
   onDeleteRequest,
 }: LibraryListProps): ReactElement {
   const { t } = useTranslation();
-  const { colors } = useTheme();
-  const { isSignedIn, account } = useSession();
-  const { isRefreshing, refreshLibrary } = useRefresh();
+  const { account } = useSession();
+  const refreshControl = useRefreshControl();
   const accountId = account?.id;
   const items = useMemo(
     () =>
@@ -78,15 +76,7 @@ export function LibraryList({
     keyboardDismissMode: 'on-drag',
     keyboardShouldPersistTaps: 'handled',
     showsVerticalScrollIndicator: false,
-    refreshControl: isSignedIn ? (
-      <RefreshControl
-        refreshing={isRefreshing}
-        onRefresh={refreshLibrary}
-        tintColor={colors.primary}
-        colors={[colors.primary]}
-        progressBackgroundColor={colors.surface}
-      />
-    ) : undefined,
+    refreshControl,
   } as const;
 
   if (items.length === 0) {
