@@ -1,0 +1,178 @@
+import { useNavigation } from '@react-navigation/native';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import X from 'lucide-react-native/icons/x';
+import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import type { LinkHost } from '../../api/endpoints.generated';
+import { useServices } from '../../services/ServicesContext';
+import { useSession } from '../../sync/session/useSession';
+import { selectIsOnline } from '../../sync/statusSlice';
+import { useAppSelector } from '../../sync/storeHooks';
+import { Badge } from '../../ui/Badge';
+import { Banner } from '../../ui/Banner';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { CardLabel } from '../../ui/CardLabel';
+import { Header } from '../../ui/Header';
+import { IconButton } from '../../ui/IconButton';
+import { Screen } from '../../ui/Screen';
+import { SwitchRow } from '../../ui/SwitchRow';
+import { Text } from '../../ui/Text';
+import { TextField } from '../../ui/TextField';
+import { extractLink } from './links';
+import { OtherSourcesBanner } from './OtherSourcesBanner';
+import { useLinkReader, type LinkProblem } from './useLinkReader';
+
+function ProblemBanner({
+  problem,
+}: {
+  problem?: LinkProblem;
+}): ReactElement | null {
+  const { t } = useTranslation();
+  const isOnline = useAppSelector(selectIsOnline);
+  switch (problem) {
+    case undefined:
+    case 'not_a_link':
+      return isOnline ? null : (
+        <Banner icon={CloudOff} message={t('link.offline')} />
+      );
+    case 'unsupported_host':
+    case 'link_protected':
+    case 'link_unreadable':
+      return (
+        <OtherSourcesBanner
+          title={t('errors.link_unreadable')}
+          message={t(
+            problem === 'link_unreadable'
+              ? 'link.unreadable'
+              : 'link.unsupported',
+          )}
+        />
+      );
+    default:
+      return <Banner isError message={t(`errors.${problem}`)} />;
+  }
+}
+
+function SupportedSites({ hosts }: { hosts: LinkHost[] }): ReactElement {
+  const { t } = useTranslation();
+  if (hosts.length === 0) {
+    return <Banner message={t('link.noSites')} />;
+  }
+  return (
+    <Card>
+      <CardLabel label={t('link.sites')} />
+      <View style={styles.sites}>
+        {hosts.map(({ name }) => (
+          <Badge key={name} label={name} />
+        ))}
+      </View>
+      <Text variant="caption" color="textSecondary">
+        {t('link.rights')}
+      </Text>
+    </Card>
+  );
+}
+
+export function LinkScreen(): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { clipboard } = useServices();
+  const choir = useSession().account?.choir;
+  const reader = useLinkReader();
+  const [text, setText] = useState('');
+  const [forChoir, setForChoir] = useState(false);
+
+  function enterText(nextText: string): void {
+    setText(nextText);
+    reader.clearProblem();
+  }
+
+  function submitText(submittedText: string): void {
+    Keyboard.dismiss();
+    void reader.readLink(submittedText, forChoir && choir?.active === true);
+  }
+
+  async function pasteLink(): Promise<void> {
+    const url = extractLink(await clipboard.readText())?.url ?? '';
+    setText(url);
+    submitText(url);
+  }
+
+  const footer =
+    text === '' ? (
+      <Button
+        icon={ClipboardPaste}
+        label={t('link.paste')}
+        onPress={pasteLink}
+      />
+    ) : (
+      <Button
+        label={t(reader.isReading ? 'link.checking' : 'link.continue')}
+        isBusy={reader.isReading}
+        onPress={() => submitText(text)}
+      />
+    );
+  const clearButton = text !== '' && !reader.isReading && (
+    <IconButton
+      icon={X}
+      color="textSecondary"
+      label={t('link.clear')}
+      onPress={() => enterText('')}
+    />
+  );
+
+  return (
+    <Screen
+      header={
+        <Header title={t('newSheet.link.title')} onBack={navigation.goBack} />
+      }
+      footer={footer}
+    >
+      <ProblemBanner problem={reader.problem} />
+      <Card>
+        <Text role="heading" variant="display" maxFontScale={1.4}>
+          {t('link.heading')}
+        </Text>
+        <Text color="textSecondary" maxFontScale={1.5}>
+          {t('link.message')}
+        </Text>
+        <TextField
+          label={t('link.label')}
+          placeholder={t('link.placeholder')}
+          error={
+            reader.problem === 'not_a_link' ? t('link.notALink') : undefined
+          }
+          value={text}
+          readOnly={reader.isReading}
+          inputMode="url"
+          autoCapitalize="none"
+          autoCorrect={false}
+          returnKeyType="go"
+          trailing={clearButton}
+          onChangeText={enterText}
+          onSubmitEditing={() => submitText(text)}
+        />
+      </Card>
+      {choir?.active && (
+        <Card isPadded={false}>
+          <SwitchRow
+            title={t('newSheet.preview.forChoir')}
+            subtitle={t('newSheet.preview.forChoirMessage', {
+              choir: choir.name,
+            })}
+            value={forChoir}
+            onChange={setForChoir}
+          />
+        </Card>
+      )}
+      {reader.hosts && <SupportedSites hosts={reader.hosts} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  sites: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+});
