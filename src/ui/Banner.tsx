@@ -6,6 +6,7 @@ import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { radii, spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface BannerProps {
   title?: string;
@@ -24,10 +25,11 @@ export function Banner({
   icon = isError ? TriangleAlert : Info,
   children,
 }: BannerProps): ReactElement {
+  useAnnouncement(isError ? message : undefined);
   return (
     <Card
       role={isError ? 'alert' : 'status'}
-      aria-live="polite"
+      aria-live={isError ? undefined : 'polite'}
       isPadded={false}
       style={styles.banner}
     >

@@ -1,7 +1,13 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  Pressable,
+  ScrollView,
+  View,
+} from 'react-native';
 import Modal from 'react-native-modal';
 import { useReducedMotion } from 'react-native-reanimated';
 import {
@@ -11,10 +17,12 @@ import {
 import { IconButton } from './IconButton';
 import { useQueuedModal } from './modalQueue';
 import { Text } from './Text';
-import { createThemedStyles, useTheme } from './theme';
+import { createThemedStyles } from './theme';
 import { radii, sizes, spacing } from './tokens';
 
 const TRANSITION_MS = 200;
+/** iOS dismisses the view controller after the exit animation, and presents nothing until then. */
+const IOS_DISMISSAL_MS = 100;
 
 export interface BottomSheetProps {
   isVisible: boolean;
@@ -41,7 +49,6 @@ export function BottomSheet({
 }: BottomSheetProps): ReactElement {
   const { t } = useTranslation();
   const styles = useStyles();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const frame = useSafeAreaFrame();
   const modal = useQueuedModal(isVisible);
@@ -50,6 +57,12 @@ export function BottomSheet({
     marginTop: insets.top + spacing.lg,
     paddingBottom: Math.max(insets.bottom, spacing.margin),
   };
+
+  function finishHiding(): void {
+    modal.markHidden();
+    onHidden?.();
+  }
+
   return (
     <Modal
       isVisible={modal.isVisible}
@@ -57,21 +70,34 @@ export function BottomSheet({
       animationOutTiming={transitionMs}
       backdropTransitionInTiming={transitionMs}
       backdropTransitionOutTiming={transitionMs}
-      backdropColor={colors.backdrop}
+      // The library's own backdrop is an unlabelled stop for screen readers.
+      customBackdrop={
+        <Pressable
+          aria-hidden
+          accessible={false}
+          tabIndex={-1}
+          onPress={onClose}
+          style={styles.backdrop}
+        />
+      }
       backdropOpacity={0.62}
       deviceWidth={frame.width}
       deviceHeight={frame.height}
       statusBarTranslucent
       useNativeDriver
-      onBackdropPress={onClose}
       onBackButtonPress={onClose}
-      onModalHide={() => {
-        modal.markHidden();
-        onHidden?.();
-      }}
+      onModalHide={() =>
+        Platform.OS === 'ios'
+          ? setTimeout(finishHiding, IOS_DISMISSAL_MS)
+          : finishHiding()
+      }
       style={styles.modal}
     >
-      <KeyboardAvoidingView behavior="padding" style={styles.overlay}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={spacing.margin - safeArea.paddingBottom}
+        style={styles.overlay}
+      >
         <View onAccessibilityEscape={onClose} style={[styles.sheet, safeArea]}>
           <View style={styles.titleRow}>
             <Text
@@ -109,6 +135,7 @@ const SIDE_PADDING = 18;
 
 const useStyles = createThemedStyles(colors => ({
   modal: { margin: 0 },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
   overlay: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,

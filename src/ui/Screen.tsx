@@ -31,20 +31,26 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const insets = useSafeAreaInsets();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const bottomPadding = hasTabBar ? 0 : Math.max(insets.bottom, spacing.gap);
   const frame = {
     maxWidth:
       (isWide ? sizes.wideContentMaxWidth : sizes.contentMaxWidth) +
       insets.left +
       insets.right,
     paddingTop: insets.top + spacing.sm,
-    paddingBottom: hasTabBar ? 0 : Math.max(insets.bottom, spacing.gap),
+    paddingBottom: bottomPadding,
     paddingLeft: insets.left + spacing.margin,
     paddingRight: insets.right + spacing.margin,
   };
   return (
     <View style={styles.fill}>
       <BackgroundGradient />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        // The keyboard covers the home indicator, so that inset is not kept above it.
+        keyboardVerticalOffset={spacing.gap - bottomPadding}
+        style={styles.fill}
+      >
         <View style={[styles.column, frame]}>
           {header}
           {isScrollable ? (

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { InputBox, type InputBoxProps } from './InputBox';
 import { Text } from './Text';
 import { spacing } from './tokens';
+import { useAnnouncement } from './useAnnouncement';
 
 interface TextFieldProps extends InputBoxProps {
   label: string;
@@ -17,6 +18,7 @@ export function TextField({
   error,
   ...inputProps
 }: TextFieldProps): ReactElement {
+  useAnnouncement(error);
   const message = error || hint;
   return (
     <View style={styles.field}>
@@ -27,7 +29,6 @@ export function TextField({
       {message ? (
         <Text
           role={error ? 'alert' : undefined}
-          aria-live="polite"
           variant="caption"
           color={error ? 'danger' : 'textSecondary'}
           style={styles.text}

@@ -1,4 +1,4 @@
-import { useEffect, useId, useSyncExternalStore } from 'react';
+import { useEffect, useId, useLayoutEffect, useSyncExternalStore } from 'react';
 
 /**
  * iOS drops a modal that is presented while another is on screen. The queue
@@ -16,28 +16,34 @@ export class ModalQueue {
   };
 
   isVisible(id: string): boolean {
-    return id === this.presentedId && id === this.requestedIds.at(-1);
+    const isBlocked = this.presentedId !== undefined && this.presentedId !== id;
+    return !isBlocked && id === this.requestedIds.at(-1);
   }
 
   addRequest(id: string): void {
     this.requestedIds.push(id);
-    this.presentNext();
+    this.notifyListeners();
   }
 
   removeRequest(id: string): void {
     this.requestedIds = this.requestedIds.filter(other => other !== id);
-    this.presentNext();
+    this.notifyListeners();
+  }
+
+  /** Only a modal that has been rendered visible blocks the others, because only it reports hiding. */
+  markPresented(id: string): void {
+    this.presentedId = id;
+    this.notifyListeners();
   }
 
   markHidden(id: string): void {
-    if (this.presentedId === id) {
+    if (this.presentedId === id && !this.isVisible(id)) {
       this.presentedId = undefined;
-      this.presentNext();
+      this.notifyListeners();
     }
   }
 
-  private presentNext(): void {
-    this.presentedId ??= this.requestedIds.at(-1);
+  private notifyListeners(): void {
     this.listeners.forEach(listener => listener());
   }
 }
@@ -59,10 +65,13 @@ export function useQueuedModal(isRequested: boolean): QueuedModal {
     }
   }, [id, isRequested]);
   useEffect(() => () => modalQueue.markHidden(id), [id]);
-  return {
-    isVisible: useSyncExternalStore(modalQueue.subscribe, () =>
-      modalQueue.isVisible(id),
-    ),
-    markHidden: () => modalQueue.markHidden(id),
-  };
+  const isVisible = useSyncExternalStore(modalQueue.subscribe, () =>
+    modalQueue.isVisible(id),
+  );
+  useLayoutEffect(() => {
+    if (isVisible) {
+      modalQueue.markPresented(id);
+    }
+  }, [id, isVisible]);
+  return { isVisible, markHidden: () => modalQueue.markHidden(id) };
 }

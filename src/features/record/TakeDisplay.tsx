@@ -28,7 +28,6 @@ export function TakeDisplay({
         <View style={styles.status}>
           {isRecording && <ColorDot color="danger" />}
           <Text
-            aria-live="polite"
             variant="title"
             size={12}
             maxFontScale={1.5}

@@ -1,0 +1,14 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/**
+ * Has the screen reader speak each new `message`. `aria-live` is not enough:
+ * iOS has no live regions, and React Native ignores the prop on text.
+ */
+export function useAnnouncement(message: string | undefined): void {
+  useEffect(() => {
+    if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
