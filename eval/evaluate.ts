@@ -37,6 +37,16 @@ function reportAccuracy(
   return clipsByGroup.flat();
 }
 
+function reportSynthesisedSet(
+  title: string,
+  trainingPackage: string,
+): TranscribedClip[] {
+  const directory = path.join(OUTPUT_DIRECTORY, 'synthesised', trainingPackage);
+  fs.rmSync(directory, { recursive: true, force: true });
+  runGo('run', `./training/${trainingPackage}/testset`, '-output', directory);
+  return reportAccuracy(title, directory, fs.readdirSync(directory));
+}
+
 const REPORTS: Record<string, (audioDirectory: string) => void> = {
   solo(audioDirectory) {
     const clips = reportAccuracy('One voice', audioDirectory, SOLO_GROUPS);
@@ -46,15 +56,11 @@ const REPORTS: Record<string, (audioDirectory: string) => void> = {
     reportAccuracy('Several voices', audioDirectory, ENSEMBLE_GROUPS);
   },
   synthetic() {
-    const directory = path.join(OUTPUT_DIRECTORY, 'synthetic');
-    fs.rmSync(directory, { recursive: true, force: true });
-    runGo('run', './training/solo/testset', '-output', directory);
-    const clips = reportAccuracy(
-      'Synthetic amateur',
-      directory,
-      fs.readdirSync(directory),
-    );
+    const clips = reportSynthesisedSet('Synthetic amateur', 'solo');
     printTable('Key confidence on those clips', measureCalibration(clips));
+  },
+  choirs() {
+    reportSynthesisedSet('Synthetic choirs', 'ensemble');
   },
   speed(audioDirectory) {
     printTable(

@@ -106,6 +106,26 @@ function measureRecall(
   );
 }
 
+/** Divides by the smaller count, because bars may be halved or doubled like note values. */
+function measureBarLines(
+  expected: WrittenMelody,
+  actual: WrittenMelody,
+  pairs: NotePair[],
+): number {
+  const countDownbeats = (melody: WrittenMelody): number =>
+    melody.notes.filter(note => startsBar(melody, note)).length;
+  const shared = pairs.filter(
+    pair =>
+      pair.actual &&
+      startsBar(expected, pair.expected) &&
+      startsBar(actual, pair.actual),
+  );
+  return (
+    shared.length /
+    Math.max(1, Math.min(countDownbeats(expected), countDownbeats(actual)))
+  );
+}
+
 /** docs/accuracy.md defines the metrics. */
 export function measureSheet(
   expected: WrittenMelody,
@@ -132,11 +152,8 @@ export function measureSheet(
       ),
     ),
     metre: Number(hasNotes && isTriple(expected) === isTriple(actual)),
-    barLine: measureRecall(
-      pairs,
-      note => startsBar(expected, note),
-      (_, partner) => startsBar(actual, partner),
-    ),
+    timeSig: Number(hasNotes && expected.timeSig === actual.timeSig),
+    barLine: measureBarLines(expected, actual, pairs),
     accidental: measureRecall(
       pairs,
       note => !DIATONIC_DEGREES.includes(getDegree(expected, note)),

@@ -8,16 +8,19 @@ import (
 	"fmt"
 	"io"
 	"os"
+	"path/filepath"
+	"strings"
 
 	"dohray/server/internal/hymn"
 	"dohray/server/internal/score"
+	"dohray/server/internal/sheet"
 	"dohray/server/internal/transcribe"
 	"dohray/server/internal/transcribe/performance"
 )
 
 type report struct {
 	NoteEvents map[score.PartName][]performance.NoteEvent `json:"noteEvents"`
-	Sheet      score.Score                                `json:"sheet"`
+	Sheet      sheet.Content                              `json:"sheet"`
 	HymnMatch  *hymnMatch                                 `json:"hymnMatch"`
 }
 
@@ -61,7 +64,13 @@ func writeReport(ctx context.Context, output io.Writer, path string, options tra
 	if err != nil {
 		return err
 	}
-	report.Sheet = result.Score
+	report.Sheet = sheet.Content{
+		Score:         result.Score,
+		FormatVersion: sheet.FormatVersion,
+		Title:         strings.TrimSuffix(filepath.Base(path), filepath.Ext(path)),
+		Source:        "upload",
+		ExcerptEndSec: result.DurationSec,
+	}
 	for _, part := range result.Parts {
 		report.NoteEvents[part.Name] = part.Events
 	}

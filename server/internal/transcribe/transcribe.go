@@ -6,10 +6,12 @@ import (
 	"context"
 	"errors"
 	"log/slog"
+	"slices"
 	"strings"
 
 	"dohray/server/internal/audio"
 	"dohray/server/internal/score"
+	"dohray/server/internal/transcribe/ensemble"
 	"dohray/server/internal/transcribe/lyrics"
 	"dohray/server/internal/transcribe/notation"
 	"dohray/server/internal/transcribe/notes"
@@ -71,8 +73,12 @@ func AnalyseSamples(ctx context.Context, samples []float32, options Options) (Re
 	if err := options.finishStage(ctx, decodedProgress); err != nil {
 		return Result{}, err
 	}
-	parts := []performance.Part{{Name: score.Melody, Events: notes.Detect(samples)}}
-	if len(parts[0].Events) == 0 {
+	parts, err := detectParts(ctx, samples, options.SeparateParts)
+	if err != nil {
+		return Result{}, err
+	}
+	parts = slices.DeleteFunc(parts, func(part performance.Part) bool { return len(part.Events) == 0 })
+	if len(parts) == 0 {
 		return Result{}, ErrNoNotes
 	}
 	if err := options.finishStage(ctx, detectedProgress); err != nil {
@@ -90,6 +96,18 @@ func AnalyseSamples(ctx context.Context, samples []float32, options Options) (Re
 		return Result{}, err
 	}
 	return Result{Parts: parts, Score: written, DurationSec: float64(len(samples)) / audio.SampleRate}, nil
+}
+
+func detectParts(ctx context.Context, samples []float32, separateParts bool) ([]performance.Part, error) {
+	switch {
+	case separateParts:
+		return ensemble.DetectParts(ctx, samples)
+	case ensemble.IsPolyphonic(samples):
+		melody, err := ensemble.DetectMelody(ctx, samples)
+		return []performance.Part{melody}, err
+	default:
+		return []performance.Part{{Name: score.Melody, Events: notes.Detect(samples)}}, nil
+	}
 }
 
 func (options Options) finishStage(ctx context.Context, progress float64) error {

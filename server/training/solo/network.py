@@ -30,7 +30,7 @@ class OnsetNetwork(nn.Module):
 
     def forward(self, features: torch.Tensor) -> torch.Tensor:
         """Map features [example, feature, frame] to logits [example, output, frame]."""
-        hidden = functional.relu(self.input(features))
+        hidden = functional.relu(self.input(self.dropout(features)))
         for block in self.blocks:
             hidden = hidden + self.dropout(functional.relu(block(hidden)))
         logits: torch.Tensor = self.output(hidden)

@@ -15,6 +15,7 @@ ROW_LENGTH = FEATURE_COUNT + 4
 SYNTHETIC_EXAMPLE_COUNT = 10
 RECORDED_EXAMPLE_COUNT = 6
 EXAMPLE_FRAME_COUNT = 256
+TEMPO_RANGE = (0.7, 1.25)
 # Frames this near to the edge of an example lack context and are left out of the loss.
 MARGIN_FRAME_COUNT = 8
 ONSET_LOSS_WEIGHT = 4
@@ -31,9 +32,11 @@ def load_rows(paths: Sequence[Path]) -> torch.Tensor:
 
 
 def sample_examples(rows: torch.Tensor, count: int) -> torch.Tensor:
-    """Return runs of consecutive rows as [example, column, frame]."""
-    starts = torch.randint(len(rows) - EXAMPLE_FRAME_COUNT, (count, 1))
-    return rows[starts + torch.arange(EXAMPLE_FRAME_COUNT)].transpose(1, 2)
+    """Return runs of rows, each at a random tempo, as [example, column, frame]."""
+    starts = torch.randint(len(rows) - 2 * EXAMPLE_FRAME_COUNT, (count, 1))
+    offsets = torch.empty(count, 1).uniform_(*TEMPO_RANGE) * torch.arange(EXAMPLE_FRAME_COUNT)
+    indices = starts + offsets.long()
+    return rows[indices].lerp(rows[indices + 1], offsets.frac().unsqueeze(2)).transpose(1, 2)
 
 
 def compute_loss(network: OnsetNetwork, batch: torch.Tensor) -> torch.Tensor:

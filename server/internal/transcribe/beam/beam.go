@@ -27,7 +27,8 @@ func (hypothesis *Hypothesis[State]) TracePath() []State {
 
 // Search collects the candidates of one step at a time and prunes them.
 type Search[State any] struct {
-	width      int
+	// Width is the largest number of hypotheses that survive a step.
+	Width      int
 	costMargin float64
 	bestCost   float64
 	candidates []Hypothesis[State]
@@ -42,7 +43,7 @@ type rankedCandidate struct {
 
 // NewSearch keeps at most width hypotheses per step, all within costMargin of the best.
 func NewSearch[State any](width int, costMargin float64) *Search[State] {
-	return &Search[State]{width: width, costMargin: costMargin, bestCost: math.Inf(1), indexByKey: map[int]int{}}
+	return &Search[State]{Width: width, costMargin: costMargin, bestCost: math.Inf(1), indexByKey: map[int]int{}}
 }
 
 // Accepts reports whether a candidate of this cost can still survive the current step.
@@ -75,7 +76,7 @@ func (search *Search[State]) FinishStep() []*Hypothesis[State] {
 	}
 	slices.SortFunc(search.ranking, func(left, right rankedCandidate) int { return cmp.Compare(left.cost, right.cost) })
 
-	survivors := make([]*Hypothesis[State], min(len(search.ranking), search.width))
+	survivors := make([]*Hypothesis[State], min(len(search.ranking), search.Width))
 	for rank := range survivors {
 		survivors[rank] = new(search.candidates[search.ranking[rank].index])
 	}

@@ -15,6 +15,7 @@ const (
 	// The written key is the one in which this many opening notes were performed.
 	openingNoteCount = 12
 	// Notes are not independent evidence, so costs are divided by this before they become confidences.
+	// The parts of a choir are not independent either.
 	confidenceTemperature = 2.5
 )
 
@@ -41,18 +42,20 @@ func Decode(parts []performance.Part) Reading {
 		roles[index], pitches[index] = getRole(index, part.Name), make([]Pitch, len(part.Events))
 	}
 	observations := listObservations(parts, roles)
-	groups := groupByDoh(searchReadings(observations, roles))
+	hypotheses := searchReadings(observations, roles)
+	slices.SortStableFunc(hypotheses, func(left, right *hypothesis) int { return cmp.Compare(left.Cost, right.Cost) })
 
-	path := groups[0].best.TracePath()
-	writtenDoh := int(math.Round(path[min(openingNoteCount, len(path))-1].doh))
+	path := hypotheses[0].TracePath()
+	writtenDoh := int(math.Round(path[min(openingNoteCount, len(path))-1].tuning.doh))
 	for index, observation := range observations {
 		pitch := int(path[index].pitches[observation.partIndex])
 		pitches[observation.partIndex][observation.eventIndex] = Pitch{
 			MIDIPitch:      writtenDoh + pitch,
-			ErrorSemitones: observation.midiPitch - path[index].doh - float64(pitch),
+			ErrorSemitones: observation.midiPitch - path[index].tuning.doh - float64(pitch),
 		}
 	}
-	return Reading{Candidates: createCandidates(groups, writtenDoh), Pitches: pitches}
+	temperature := confidenceTemperature * math.Sqrt(float64(len(parts)))
+	return Reading{Candidates: listCandidates(hypotheses, writtenDoh, temperature), Pitches: pitches}
 }
 
 func listObservations(parts []performance.Part, roles []role) []observation {
@@ -62,7 +65,7 @@ func listObservations(parts []performance.Part, roles []role) []observation {
 			observations = append(observations, observation{
 				partIndex: partIndex, eventIndex: eventIndex, role: roles[partIndex],
 				onsetSec: event.OnsetSec, midiPitch: event.MIDIPitch,
-				errorVariance: square(noteErrorSemitones) + square(shortNoteErrorSemitoneSec/event.DurationSec()),
+				errorVariance: computeNoteVariance(event.DurationSec()),
 			})
 		}
 	}
@@ -70,39 +73,35 @@ func listObservations(parts []performance.Part, roles []role) []observation {
 	return observations
 }
 
-// dohGroup sums the readings that end with one doh.
-type dohGroup struct {
-	best *hypothesis
-	// shift is that doh's degree in the cheapest reading.
-	shift  int
-	weight float64
-}
-
-// groupByDoh returns the groups by descending weight.
-func groupByDoh(hypotheses []*hypothesis) []dohGroup {
-	slices.SortStableFunc(hypotheses, func(left, right *hypothesis) int { return cmp.Compare(left.Cost, right.Cost) })
-	var groups []dohGroup
-	for _, hypothesis := range hypotheses {
-		shift := getDegree(int(math.Round(hypothesis.State.doh - hypotheses[0].State.doh)))
-		if !slices.ContainsFunc(groups, func(group dohGroup) bool { return group.shift == shift }) {
-			groups = append(groups, dohGroup{hypothesis, shift, math.Exp((hypotheses[0].Cost - hypothesis.Cost) / confidenceTemperature)})
-		}
-	}
-	return groups
-}
-
-func createCandidates(groups []dohGroup, writtenDoh int) []score.KeyCandidate {
-	totalWeight := 0.0
-	for _, group := range groups {
-		totalWeight += group.weight
-	}
+// listCandidates returns the doh under which the first hypothesis's notes would read as each
+// hypothesis reads them. The hypotheses are sorted by ascending cost.
+func listCandidates(hypotheses []*hypothesis, writtenDoh int, temperature float64) []score.KeyCandidate {
 	var candidates []score.KeyCandidate
-	for _, group := range groups[:min(maxCandidateCount, len(groups))] {
-		tonic, mode := writtenDoh+group.shift, group.best.State.scale.mode
-		if mode == score.Minor {
-			tonic += lahDegree
+	var isListed [degreeCount]bool
+	best, bestDoh, totalWeight := hypotheses[0], computeMeanDoh(hypotheses[0]), 0.0
+	for _, hypothesis := range hypotheses {
+		doh := getDegree(writtenDoh + int(math.Round(computeMeanDoh(hypothesis)-bestDoh)))
+		if isListed[doh] {
+			continue
 		}
-		candidates = append(candidates, score.KeyCandidate{Tonic: getDegree(tonic), Mode: mode, Confidence: group.weight / totalWeight})
+		isListed[doh] = true
+		candidate := score.KeyCandidate{Tonic: doh, Mode: hypothesis.State.scale.mode, Confidence: math.Exp((best.Cost - hypothesis.Cost) / temperature)}
+		if candidate.Mode == score.Minor {
+			candidate.Tonic = getDegree(doh + lahDegree)
+		}
+		totalWeight += candidate.Confidence
+		candidates = append(candidates, candidate)
 	}
-	return candidates
+	for index := range candidates {
+		candidates[index].Confidence /= totalWeight
+	}
+	return candidates[:min(maxCandidateCount, len(candidates))]
+}
+
+func computeMeanDoh(hypothesis *hypothesis) float64 {
+	sum, count := 0.0, 0.0
+	for ; hypothesis != nil; hypothesis = hypothesis.Parent {
+		sum, count = sum+hypothesis.State.tuning.doh, count+1
+	}
+	return sum / count
 }

@@ -34,6 +34,8 @@ const (
 	uniformWeight = 3
 	profileWeight = 15
 	degreeWeight  = 15
+	// Other songs move more freely than hymns, so this share of intervals ignores the preceding notes.
+	genericShare = 0.1
 	// The share of recordings that start or stop elsewhere than the tune does.
 	excerptProbability = 0.25
 )
@@ -156,10 +158,11 @@ func estimateLineModel(counts prior.Counts, contexts contexts) lineModel {
 		for index := range generic {
 			generic[index] = sizes[index] * profile[getDegree(degree+index-maxInterval)]
 		}
+		generic = prior.Normalise(generic)
 		fromDegree := counts.Estimate(contexts.formatDegree(degree), generic, profileWeight)
 		for motion := range motionCount {
 			probabilities := counts.Estimate(contexts.formatMotion(degree, motion), fromDegree, degreeWeight)
-			model.intervalCosts[degree][motion] = prior.ConvertToCosts(probabilities)
+			model.intervalCosts[degree][motion] = prior.ConvertToCosts(prior.Blend(probabilities, generic, genericShare))
 		}
 	}
 	model.firstCosts, model.lastCosts = prior.ConvertToCosts(first), prior.ConvertToCosts(last)

@@ -4,27 +4,18 @@ import (
 	"math"
 
 	"dohray/server/internal/transcribe/beam"
-	"dohray/server/internal/transcribe/prior"
 )
 
 const (
-	beamWidth      = 150
-	beamCostMargin = 18
-	maxPartCount   = 4
+	// The beam narrows after the opening notes, by which most dohs have been ruled out.
+	openingBeamWidth = 150
+	laterBeamWidth   = 40
+	wideBeamCount    = 60
+	beamCostMargin   = 16
+
+	maxPartCount = 4
 	// Hypotheses merge when their dohs agree within about this many semitones.
-	dohMergeSemitones = 0.25
-)
-
-// Standard deviations of a typical amateur's intonation, in semitones.
-const (
-	// noteErrorSemitones affects one note only.
-	noteErrorSemitones = 0.22
-	// shortNoteErrorSemitoneSec, divided by the note's duration, adds to that error.
-	shortNoteErrorSemitoneSec = 0.04
-	// driftSemitones moves doh between two notes of a part.
-	driftSemitones = 0.07
-	// leapDriftRatio moves doh by a share of each interval, because a misjudged leap persists.
-	leapDriftRatio = 0.025
+	dohMergeSemitones = 0.3
 )
 
 // observation is a performed note of any part.
@@ -35,11 +26,10 @@ type observation struct {
 	errorVariance         float64
 }
 
-// state is the reading of one observation. doh and dohVariance form a Kalman filter.
+// state is the reading of one observation.
 type state struct {
-	scale            *scale
-	doh, dohVariance float64
-	errorScale       prior.ErrorScale
+	scale  *scale
+	tuning tuning
 	// pitches holds each part's latest written pitch, in semitones above doh.
 	pitches [maxPartCount]int8
 	motions [maxPartCount]motion
@@ -49,15 +39,14 @@ type hypothesis = beam.Hypothesis[state]
 
 // searchReadings returns the surviving readings of the observations, with the cost of their endings.
 func searchReadings(observations []observation, roles []role) []*hypothesis {
-	search := beam.NewSearch[state](beamWidth, beamCostMargin)
+	search := beam.NewSearch[state](openingBeamWidth, beamCostMargin*math.Sqrt(float64(len(roles))))
 	hypotheses := listOpenings(observations[0])
-	for _, observation := range observations[1:] {
+	for index, observation := range observations[1:] {
+		if index == wideBeamCount*len(roles) {
+			search.Width = laterBeamWidth
+		}
 		for _, parent := range hypotheses {
-			nearest := int(math.Round(observation.midiPitch - parent.State.doh))
-			for pitch := nearest - 1; pitch <= nearest+1; pitch++ {
-				child := extend(parent, observation, pitch, len(roles))
-				search.Add(child.State.computeMergeKey(), child)
-			}
+			extend(search, parent, observation, len(roles))
 		}
 		hypotheses = search.FinishStep()
 	}
@@ -73,7 +62,7 @@ func listOpenings(first observation) []*hypothesis {
 	var openings []*hypothesis
 	for _, scale := range getScales() {
 		for degree, cost := range scale.lines[first.role].firstCosts {
-			opening := state{scale: scale, doh: first.midiPitch - float64(degree), dohVariance: first.errorVariance}
+			opening := state{scale: scale, tuning: newTuning(first.midiPitch-float64(degree), first.errorVariance)}
 			opening.pitches[first.partIndex] = int8(degree)
 			openings = append(openings, &hypothesis{State: opening, Cost: scale.cost + cost})
 		}
@@ -81,39 +70,40 @@ func listOpenings(first observation) []*hypothesis {
 	return openings
 }
 
-// extend reads the observation as the written pitch, in semitones above doh.
-func extend(parent *hypothesis, observation observation, pitch, partCount int) hypothesis {
-	next, partIndex := parent.State, observation.partIndex
-	line := &next.scale.lines[observation.role]
-	interval, cost := 0, line.firstCosts[getDegree(pitch)]
-	if observation.eventIndex > 0 {
-		previous := int(next.pitches[partIndex])
-		interval = pitch - previous
-		cost = line.intervalCosts[getDegree(previous)][next.motions[partIndex]][getIntervalIndex(interval)]
+// extend offers the beam the three written pitches that are nearest to the observation.
+func extend(search *beam.Search[state], parent *hypothesis, observation observation, partCount int) {
+	var continuations continuations
+	if partCount == 1 {
+		continuations = findContinuations(parent)
 	}
-	next.pitches[partIndex], next.motions[partIndex] = int8(pitch), classifyMotion(interval)
+	nearest := int(math.Round(observation.midiPitch - parent.State.tuning.doh))
+	for pitch := nearest - 1; pitch <= nearest+1; pitch++ {
+		next := parent.State
+		interval, melodyCost := next.moveTo(observation, pitch)
+		next.tuning.predict(interval, partCount)
+		errorCost := next.tuning.correct(observation.midiPitch-float64(pitch), observation.errorVariance)
+		cost := parent.Cost + continuations.adjustCost(melodyCost, interval) + errorCost
+		search.Add(next.computeMergeKey(), hypothesis{State: next, Cost: cost, Parent: parent})
+	}
+}
 
-	next.dohVariance += (square(driftSemitones) + square(leapDriftRatio*float64(interval))) / square(float64(partCount))
-	deviation := observation.midiPitch - next.doh - float64(pitch)
-	typicalVariance := next.dohVariance + observation.errorVariance
-	variance := typicalVariance * next.errorScale.Value()
-	cost += prior.ComputeErrorCost(deviation, variance)
-
-	gain := min(1, prior.ComputeInlierWeight(deviation, variance)) * next.dohVariance / typicalVariance
-	next.doh += gain * deviation
-	next.dohVariance *= 1 - gain
-	next.errorScale = next.errorScale.AddError(deviation, typicalVariance)
-	return hypothesis{State: next, Cost: parent.Cost + cost, Parent: parent}
+// moveTo sets the written pitch of the observation's part, and returns the interval and its cost.
+func (state *state) moveTo(observation observation, pitch int) (interval int, cost float64) {
+	line, partIndex := &state.scale.lines[observation.role], observation.partIndex
+	cost = line.firstCosts[getDegree(pitch)]
+	if observation.eventIndex > 0 {
+		previous := int(state.pitches[partIndex])
+		interval = pitch - previous
+		cost = line.intervalCosts[getDegree(previous)][state.motions[partIndex]][getIntervalIndex(interval)]
+	}
+	state.pitches[partIndex], state.motions[partIndex] = int8(pitch), classifyMotion(interval)
+	return interval, cost
 }
 
 func (state *state) computeMergeKey() int {
-	key := int(math.Floor(state.doh/dohMergeSemitones))<<2 | state.scale.index
+	key := int(math.Floor(state.tuning.doh/dohMergeSemitones))<<2 | state.scale.index
 	for _, pitch := range state.pitches {
 		key = key<<8 | int(uint8(pitch))
 	}
 	return key
-}
-
-func square(value float64) float64 {
-	return value * value
 }

@@ -2,20 +2,37 @@ package notation
 
 import (
 	"cmp"
+	"math"
 	"slices"
 
 	"dohray/server/internal/transcribe/performance"
 	"dohray/server/internal/transcribe/rhythm"
 )
 
-// A note joins a chord when it starts within this time of the chord's mean onset.
-const maxChordSpreadSec = 0.12
+const (
+	// A note joins a chord when it starts within this time of the chord's mean onset.
+	maxChordSpreadSec = 0.12
+	// Two chords this close, of different parts, may be one ragged chord.
+	maxRaggedSpreadSec = 0.25
+	raggedProbability  = 0.7
+	// A chord this soon after the previous one may end a scoop or a grace note.
+	maxOrnamentSec      = 0.1
+	ornamentProbability = 0.5
 
-// chords holds the moments at which notes start together. In a solo, every note is its own chord.
-type chords struct {
-	onsets []rhythm.Onset
-	// indices gives the index in onsets, by part and event.
-	indices [][]int
+	// These apply to several parts. Each part that a chord has beyond the mean adds accentPerPart.
+	accentPerPart = 1.0
+	// partSpreadSec is the standard deviation of one part's entry. It grows with the time since the last chord.
+	partSpreadSec   = 0.04
+	waitSpreadRatio = 0.1
+	// An onset of one part alone is spurious with this probability, plus a share of its detector's doubt.
+	loneOnsetProbability = 0.2
+	loneDoubtShare       = 0.5
+)
+
+// chord holds the notes that start together. In a solo, every note is its own chord.
+type chord struct {
+	rhythm.Onset
+	members []partEvent
 }
 
 type partEvent struct {
@@ -23,7 +40,18 @@ type partEvent struct {
 	partIndex int
 }
 
-func groupChords(parts []performance.Part) chords {
+func (chord *chord) hasPartOf(event partEvent) bool {
+	return slices.ContainsFunc(chord.members, func(member partEvent) bool { return member.partIndex == event.partIndex })
+}
+
+func (chord *chord) add(event partEvent) {
+	chord.members = append(chord.members, event)
+	chord.TimeSec += (event.OnsetSec - chord.TimeSec) / float64(len(chord.members))
+	chord.MIDIPitch = max(chord.MIDIPitch, event.MIDIPitch)
+	chord.ReleaseSec = max(chord.ReleaseSec, event.OffsetSec)
+}
+
+func groupChords(parts []performance.Part) []*chord {
 	var events []partEvent
 	for partIndex, part := range parts {
 		for _, event := range part.Events {
@@ -32,20 +60,49 @@ func groupChords(parts []performance.Part) chords {
 	}
 	slices.SortStableFunc(events, func(left, right partEvent) int { return cmp.Compare(left.OnsetSec, right.OnsetSec) })
 
-	result := chords{indices: make([][]int, len(parts))}
-	var memberParts []int
-	releaseSec := 0.0
-	for _, event := range events {
-		if len(memberParts) == 0 || slices.Contains(memberParts, event.partIndex) ||
-			event.OnsetSec-result.onsets[len(result.onsets)-1].TimeSec > maxChordSpreadSec {
-			result.onsets, memberParts = append(result.onsets, rhythm.Onset{}), memberParts[:0]
+	latest := &chord{}
+	chords := []*chord{latest}
+	for index, event := range events {
+		if index > 0 && (latest.hasPartOf(event) || event.OnsetSec-latest.TimeSec > maxChordSpreadSec) {
+			latest = &chord{Onset: rhythm.Onset{ReleaseSec: latest.ReleaseSec}}
+			chords = append(chords, latest)
 		}
-		memberParts = append(memberParts, event.partIndex)
-		releaseSec = max(releaseSec, event.OffsetSec)
-		onset := &result.onsets[len(result.onsets)-1]
-		onset.TimeSec += (event.OnsetSec - onset.TimeSec) / float64(len(memberParts))
-		onset.ReleaseSec = releaseSec
-		result.indices[event.partIndex] = append(result.indices[event.partIndex], len(result.onsets)-1)
+		latest.add(event)
 	}
-	return result
+	if len(parts) > 1 {
+		weighChords(chords, len(events))
+	}
+	for index := 1; index < len(chords); index++ {
+		markDoubtfulOnset(chords[index-1], chords[index])
+	}
+	return chords
+}
+
+// weighChords trusts an onset of several parts more than an onset of one, and expects it on a beat.
+func weighChords(chords []*chord, eventCount int) {
+	meanSize := float64(eventCount) / float64(len(chords))
+	for index, chord := range chords {
+		waitSec := chord.TimeSec - chords[max(0, index-1)].TimeSec
+		size := float64(len(chord.members))
+		chord.Accent = accentPerPart * (size - meanSize)
+		chord.SpreadSec = partSpreadSec/math.Sqrt(size) + waitSpreadRatio*waitSec
+		if len(chord.members) == 1 {
+			chord.SpuriousProbability = loneOnsetProbability + loneDoubtShare*(1-chord.members[0].Confidence)
+		}
+	}
+}
+
+// markDoubtfulOnset lets the rhythm decoder decide whether two consecutive chords are really one.
+func markDoubtfulOnset(first, second *chord) {
+	second.SpuriousProbability = max(second.SpuriousProbability, second.members[0].FalseOnsetProbability)
+	distanceSec := second.TimeSec - first.TimeSec
+	if distanceSec < maxOrnamentSec {
+		second.SpuriousProbability = ornamentProbability
+	} else if distanceSec < maxRaggedSpreadSec && !slices.ContainsFunc(second.members, first.hasPartOf) {
+		if len(first.members) < len(second.members) {
+			first.SpuriousProbability = raggedProbability
+		} else {
+			second.SpuriousProbability = raggedProbability
+		}
+	}
 }

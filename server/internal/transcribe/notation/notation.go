@@ -7,29 +7,24 @@ import (
 	"dohray/server/internal/score"
 	"dohray/server/internal/transcribe/key"
 	"dohray/server/internal/transcribe/performance"
-	"dohray/server/internal/transcribe/rhythm"
 )
 
 // A note this far from its written pitch keeps half of its detector's confidence.
-const halfConfidenceErrorSemitones = 0.5
+const halfConfidenceErrorSemitones = 0.4
 
 // CreateScore gives one to four parts, each with at least one event, the same key, tempo and bars.
-func CreateScore(performedParts []performance.Part) score.Score {
-	parts := make([]performance.Part, len(performedParts))
-	for index, part := range performedParts {
-		parts[index] = performance.Part{Name: part.Name, Events: absorbOrnaments(part.Events)}
-	}
-	reading := key.Decode(parts)
-	chords := groupChords(parts)
-	timing := timing{Rhythm: rhythm.Decode(chords.onsets), chords: chords}
+func CreateScore(parts []performance.Part) score.Score {
+	timing := decodeTiming(parts)
+	lines := timing.assignPositions(len(parts))
+	reading := decodeKey(parts, lines)
 
 	soundsByPart := make([][]score.Sound, len(parts))
-	for partIndex, part := range parts {
-		for eventIndex, event := range part.Events {
-			pitch := reading.Pitches[partIndex][eventIndex]
-			sound := timing.positionEvent(partIndex, eventIndex, event)
+	for partIndex, line := range lines {
+		for index, event := range line {
+			pitch := reading.Pitches[partIndex][index]
+			sound := timing.createSound(line, index)
 			sound.MIDIPitch = pitch.MIDIPitch
-			sound.Confidence = new(roundToThousandths(computeConfidence(event, pitch)))
+			sound.Confidence = new(roundToThousandths(computeConfidence(event.NoteEvent, pitch)))
 			sound.RecordingSec = new(roundToThousandths(event.OnsetSec))
 			soundsByPart[partIndex] = append(soundsByPart[partIndex], sound)
 		}
@@ -47,6 +42,17 @@ func CreateScore(performedParts []performance.Part) score.Score {
 		result.Parts = append(result.Parts, score.Part{Name: part.Name, Notes: score.FillBars(soundsByPart[index], result.Bars)})
 	}
 	return result
+}
+
+func decodeKey(parts []performance.Part, lines [][]timedEvent) key.Reading {
+	merged := make([]performance.Part, len(parts))
+	for index, line := range lines {
+		merged[index].Name = parts[index].Name
+		for _, event := range line {
+			merged[index].Events = append(merged[index].Events, event.NoteEvent)
+		}
+	}
+	return key.Decode(merged)
 }
 
 func computeConfidence(event performance.NoteEvent, pitch key.Pitch) float64 {

@@ -17,10 +17,70 @@ const (
 	minFermataRatio = 1.4
 )
 
-// timing positions events on the decoded rhythm. Ticks of sounds count from the start of the score.
+// timing is a decoded rhythm with the chords that it positions.
 type timing struct {
 	rhythm.Rhythm
-	chords chords
+	chords []*chord
+}
+
+// timedEvent is an event that starts at Positions[positionIndex].
+type timedEvent struct {
+	performance.NoteEvent
+	positionIndex int
+}
+
+func decodeTiming(parts []performance.Part) timing {
+	chords := groupChords(parts)
+	onsets := make([]rhythm.Onset, len(chords))
+	for index, chord := range chords {
+		onsets[index] = chord.Onset
+	}
+	return timing{rhythm.Decode(onsets), chords}
+}
+
+func (timing timing) getChord(positionIndex int) *chord {
+	return timing.chords[timing.Positions[positionIndex].OnsetIndex]
+}
+
+// assignPositions returns each part's events with distinct positions. An event whose onset the
+// decoder rejected joins a neighbouring chord, or else merges with the previous note.
+func (timing timing) assignPositions(partCount int) [][]timedEvent {
+	lines := make([][]timedEvent, partCount)
+	latest := 0
+	for _, chord := range timing.chords {
+		if latest+1 < len(timing.Positions) && timing.getChord(latest+1) == chord {
+			latest++
+		}
+		for _, member := range chord.members {
+			event := timedEvent{member.NoteEvent, latest}
+			if timing.getChord(latest) != chord && timing.belongsToNextChord(member, latest) {
+				event.positionIndex++
+			}
+			lines[member.partIndex] = appendOrMerge(lines[member.partIndex], event)
+		}
+	}
+	return lines
+}
+
+func (timing timing) belongsToNextChord(event partEvent, positionIndex int) bool {
+	if positionIndex+1 == len(timing.Positions) {
+		return false
+	}
+	previous, next := timing.getChord(positionIndex), timing.getChord(positionIndex+1)
+	return !next.hasPartOf(event) && next.TimeSec-event.OnsetSec < event.OnsetSec-previous.TimeSec
+}
+
+// appendOrMerge joins two events at one position into one, which has the pitch of the longer.
+func appendOrMerge(line []timedEvent, event timedEvent) []timedEvent {
+	if len(line) == 0 || line[len(line)-1].positionIndex < event.positionIndex {
+		return append(line, event)
+	}
+	last := &line[len(line)-1]
+	if event.DurationSec() > last.DurationSec() {
+		last.MIDIPitch = event.MIDIPitch
+	}
+	last.OffsetSec = event.OffsetSec
+	return line
 }
 
 // getOpeningTick returns where the score starts in its first bar: at the first onset,
@@ -33,39 +93,42 @@ func (timing timing) getOpeningTick() int {
 	return tick
 }
 
-func (timing timing) positionEvent(partIndex, eventIndex int, event performance.NoteEvent) score.Sound {
-	indices := timing.chords.indices[partIndex]
-	start := timing.Positions[indices[eventIndex]]
-	sound := score.Sound{StartTick: start.Tick - timing.getOpeningTick()}
-	endTick := timing.findReleaseTick(indices[eventIndex], event.OffsetSec)
-
-	if eventIndex+1 < len(indices) {
-		nextIndex := indices[eventIndex+1]
-		next := timing.Positions[nextIndex]
-		silenceSec := timing.chords.onsets[nextIndex].TimeSec - event.OffsetSec
-		if silenceSec < minRestSec || next.Tick-endTick < timing.BeatTicks {
-			endTick = next.Tick
-			sound.Fermata = next.FollowsFreeNote && event.DurationSec() > minFermataRatio*float64(endTick-start.Tick)*start.TickSec
-		}
+// createSound returns the written time of line[index], from the start of the score.
+func (timing timing) createSound(line []timedEvent, index int) score.Sound {
+	event := line[index]
+	start := timing.Positions[event.positionIndex]
+	sound := score.Sound{StartTick: start.Tick - timing.getOpeningTick(), DurationTicks: timing.findReleaseTick(event) - start.Tick}
+	if index+1 == len(line) {
+		return sound
 	}
-	sound.DurationTicks = endTick - start.Tick
+	next := timing.Positions[line[index+1].positionIndex]
+	fullTicks := next.Tick - start.Tick
+	if line[index+1].OnsetSec-event.OffsetSec < minRestSec || fullTicks-sound.DurationTicks < timing.BeatTicks {
+		sound.DurationTicks = fullTicks
+		sound.Fermata = next.FollowsFreeNote && fullTicks >= score.TicksPerQuarter &&
+			event.DurationSec() > minFermataRatio*float64(fullTicks)*start.TickSec
+	}
 	return sound
 }
 
-// findReleaseTick returns the beat nearest to the release of a note of the chord at startIndex.
-func (timing timing) findReleaseTick(startIndex int, releaseSec float64) int {
-	onsets, index := timing.chords.onsets, startIndex
-	for index+1 < len(onsets) && onsets[index+1].TimeSec < releaseSec {
+// findReleaseTick returns the beat nearest to the end of event.
+func (timing timing) findReleaseTick(event timedEvent) int {
+	index, releaseSec := event.positionIndex, event.OffsetSec
+	for index+1 < len(timing.Positions) && timing.getChord(index+1).TimeSec < releaseSec {
 		index++
 	}
-	if onsets[index].ReleaseSec-releaseSec < minRestSec {
+	chord, position := timing.getChord(index), timing.Positions[index]
+	if chord.ReleaseSec-releaseSec < minRestSec {
 		// Parts that stop together are written together.
-		releaseSec = onsets[index].ReleaseSec
+		releaseSec = max(releaseSec, chord.ReleaseSec)
 	}
-	position := timing.Positions[index]
-	heldTicks := (releaseSec + breathAllowanceSec - onsets[index].TimeSec) / position.TickSec
+	heldTicks := (releaseSec + breathAllowanceSec - chord.TimeSec) / position.TickSec
 	beat := int(math.Round((float64(position.Tick) + heldTicks) / float64(timing.BeatTicks)))
-	return max(beat, timing.Positions[startIndex].Tick/timing.BeatTicks+1) * timing.BeatTicks
+	if beat*timing.BeatTicks%timing.BarTicks == timing.BeatTicks && position.Tick%timing.BeatTicks == 0 {
+		// A note that merely overruns its bar is not tied into the next.
+		beat--
+	}
+	return max(beat, timing.Positions[event.positionIndex].Tick/timing.BeatTicks+1) * timing.BeatTicks
 }
 
 // createBars returns an optional pickup and the bars that the sounds need. As in hymn books,

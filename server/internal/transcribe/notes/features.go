@@ -36,6 +36,8 @@ const (
 	levelFeatureCount = shortLoudnessFeature + 1
 	// Levels are relative to the mean power of the voiced frames, and have a floor at -60 dB.
 	levelFloor = 1e-6
+	// A level feature is 2 at that mean, and changes by 1 over levelUnitDB.
+	levelUnitDB = 14.3
 )
 
 // ComputeFeatures returns the pitch of each frame, and the network's input: one row per frame.
@@ -69,7 +71,7 @@ func convertPowersToLevels(rows [][]float32, frames []pitch.Frame) {
 		levels := row[:levelFeatureCount]
 		f32.Affine(levels, levels, voicedCount/powerSum, levelFloor)
 		f32.Log10(levels, levels)
-		f32.Affine(levels, levels, 0.7, 2)
+		f32.Affine(levels, levels, 10/levelUnitDB, 2)
 	}
 }
 

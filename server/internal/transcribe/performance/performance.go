@@ -12,6 +12,8 @@ type NoteEvent struct {
 	MIDIPitch float64 `json:"midiPitch"`
 	// Confidence is the detector's probability that the note exists at this pitch.
 	Confidence float64 `json:"-"`
+	// FalseOnsetProbability is the probability that the note is only the rest of the previous one.
+	FalseOnsetProbability float64 `json:"-"`
 	// MelismaProbability is the probability that the note continues the previous note's
 	// syllable. Zero means that the detector does not estimate it.
 	MelismaProbability float64 `json:"-"`

@@ -15,13 +15,13 @@ const (
 	maxLag = 254
 
 	// Rumble below lowCutHz and hiss above highCutHz are faded out of the autocorrelation.
-	lowCutHz  = 70
-	highCutHz = 3200
+	lowCutHz  = 120
+	highCutHz = 2800
 
 	maxCandidateCount = 5
 	minPeriodicity    = 0.25
 	// YIN's threshold on aperiodicity is exponentially distributed with this mean.
-	meanThreshold = 0.25
+	meanThreshold = 0.18
 	// A peak that YIN would never choose keeps this share of the probability of its depth,
 	// so that continuity can still select it.
 	laterPeakShare = 0.02

@@ -4,7 +4,7 @@ import "math"
 
 // Costs are negative natural logarithms of probabilities.
 const (
-	unvoicedCost      = 2.2
+	unvoicedCost      = 3.8
 	voicingChangeCost = 2.5
 	costPerSemitone   = 0.6
 )

@@ -51,6 +51,15 @@ func Normalise(weights []float64) []float64 {
 	return probabilities
 }
 
+// Blend mixes two distributions, with secondShare of the second.
+func Blend(first, second []float64, secondShare float64) []float64 {
+	probabilities := make([]float64, len(first))
+	for index := range probabilities {
+		probabilities[index] = (1-secondShare)*first[index] + secondShare*second[index]
+	}
+	return probabilities
+}
+
 // ConvertToCosts returns the cost of each probability.
 func ConvertToCosts(probabilities []float64) []float64 {
 	costs := make([]float64, len(probabilities))

@@ -9,7 +9,7 @@ const (
 	// lengthErrorRatio stretches one note, and so shifts every later onset.
 	lengthErrorRatio = 0.07
 	// tempoChangeRatio is the relative change of tempo over one second.
-	tempoChangeRatio = 0.02
+	tempoChangeRatio = 0.015
 	// openingTempoErrorRatio is the uncertainty of each opening tempo that the search tries.
 	openingTempoErrorRatio = 0.12
 )
@@ -39,16 +39,20 @@ func (clock clock) predict(steps float64) clock {
 	return clock
 }
 
-// computeOnsetCost returns the cost of observing the predicted onset at onsetSec.
-func (clock clock) computeOnsetCost(onsetSec float64) float64 {
-	return prior.ComputeErrorCost(onsetSec-clock.timeSec, (clock.timeVariance+square(onsetJitterSec))*clock.errorScale.Value())
+func (clock clock) getTypicalVariance(onset *Onset) float64 {
+	return clock.timeVariance + square(onsetJitterSec) + square(onset.SpreadSec)
+}
+
+// computeOnsetCost returns the cost of the distance from the predicted time to onset.
+func (clock clock) computeOnsetCost(onset *Onset) float64 {
+	return prior.ComputeErrorCost(onset.TimeSec-clock.timeSec, clock.getTypicalVariance(onset)*clock.errorScale.Value())
 }
 
 // correct moves the predicted clock towards an observed onset. An outlier shifts the pulse
 // but changes the tempo little.
-func (clock clock) correct(onsetSec float64) clock {
-	deviation := onsetSec - clock.timeSec
-	typicalVariance := clock.timeVariance + square(onsetJitterSec)
+func (clock clock) correct(onset *Onset) clock {
+	deviation := onset.TimeSec - clock.timeSec
+	typicalVariance := clock.getTypicalVariance(onset)
 	variance := typicalVariance / min(1, prior.ComputeInlierWeight(deviation, typicalVariance*clock.errorScale.Value()))
 	clock.timeVariance += variance - typicalVariance
 	timeGain, stepGain := clock.timeVariance/variance, clock.covariance/variance

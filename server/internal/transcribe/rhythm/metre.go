@@ -66,19 +66,23 @@ func (metre metre) isWritable(position, length int) bool {
 	case start == offGrid || end == offGrid || length < sixteenthSteps || length > maxLengthSteps:
 		return false
 	case start == tripletLevel || end == tripletLevel:
-		return position%tripletSteps == 0 && length%tripletSteps == 0 && length < quarterSteps
+		return position%tripletSteps == 0 && length == tripletSteps
+	case start == sixteenthLevel && metre == compound:
+		return length == sixteenthSteps
 	case start == sixteenthLevel || end == sixteenthLevel:
-		return length < 2*quarterSteps
+		return length < 3*eighthSteps
 	default:
 		return true
 	}
 }
 
-var onsetWeightByLevel = [...]float64{barLevel: 2, beatLevel: 1, eighthLevel: 0.5, sixteenthLevel: 0.08, tripletLevel: 0.08}
+var onsetWeightByLevel = [...]float64{barLevel: 2, beatLevel: 1, eighthLevel: 0.5, sixteenthLevel: 0.08, tripletLevel: 0.2}
 
 const (
 	typicalLengthSteps  = 9
 	lengthSpreadOctaves = 1.3
+	// syncopationWeight applies for each beat that an off-beat note is held across.
+	syncopationWeight = 0.3
 )
 
 // computeGenericWeights weighs each length from a position without reference to any repertoire.
@@ -88,6 +92,10 @@ func (metre metre) computeGenericWeights(position int) []float64 {
 		if metre.isWritable(position, length) {
 			distance := math.Log2(float64(length)/typicalLengthSteps) / lengthSpreadOctaves
 			weights[length] = onsetWeightByLevel[metre.getLevel(position+length)] * math.Exp(-distance*distance/2)
+			if offset := position % metre.beatSteps; offset > 0 {
+				crossedBeatCount := (offset + length - 1) / metre.beatSteps
+				weights[length] *= math.Pow(syncopationWeight, float64(crossedBeatCount))
+			}
 		}
 	}
 	return weights

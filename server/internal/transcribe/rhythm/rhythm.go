@@ -7,17 +7,26 @@ import (
 )
 
 // A style is abandoned when its best hypothesis falls this far behind another style's.
-const styleCostMargin = 40
+const styleCostMargin = 30
 
 // Onset is a moment at which one or more notes start.
 type Onset struct {
 	TimeSec float64
+	// MIDIPitch is that of the highest note that starts.
+	MIDIPitch float64
 	// ReleaseSec is when the last sounding note stops.
 	ReleaseSec float64
+	// Accent is the log odds, apart from the rhythm, that the onset falls on a beat.
+	Accent float64
+	// SpreadSec is the uncertainty of TimeSec beyond that of a soloist's onset.
+	SpreadSec float64
+	// SpuriousProbability is the probability, apart from the rhythm, that no written note starts here.
+	SpuriousProbability float64
 }
 
 // Position is the written position of an Onset.
 type Position struct {
+	OnsetIndex int
 	// Tick counts from the bar line at or before the first onset.
 	Tick int
 	// TickSec is the local tempo, as the duration of one tick.
@@ -31,20 +40,22 @@ type Rhythm struct {
 	TimeSig             string
 	BarTicks, BeatTicks int
 	// TempoBPM counts quarter notes per minute.
-	TempoBPM  int
+	TempoBPM int
+	// Positions has the first onset, and each later one that is not spurious.
 	Positions []Position
 }
 
 // Decode returns the most probable rhythm of at least one onset. Times must strictly increase.
 func Decode(onsets []Onset) Rhythm {
+	medianIntervalSec := findMedianIntervalSec(onsets)
 	var searches []*search
 	for _, style := range getStyles() {
-		searches = append(searches, startSearch(style, onsets[0]))
+		searches = append(searches, startSearch(style, onsets[0], estimateTempo(medianIntervalSec)))
 	}
-	for index := 1; index < len(onsets); index++ {
+	for _, interval := range listIntervals(onsets, medianIntervalSec) {
 		lowestCost := math.Inf(1)
 		for _, search := range searches {
-			search.advance(onsets[index-1], onsets[index])
+			search.advance(&interval)
 			lowestCost = min(lowestCost, search.hypotheses[0].Cost)
 		}
 		searches = slices.DeleteFunc(searches, func(search *search) bool {
@@ -68,7 +79,7 @@ func createRhythm(metre metre, path []state) Rhythm {
 	for index, state := range path {
 		step += state.length
 		stepSecSum += state.clock.stepSec
-		positions[index] = Position{step * ticksPerStep, state.clock.stepSec / ticksPerStep, state.followsFreeNote}
+		positions[index] = Position{state.onsetIndex, step * ticksPerStep, state.clock.stepSec / ticksPerStep, state.followsFreeNote}
 	}
 	quarterSec := quarterSteps * stepSecSum / float64(len(path))
 	return Rhythm{

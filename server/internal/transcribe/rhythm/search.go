@@ -7,100 +7,142 @@ import (
 )
 
 const (
-	beamWidth      = 100
-	beamCostMargin = 12
+	// The beam narrows after the opening onsets, by which tempo and bar line have settled.
+	openingBeamWidth = 60
+	laterBeamWidth   = 24
+	wideBeamCount    = 40
+	beamCostMargin   = 11
 	// Hypotheses merge when their tempos agree within about this ratio.
 	tempoMergeRatio = 0.1
+	// No written length is performed in less than this share of its time.
+	minPerformedRatio = 0.4
+	// spuriousOnsetCost stands in for the costs of length and timing that a skipped onset avoids.
+	spuriousOnsetCost = 1
 
 	// Tempos count quarter notes per minute.
-	minTempoBPM      = 40
-	maxTempoBPM      = 210
-	typicalTempoBPM  = 95
-	tempoSpread      = 0.35
-	openingTempoStep = 1.25
-
-	// A note is free when the pulse stops on it: a breath, a fermata, a hesitation,
-	// or a long note that is cut short.
-	freeNoteProbability       = 0.02
-	freeBeforeRestProbability = 0.3
-	// Mean natural logarithms of the factor by which a free note is lengthened or shortened.
-	lengtheningSpread = 0.35
-	shorteningSpread  = 0.2
-	// Silence of this length is certainly a breath.
-	breathSec = 0.3
-	// No written length is performed in less than this share of its time.
-	minPerformedRatio = 0.35
+	minTempoBPM        = 40
+	maxTempoBPM        = 210
+	openingTempoStep   = 1.25
+	typicalTempoBPM    = 100
+	typicalIntervalSec = 0.6
+	// tempoSpread is the standard deviation of the logarithm of the tempo.
+	tempoSpread = 0.35
+	// Every note repeats this share of the tempo's cost. Otherwise the rewards for repetition
+	// would halve the note values of a long tune.
+	tempoCostPerNote = 0.15
 )
 
 // state is the reading of one onset.
 type state struct {
-	clock clock
-	// position is in steps from the bar line, and length in steps from the previous onset.
-	position, length int
-	followsFreeNote  bool
+	onsetIndex int
+	clock      clock
+	midiPitch  float64
+	// These count steps from the bar line, the previous onset and the start of the phrase.
+	position, length, phraseSteps int
+	followsFreeNote               bool
 }
 
 type hypothesis = beam.Hypothesis[state]
 
 // search decodes onsets in one style.
 type search struct {
-	style      *style
-	beam       *beam.Search[state]
-	hypotheses []*hypothesis
+	style            *style
+	beam             *beam.Search[state]
+	hypotheses       []*hypothesis
+	expectedTempoBPM float64
 }
 
-func startSearch(style *style, first Onset) *search {
-	search := &search{style: style, beam: beam.NewSearch[state](beamWidth, beamCostMargin)}
+func startSearch(style *style, first Onset, expectedTempoBPM float64) *search {
+	search := &search{style: style, expectedTempoBPM: expectedTempoBPM, beam: beam.NewSearch[state](openingBeamWidth, beamCostMargin)}
 	for tempo := float64(minTempoBPM); tempo <= maxTempoBPM; tempo *= openingTempoStep {
-		tempoCost := square(math.Log(tempo/typicalTempoBPM)/tempoSpread) / 2
+		cost := style.cost + computeTempoCost(math.Log(tempo/expectedTempoBPM))
 		for position, positionCost := range style.firstCosts {
 			if style.metre.getLevel(position) != offGrid {
-				opening := state{clock: newClock(first.TimeSec, 60/tempo/quarterSteps), position: position}
-				search.hypotheses = append(search.hypotheses, &hypothesis{State: opening, Cost: style.cost + tempoCost + positionCost})
+				opening := state{clock: newClock(first.TimeSec, 60/tempo/quarterSteps), midiPitch: first.MIDIPitch, position: position}
+				search.hypotheses = append(search.hypotheses, &hypothesis{State: opening, Cost: cost + positionCost})
 			}
 		}
 	}
 	return search
 }
 
-// advance extends every hypothesis from the previous onset to the next.
-func (search *search) advance(previous, next Onset) {
-	breathShare := min(1, max(0, next.TimeSec-previous.ReleaseSec)/breathSec)
-	freeProbability := freeNoteProbability + square(breathShare)*freeBeforeRestProbability
-	freeCost, regularCost := -math.Log(freeProbability), -math.Log(1-freeProbability)
-	intervalSec := next.TimeSec - previous.TimeSec
-	freeCost += math.Log(intervalSec * (lengtheningSpread + shorteningSpread))
+// estimateTempo expects long notes to be partly a slow tempo and partly long values.
+func estimateTempo(medianIntervalSec float64) float64 {
+	return typicalTempoBPM * min(1, math.Sqrt(typicalIntervalSec/medianIntervalSec))
+}
 
-	for _, parent := range search.hypotheses {
-		current := &parent.State
-		performedSteps := intervalSec / current.clock.stepSec
-		logPerformedSteps := math.Log(performedSteps)
-		tempoClass := int(math.Floor(logPerformedSteps / tempoMergeRatio))
-		for rank, choice := range search.style.choices[current.position][min(current.length, maxContextLengthSteps)] {
-			if rank > 0 && performedSteps < minPerformedRatio*float64(choice.steps) {
-				break
-			}
-			child := state{position: (current.position + choice.steps) % search.style.metre.barSteps, length: choice.steps}
-			predicted := current.clock.predict(float64(choice.steps))
-			regular := regularCost + predicted.computeOnsetCost(next.TimeSec)
-			free := freeCost + computeStretchCost(logPerformedSteps-choice.logSteps)
-			cost := parent.Cost + choice.cost + min(regular, free)
-			if !search.beam.Accepts(cost) {
-				continue
-			}
-			if child.followsFreeNote = free < regular; child.followsFreeNote {
-				child.clock = predicted.restart(next.TimeSec)
-			} else {
-				child.clock = predicted.correct(next.TimeSec)
-			}
-			search.beam.Add(tempoClass<<16|child.position<<8|child.length, hypothesis{State: child, Cost: cost, Parent: parent})
+func computeTempoCost(logRelativeTempo float64) float64 {
+	return square(logRelativeTempo/tempoSpread) / 2
+}
+
+// advance reads the end of the interval as a note, and also as a spurious onset if it may be one.
+func (search *search) advance(interval *interval) {
+	if interval.endIndex == wideBeamCount {
+		search.beam.Width = laterBeamWidth
+	}
+	for rank, parent := range search.hypotheses {
+		search.extend(parent, interval)
+		if probability := interval.end.SpuriousProbability; probability > 0 {
+			unchanged := *parent
+			unchanged.Cost += spuriousOnsetCost + math.Log((1-probability)/probability)
+			// No other candidate has a length of 0, so this merge key is unique.
+			search.beam.Add(rank<<8, unchanged)
 		}
 	}
 	search.hypotheses = search.beam.FinishStep()
 }
 
-func computeStretchCost(logRatio float64) float64 {
-	return max(logRatio/lengtheningSpread, -logRatio/shorteningSpread)
+// extend offers the beam each written length that the interval could have after parent.
+func (search *search) extend(parent *hypothesis, interval *interval) {
+	current := &parent.State
+	logRelativeTempo := math.Log(60 / (current.clock.stepSec * quarterSteps) / search.expectedTempoBPM)
+	tempoClass := int(math.Floor(logRelativeTempo / tempoMergeRatio))
+	baseCost := parent.Cost + tempoCostPerNote*computeTempoCost(logRelativeTempo)
+	precedents := findPrecedents(parent, search.style.metre)
+	performedSteps := (interval.end.TimeSec - current.clock.timeSec) / current.clock.stepSec
+
+	for rank, choice := range search.style.choices[current.position][min(current.length, maxContextLengthSteps)] {
+		if rank > 0 && performedSteps < minPerformedRatio*float64(choice.steps) {
+			break
+		}
+		child := hypothesis{State: *current, Parent: parent}
+		child.Cost = baseCost + precedents.computeCost(choice) + child.State.advance(interval, choice.steps, search.style.metre)
+		search.beam.Add(tempoClass<<16|child.State.position<<8|choice.steps, child)
+	}
+}
+
+// advance moves the state over the interval, which is written with length steps, and returns
+// the cost of the interval's timing and phrasing.
+func (state *state) advance(interval *interval, length int, metre metre) float64 {
+	cost := state.advanceClock(interval, length)
+	state.phraseSteps += length
+	if interval.endsPhrase {
+		cost += computeCadenceCost(state.position, length, state.phraseSteps, metre)
+		state.phraseSteps = 0
+	}
+	state.onsetIndex, state.midiPitch = interval.endIndex, interval.end.MIDIPitch
+	state.position, state.length = (state.position+length)%metre.barSteps, length
+	if state.position%metre.beatSteps != 0 {
+		cost += interval.end.Accent
+	}
+	return cost
+}
+
+// advanceClock reads the note as steady or as free, whichever costs less, and returns that cost.
+func (state *state) advanceClock(interval *interval, length int) float64 {
+	predicted := state.clock.predict(float64(length))
+	steadyCost := interval.steadyCost + predicted.computeOnsetCost(&interval.end)
+	freeCost := interval.freeCost + computeFreeCost(interval.end.TimeSec-predicted.timeSec, predicted.timeSec-state.clock.timeSec)
+	if length < quarterSteps {
+		freeCost += shortFreeNoteCost
+	}
+	state.followsFreeNote = freeCost < steadyCost
+	if state.followsFreeNote {
+		state.clock = predicted.restart(interval.end.TimeSec)
+		return freeCost
+	}
+	state.clock = predicted.correct(&interval.end)
+	return steadyCost
 }
 
 // finish returns the best hypothesis and its cost, with the cost of the last onset's position.

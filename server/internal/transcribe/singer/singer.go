@@ -7,6 +7,7 @@ import (
 
 	"dohray/server/internal/score"
 	"dohray/server/internal/transcribe/ensemble/synth"
+	"dohray/server/internal/transcribe/performance"
 )
 
 const (
@@ -73,6 +74,19 @@ func Sing(random synth.Random, melody []score.Sound, style Style) ([]float32, sy
 func SingCarefully(text string, tempoBPM float64) []float32 {
 	samples, _ := Sing(synth.NewRandom(1, 1), MustParseMelody(text), NewCarefulStyle(tempoBPM))
 	return samples
+}
+
+// PerformExactly returns the events that a perfect detector would find in a perfect performance of text.
+func PerformExactly(text string, tempoBPM float64) []performance.NoteEvent {
+	var events []performance.NoteEvent
+	for _, note := range Interpret(synth.NewRandom(1, 1), MustParseMelody(text), Style{TempoBPM: tempoBPM}) {
+		event := performance.NoteEvent{OnsetSec: note.OnsetSec, OffsetSec: note.OffsetSec, MIDIPitch: note.MIDIPitch, Confidence: 1}
+		if note.IsMelisma {
+			event.MelismaProbability = 1
+		}
+		events = append(events, event)
+	}
+	return events
 }
 
 // Interpret returns the times and pitches that the singer intends for melody.

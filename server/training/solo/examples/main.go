@@ -17,7 +17,7 @@ import (
 
 const (
 	syntheticExampleCount = 1400
-	variantsPerRecording  = 20
+	variantsPerRecording  = 24
 )
 
 func main() {

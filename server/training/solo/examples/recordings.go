@@ -14,7 +14,8 @@ func createVariant(random synth.Random, recording vocadito.Recording) example {
 	singer.RecordOnPhone(random, samples)
 
 	variant := example{samples: samples}
-	for _, line := range []synth.Line{recording.Notes, recording.NotesSecondAnnotator} {
+	// The first musician, whose labels are the reference, counts twice.
+	for _, line := range []synth.Line{recording.Notes, recording.Notes, recording.NotesSecondAnnotator} {
 		scaled := make(synth.Line, len(line))
 		for index, note := range line {
 			scaled[index] = synth.Note{OnsetSec: note.OnsetSec / speed, OffsetSec: note.OffsetSec / speed}

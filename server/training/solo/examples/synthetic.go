@@ -11,6 +11,11 @@ import (
 const exampleSec = 14
 
 func synthesiseExample(random synth.Random, bank soundbank.Bank) example {
+	if random.Bernoulli(0.02) {
+		noise := synth.CreateSilence(exampleSec)
+		synth.AddNoise(random, noise, 40)
+		return example{samples: noise, labellings: []synth.Line{nil}}
+	}
 	var result example
 	if random.Bernoulli(0.75) {
 		result = singExample(random)
