@@ -19,9 +19,9 @@ import {
   type Sheet,
   type TitledScore,
 } from '../../src/music/sheet';
-import { renderScoreSvg } from '../renderScoreSvg';
 import { listFileNotes, listScoreNotes } from './listSourceNotes';
 import { parseOptions, type OutputFormat } from './options';
+import { renderScoreSvg } from './renderScoreSvg';
 
 export interface Conversion {
   output: string | Uint8Array;

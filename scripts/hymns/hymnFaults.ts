@@ -1,3 +1,5 @@
+import { sumBy } from '../../src/music/arithmetic';
+import { getBarNotes } from '../../src/music/notes';
 import type { Part } from '../../src/music/score';
 import type { Hymn } from '../../src/music/sheet';
 import { convertBeatsToTicks } from '../../src/music/time';
@@ -13,12 +15,9 @@ function findUnfilledBars({ bars }: Hymn, { name, notes }: Part): string[] {
   return bars
     .filter(
       bar =>
-        notes
-          .filter(note => note.bar === bar.number)
-          .reduce(
-            (sum, note) => sum + convertBeatsToTicks(note.durationBeats),
-            0,
-          ) !== convertBeatsToTicks(bar.durationBeats),
+        sumBy(getBarNotes(notes, bar.number), note =>
+          convertBeatsToTicks(note.durationBeats),
+        ) !== convertBeatsToTicks(bar.durationBeats),
     )
     .map(bar => `part ${name} does not fill bar ${bar.number}`);
 }

@@ -1,3 +1,4 @@
+import { sumValues } from '../../src/music/arithmetic';
 import { flowVerses } from '../../src/music/lyrics/flow';
 import { getWordsOwner } from '../../src/music/lyrics/lyricPart';
 import {
@@ -58,8 +59,7 @@ export function applyMetre<S extends Score>(
 ): S {
   const [melody, ...lowerParts] = score.parts;
   const slots = readSlots(melody.notes, 0);
-  const isExact =
-    syllableCounts.reduce((sum, count) => sum + count, 0) === slots.length;
+  const isExact = sumValues(syllableCounts) === slots.length;
   let lineStart = 0;
   for (const count of syllableCounts) {
     const lineEnd = lineStart + count;

@@ -1,6 +1,5 @@
-import { getMetre } from '../music/noteValues';
+import { getMetre, getMetricOffsetTicks } from '../music/metre';
 import type { Score } from '../music/score';
-import { getMetricOffsetTicks } from '../music/solfa/pulses';
 import {
   convertTicksToBeats,
   getBarSpans,

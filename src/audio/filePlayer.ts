@@ -40,7 +40,7 @@ export function playAudioFile(
   let isFinished = false;
   let positionSec = fromSec;
 
-  function finish(status: 'idle' | 'failed'): void {
+  function finishPlayback(status: 'idle' | 'failed'): void {
     if (!isFinished) {
       isFinished = true;
       cleanups.forEach(cleanUp => cleanUp());
@@ -48,7 +48,7 @@ export function playAudioFile(
     }
   }
 
-  function start(graph: AudioGraph, decoded: DecodedAudio): void {
+  function startPlayback(graph: AudioGraph, decoded: DecodedAudio): void {
     const startTime = graph.currentTime;
     const timer = setInterval(() => {
       positionSec = fromSec + graph.currentTime - startTime;
@@ -56,7 +56,7 @@ export function playAudioFile(
         onChange({ status: 'playing', positionSec });
       } else {
         positionSec = 0;
-        finish('idle');
+        finishPlayback('idle');
       }
     }, PROGRESS_INTERVAL_MS);
     cleanups.push(startSource(graph, decoded, fromSec), () =>
@@ -69,15 +69,15 @@ export function playAudioFile(
     if (!isFinished) {
       cleanups.push(
         output.acquire({
-          onReady: graph => start(graph, decoded),
-          onFailed: () => finish('failed'),
-          onRevoked: () => finish('idle'),
+          onReady: graph => startPlayback(graph, decoded),
+          onFailed: () => finishPlayback('failed'),
+          onRevoked: () => finishPlayback('idle'),
         }),
       );
     }
   }
 
   onChange({ status: 'loading', positionSec });
-  audio.then(acquireOutput, () => finish('failed'));
-  return () => finish('idle');
+  audio.then(acquireOutput, () => finishPlayback('failed'));
+  return () => finishPlayback('idle');
 }

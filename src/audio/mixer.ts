@@ -1,3 +1,4 @@
+import { sumBy } from '../music/arithmetic';
 import type { PartName } from '../music/score';
 import type { AudioGraph, GainGraphNode } from '../services/audio';
 import { fadeOut } from './fadeOut';
@@ -97,10 +98,7 @@ export class Mixer {
 
   /** Scales the gains so that the mix is as loud as it can be without clipping. */
   private getLevel(partName: PartName, gains: PartGains): number {
-    const gainSum = this.partNames.reduce(
-      (sum, name) => sum + (gains[name] ?? 1),
-      0,
-    );
+    const gainSum = sumBy(this.partNames, name => gains[name] ?? 1);
     return (
       ((gains[partName] ?? 1) * PEAK_LEVEL) / Math.max(gainSum, MIN_GAIN_SUM)
     );

@@ -20,14 +20,14 @@ export class AudioOutput {
 
   constructor(private readonly service: AudioService) {
     service.addInterruptionListener(() => {
-      this.revoke();
+      this.revokeClient();
       this.stop();
     });
   }
 
   /** Returns a function that releases the output; `client` is not called after it. */
   acquire(client: OutputClient): () => void {
-    this.revoke();
+    this.revokeClient();
     clearTimeout(this.idleTimer);
     this.client = client;
     this.graph ??= this.stopped.then(() => this.service.startOutput());
@@ -49,7 +49,7 @@ export class AudioOutput {
     };
   }
 
-  private revoke(): void {
+  private revokeClient(): void {
     const { client } = this;
     this.client = null;
     client?.onRevoked();

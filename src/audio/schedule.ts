@@ -1,4 +1,6 @@
+import { clamp } from '../music/arithmetic';
 import { getPerformanceOrder } from '../music/barOrder';
+import { findFloorIndex } from '../music/collections';
 import type { Note, PartName, Score } from '../music/score';
 import {
   convertBeatsToTicks,
@@ -63,8 +65,9 @@ function createBarTiming(barNotes: PartNote[]): (beat: number) => number {
   const holdTicksByOffset = new Map<number, number>();
   for (const { note } of barNotes) {
     if (note.fermata) {
-      const holdBeats = Math.min(
-        Math.max(note.durationBeats, MIN_FERMATA_BEATS),
+      const holdBeats = clamp(
+        note.durationBeats,
+        MIN_FERMATA_BEATS,
         MAX_FERMATA_BEATS,
       );
       holdTicksByOffset.set(
@@ -84,12 +87,19 @@ function createBarTiming(barNotes: PartNote[]): (beat: number) => number {
   };
 }
 
+export function isInBarRange(
+  barNumber: number,
+  { firstBar, lastBar }: BarRange,
+): boolean {
+  return barNumber >= firstBar && barNumber <= lastBar;
+}
+
 function getBarIndices(score: Score, barRange?: BarRange): number[] {
   if (!barRange) {
     return getPerformanceOrder(score.bars);
   }
   return score.bars.flatMap(({ number }, index) =>
-    number >= barRange.firstBar && number <= barRange.lastBar ? [index] : [],
+    isInBarRange(number, barRange) ? [index] : [],
   );
 }
 
@@ -133,22 +143,12 @@ export function createSchedule(
   return { notes, steps, durationSec: elapsedTicks * secondsPerTick };
 }
 
-/** Returns the last step at or before `timeSec`, by binary search. */
+/** Returns the last step at or before `timeSec`. */
 export function findStepAtTime(
   { steps }: Schedule,
   timeSec: number,
 ): CursorStep | undefined {
-  let low = 0;
-  let high = steps.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (steps[middle].timeSec <= timeSec) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return steps[low];
+  return steps[findFloorIndex(steps, timeSec, step => step.timeSec)];
 }
 
 /** Returns the first time that the written `tick` is played. */

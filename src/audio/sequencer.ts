@@ -48,7 +48,7 @@ export class Sequencer {
       this.mixer.playClick(this.entryTime - leadSec / speed, isDownbeat);
     }
     this.scheduleNotes();
-    this.timer = setInterval(() => this.advance(), TIMER_INTERVAL_MS);
+    this.timer = setInterval(() => this.handleTimer(), TIMER_INTERVAL_MS);
   }
 
   isCountingIn(): boolean {
@@ -73,7 +73,7 @@ export class Sequencer {
     this.mixer.stop();
   }
 
-  private advance(): void {
+  private handleTimer(): void {
     if (this.getPositionSec() < this.options.durationSec) {
       this.mixer.disconnectEndedVoices();
       this.scheduleNotes();

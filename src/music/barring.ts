@@ -35,7 +35,7 @@ export function createBars(
  * Splits a note into two tied notes after `headTicks`. The head keeps what
  * belongs to the onset, and the tail keeps what belongs to the release.
  */
-export function splitUnbarredNote(
+function splitUnbarredNote(
   note: UnbarredNote,
   headTicks: number,
 ): [UnbarredNote, UnbarredNote] {

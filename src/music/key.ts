@@ -1,8 +1,16 @@
-import { formatPitchName, getPitchClass, spellFifths } from './pitch';
+import {
+  convertSemitonesToFifths,
+  formatPitchName,
+  getPitchClass,
+  spellFifths,
+} from './pitch';
 import type { Key, Mode, Score } from './score';
 
+export const MODES: readonly Mode[] = ['major', 'minor'];
+export const DEFAULT_KEY: Key = { tonic: 0, mode: 'major', fifths: 0 };
+export const MAX_KEY_FIFTHS = 7;
+export const DOH_TO_LAH_FIFTHS = 3;
 const MINOR_TONIC_TO_DOH_SEMITONES = 3;
-const DOH_TO_LAH_FIFTHS = 3;
 
 export function getOpeningKey(
   score: Pick<Score, 'keyTonic' | 'mode' | 'keyFifths'>,
@@ -23,7 +31,21 @@ export function getDohPitchClass(key: Key): number {
 
 /** Returns the source's signature, or else the one from six flats to five sharps. */
 export function getKeyFifths(key: Key): number {
-  return key.fifths ?? getPitchClass(getDohPitchClass(key) * 7 + 6) - 6;
+  return key.fifths ?? convertSemitonesToFifths(getDohPitchClass(key));
+}
+
+/** F♯ major and G♭ major are the same key. */
+export function isSameKey(first: Key, second: Key): boolean {
+  return first.tonic === second.tonic && first.mode === second.mode;
+}
+
+/** Whether the keys are the same and have the same signature. */
+export function isSameWrittenKey(first: Key, second: Key): boolean {
+  return (
+    isSameKey(first, second) &&
+    (first.fifths === second.fifths ||
+      getKeyFifths(first) === getKeyFifths(second))
+  );
 }
 
 /** A transposed key no longer has the source's signature. */

@@ -1,4 +1,5 @@
-import { findTuplets, getMetre, splitDuration } from './noteValues';
+import { getMetre } from './metre';
+import { findTuplets, splitDuration } from './noteValues';
 import { convertBeatsToTicks } from './time';
 
 /** Writes one bar as note denominators: "4." is a dotted quarter, "8t3" a triplet eighth and "~" a tie. */

@@ -1,6 +1,7 @@
 /** Turns durations into written note values. Ticks count from the start of a full bar. */
-import { getAccentPeriod, getGreatestCommonDivisor } from './solfa/pulses';
-import { getPulseTicks, parseTimeSignature, TICKS_PER_QUARTER } from './time';
+import { getGreatestCommonDivisor } from './arithmetic';
+import type { Metre } from './metre';
+import { TICKS_PER_QUARTER } from './time';
 
 export interface NoteValue {
   /** 0 is a quarter note. Each level up adds a flag, and each level down doubles the length. */
@@ -14,13 +15,6 @@ export interface Tuplet {
   number: number;
   startTicks: number;
   endTicks: number;
-}
-
-export interface Metre {
-  /** A dotted note in compound time. */
-  beatTicks: number;
-  accentTicks: number;
-  isCompound: boolean;
 }
 
 export interface WrittenDuration {
@@ -49,17 +43,6 @@ const NOTE_VALUES: NoteValue[] = [-3, -2, -1, 0, 1, 2, 3, 4].flatMap(
   },
 );
 const SHORTEST_VALUE = NOTE_VALUES[NOTE_VALUES.length - 1];
-
-export function getMetre(timeSig: string): Metre {
-  const { numerator, denominator } = parseTimeSignature(timeSig);
-  const pulseTicks = getPulseTicks(timeSig);
-  const isCompound = numerator % 3 === 0 && (numerator > 3 || denominator >= 8);
-  return {
-    beatTicks: isCompound ? 3 * pulseTicks : pulseTicks,
-    accentTicks: getAccentPeriod(numerator) * pulseTicks,
-    isCompound,
-  };
-}
 
 function getTupletNumber(boundaries: number[]): number {
   return (
@@ -146,9 +129,9 @@ function showsBeat(
   return ticksIntoBeat === 0 || isSyncopation;
 }
 
-/** A triplet is written half as long again as it sounds. */
-function getWrittenRatio(tuplet: Tuplet): number {
-  return tuplet.number / 2 ** Math.floor(Math.log2(tuplet.number));
+/** Returns the number of plain notes whose time the tuplet takes: 2 for a triplet. */
+export function getNormalNoteCount(tuplet: Tuplet): number {
+  return 2 ** Math.floor(Math.log2(tuplet.number));
 }
 
 /** Splits a note or rest into the values that are tied together to write it. */
@@ -166,7 +149,7 @@ export function splitDuration(
     const tuplet = tuplets.find(({ endTicks }) => endTicks > startTicks);
     if (tuplet && tuplet.startTicks <= startTicks) {
       const endTicks = Math.min(noteEndTicks, tuplet.endTicks);
-      const ratio = getWrittenRatio(tuplet);
+      const ratio = tuplet.number / getNormalNoteCount(tuplet);
       const value =
         NOTE_VALUES.find(
           ({ ticks }) => ticks <= (endTicks - startTicks) * ratio,

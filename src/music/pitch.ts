@@ -11,6 +11,15 @@ export interface SpelledPitch extends PitchName {
   octave: number;
 }
 
+export const MIDDLE_C = 60;
+export const SEMITONES_PER_OCTAVE = 12;
+/** Semitones above doh of d, r, m, f, s, l and t. */
+export const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
+/** The distance on the line of fifths between two spellings of one pitch. */
+export const ENHARMONIC_FIFTHS = 12;
+/** Fifths above doh of the flattest note of the scale. */
+export const FAH_FIFTHS = -1;
+
 const LETTER_PITCH_CLASSES: Record<NoteLetter, number> = {
   C: 0,
   D: 2,
@@ -21,7 +30,7 @@ const LETTER_PITCH_CLASSES: Record<NoteLetter, number> = {
   B: 11,
 };
 
-export const LETTERS_BY_FIFTHS: readonly NoteLetter[] = [
+const LETTERS_BY_FIFTHS: readonly NoteLetter[] = [
   'F',
   'C',
   'G',
@@ -62,6 +71,16 @@ export function spellPitch(
 export function spellFifths(fifths: number): PitchName {
   const alteration = Math.floor((fifths + 1) / 7);
   return { letter: LETTERS_BY_FIFTHS[fifths + 1 - alteration * 7], alteration };
+}
+
+/** The inverse of `spellFifths`. */
+export function getPitchFifths({ letter, alteration }: PitchName): number {
+  return LETTERS_BY_FIFTHS.indexOf(letter) - 1 + alteration * 7;
+}
+
+/** Returns the position from -6 to 5 on the line of fifths that lies `semitones` above C. */
+export function convertSemitonesToFifths(semitones: number): number {
+  return getPitchClass(semitones * 7 + 6) - 6;
 }
 
 export function formatPitchName({ letter, alteration }: PitchName): string {

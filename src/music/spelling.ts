@@ -1,7 +1,9 @@
 import { getDohPitchClass, getKeyFifths, transposeKey } from './key';
 import {
+  ENHARMONIC_FIFTHS,
+  FAH_FIFTHS,
   getPitchClass,
-  LETTERS_BY_FIFTHS,
+  getPitchFifths,
   spellFifths,
   spellPitch,
   type SpelledPitch,
@@ -18,10 +20,8 @@ export interface MelodicPitch {
 
 /** Fifths above doh of d, de, r, ma, m, f, fe, s, se, l, ta and t. */
 const DEGREE_FIFTHS = [0, 7, 2, -3, 4, -1, 6, 1, 8, 3, -2, 5];
-const FAH_FIFTHS = -1;
 const FE_FIFTHS = 6;
 const SE_FIFTHS = 8;
-const ENHARMONIC_FIFTHS = 12;
 const MAX_ALTERATION = 2;
 /** A pitch further away than this many notes is no resolution. The limit keeps a long monotone linear in cost. */
 const MAX_RESOLUTION_DISTANCE = 32;
@@ -53,10 +53,9 @@ export function getMelodicPitch(
 /** Returns the spelling as fifths above doh, which transposition leaves unchanged. */
 export function getFifthsAboveDoh(pitch: MelodicPitch, key: Key): number {
   if (pitch.spelling) {
-    const { letter, alteration } = spellPitch(pitch.midiPitch, pitch.spelling);
-    if (Math.abs(alteration) <= MAX_ALTERATION) {
-      const fifths = LETTERS_BY_FIFTHS.indexOf(letter) - 1 + alteration * 7;
-      return fifths - getKeyFifths(key);
+    const spelled = spellPitch(pitch.midiPitch, pitch.spelling);
+    if (Math.abs(spelled.alteration) <= MAX_ALTERATION) {
+      return getPitchFifths(spelled) - getKeyFifths(key);
     }
   }
   const fifths = DEGREE_FIFTHS[getDegree(pitch.midiPitch, key)];
@@ -101,5 +100,6 @@ export function getSignatureAlteration(
   letter: NoteLetter,
   keyFifths: number,
 ): number {
-  return Math.floor((keyFifths + 6 - LETTERS_BY_FIFTHS.indexOf(letter)) / 7);
+  const naturalFifths = getPitchFifths({ letter, alteration: 0 });
+  return Math.floor((keyFifths + 5 - naturalFifths) / 7);
 }

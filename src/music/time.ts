@@ -1,8 +1,12 @@
-import type { Bar, Key, Note, Score } from './score';
+import { clamp } from './arithmetic';
 import { getOpeningKey } from './key';
+import type { Bar, Key, Note, Score } from './score';
 
 /** Divisible by 32, 9, 5 and 7, so 128th notes and common tuplets are exact. */
 export const TICKS_PER_QUARTER = 10080;
+
+export const MIN_TEMPO_BPM = 20;
+export const MAX_TEMPO_BPM = 400;
 
 export interface TimeSignature {
   numerator: number;
@@ -24,6 +28,11 @@ export function convertBeatsToTicks(beats: number): number {
 
 export function convertTicksToBeats(ticks: number): number {
   return ticks / TICKS_PER_QUARTER;
+}
+
+/** Returns the nearest tempo that a score can have. */
+export function clampTempo(tempoBpm: number): number {
+  return clamp(Math.round(tempoBpm), MIN_TEMPO_BPM, MAX_TEMPO_BPM);
 }
 
 export function parseTimeSignature(timeSig: string): TimeSignature {
@@ -63,4 +72,9 @@ export function getNoteStartTick(barSpans: BarSpan[], note: Note): number {
   return (
     getNoteBarSpan(barSpans, note).startTick + convertBeatsToTicks(note.beat)
   );
+}
+
+/** Returns 0 for a span before the first bar or after the last. */
+export function getSpanTicks(span: BarSpan | undefined): number {
+  return span ? span.endTick - span.startTick : 0;
 }

@@ -1,8 +1,8 @@
 import type { TFunction } from 'i18next';
 import { getDohName, getTonicName } from '../music/key';
+import { getMetre } from '../music/metre';
 import type { Key, Score } from '../music/score';
 import { TICKS_PER_QUARTER } from '../music/time';
-import { getMetre } from '../music/noteValues';
 
 /** Returns "Doh is G", or "Lah is E, Doh is G" in minor. */
 export function formatKeyHeading(key: Key, t: TFunction): string {

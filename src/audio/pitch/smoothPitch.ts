@@ -1,3 +1,5 @@
+import { sumValues } from '../../music/arithmetic';
+
 /** About one cycle of vibrato. */
 const AVERAGED_FRAME_COUNT = 3;
 /** A consonant does not blank the meter. */
@@ -20,7 +22,7 @@ export function createPitchSmoother(): (
       recentPitches = [];
     }
     return recentPitches.length > 0
-      ? recentPitches.reduce((sum, pitch) => sum + pitch) / recentPitches.length
+      ? sumValues(recentPitches) / recentPitches.length
       : null;
   };
 }

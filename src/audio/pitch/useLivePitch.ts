@@ -10,7 +10,7 @@ export type ListeningProblem = 'denied' | 'failed' | 'interrupted';
 type PitchListener = (midiPitch: number | null) => void;
 
 /** Listens until `signal` aborts. */
-async function listen(
+async function capturePitch(
   microphone: Microphone,
   signal: AbortSignal,
   onPitch: PitchListener,
@@ -54,7 +54,7 @@ export function useLivePitch(onPitch: PitchListener): {
     useCallback(() => {
       const controller = new AbortController();
       if (!problem) {
-        listen(
+        capturePitch(
           microphone,
           controller.signal,
           pitch => listener.current(pitch),

@@ -1,14 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { setTempo } from '../../music/edits/sheetEdits';
+import { getMetre } from '../../music/metre';
+import type { Sheet } from '../../music/sheet';
 import {
+  convertTicksToBeats,
   MAX_TEMPO_BPM,
   MIN_TEMPO_BPM,
-  setTempo,
-} from '../../music/edits/sheetEdits';
-import { getMetre } from '../../music/noteValues';
-import type { Sheet } from '../../music/sheet';
-import { convertTicksToBeats } from '../../music/time';
+} from '../../music/time';
 import { InputBox } from '../../ui/InputBox';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';

@@ -9,12 +9,12 @@ import {
   setDownbeat,
   setTimeSignature,
 } from '../../music/edits/barEdits';
-import { MAX_TEMPO_BPM } from '../../music/edits/sheetEdits';
 import type { Sheet } from '../../music/sheet';
 import { formatOpeningSolfa } from '../../music/solfa/openingSolfa';
 import {
   getFullBarTicks,
   getPulseTicks,
+  MAX_TEMPO_BPM,
   TICKS_PER_QUARTER,
 } from '../../music/time';
 import { SolfaLine } from '../../notation/SolfaLine';

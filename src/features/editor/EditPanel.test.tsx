@@ -3,7 +3,7 @@ import { act, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import { DeviceEventEmitter } from 'react-native';
 import { i18n } from '../../i18n/i18n';
-import { createPosition } from '../../music/edits/testing/formatPart';
+import { createPosition } from '../../music/edits/testing/createPosition';
 import { buildSheet } from '../../music/testing/buildScore';
 import { ServicesContext } from '../../services/ServicesContext';
 import { describeNote } from './describeNote';

@@ -1,4 +1,4 @@
-import { createPosition } from '../../music/edits/testing/formatPart';
+import { createPosition } from '../../music/edits/testing/createPosition';
 import { buildSheet } from '../../music/testing/buildScore';
 import { convertBeatsToTicks } from '../../music/time';
 import { describeNote } from './describeNote';

@@ -1,4 +1,6 @@
+import { sumBy } from '../../music/arithmetic';
 import { locateNote, type NotePosition } from '../../music/edits/position';
+import { getMetricOffsetTicks } from '../../music/metre';
 import { formatPitchName } from '../../music/pitch';
 import type { Note, PartName } from '../../music/score';
 import type { Sheet } from '../../music/sheet';
@@ -7,7 +9,6 @@ import {
   getSyllable,
   type SolfaNaming,
 } from '../../music/solfa/naming';
-import { getMetricOffsetTicks } from '../../music/solfa/pulses';
 import { getMelodicPitch, spellNote } from '../../music/spelling';
 import {
   convertBeatsToTicks,
@@ -65,9 +66,9 @@ export function describeNote(
     onsetTick: getNoteStartTick(barSpans, part.notes[firstIndex]),
     beat: Math.floor(offsetTicks / pulseTicks) + 1,
     pulseTicks,
-    durationTicks: part.notes
-      .slice(firstIndex, lastIndex + 1)
-      .reduce((sum, tied) => sum + convertBeatsToTicks(tied.durationBeats), 0),
+    durationTicks: sumBy(part.notes.slice(firstIndex, lastIndex + 1), tied =>
+      convertBeatsToTicks(tied.durationBeats),
+    ),
     isSlurred: part.notes[lastIndex].slur ?? false,
     hasFermata: part.notes[lastIndex].fermata ?? false,
     pitch: melodicPitch &&

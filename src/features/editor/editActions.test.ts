@@ -1,11 +1,9 @@
 import { combineReducers } from '@reduxjs/toolkit';
 import { setTimeSignature } from '../../music/edits/barEdits';
 import { movePitch } from '../../music/edits/pitchEdits';
-import {
-  createPosition,
-  formatPart,
-} from '../../music/edits/testing/formatPart';
+import { createPosition } from '../../music/edits/testing/createPosition';
 import { buildSheet } from '../../music/testing/buildScore';
+import { formatPart } from '../../music/testing/formatPart';
 import { dataReducers, openDataStore } from '../../sync/dataStore';
 import { saveSheet } from '../../sync/sheets/sheetActions';
 import { selectDocument } from '../../sync/sheets/sheetSelectors';

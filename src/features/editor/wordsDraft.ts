@@ -1,8 +1,9 @@
+import { sumBy } from '../../music/arithmetic';
+import { getSungSyllable } from '../../music/lyrics/refrain';
 import { getSlotIndices } from '../../music/lyrics/slots';
 import {
   getLyricPart,
   getPartVerseCount,
-  getSyllable,
   separateSyllables,
 } from '../../music/lyrics/syllables';
 import { splitStanzas } from '../../music/lyrics/verseSyntax';
@@ -44,10 +45,9 @@ export function applyWordsDraft<S extends Score>(
 export function getSyllableSurpluses(score: Score): number[] {
   const part = getLyricPart(score);
   return Array.from({ length: getPartVerseCount(part) }, (_, verseIndex) =>
-    getSlotIndices(part.notes, verseIndex).reduce((surplus, noteIndex) => {
-      const note = part.notes[noteIndex];
-      const syllable = getSyllable(note, note.laterSyllables ? verseIndex : 0);
-      return surplus + separateSyllables(syllable).length - 1;
-    }, 0),
+    sumBy(getSlotIndices(part.notes, verseIndex), noteIndex => {
+      const syllable = getSungSyllable(part.notes[noteIndex], verseIndex);
+      return separateSyllables(syllable).length - 1;
+    }),
   );
 }

@@ -1,6 +1,6 @@
-import { formatPart } from '../../music/edits/testing/formatPart';
 import { importScore } from '../../music/importers/importScore';
 import { buildScore } from '../../music/testing/buildScore';
+import { formatPart } from '../../music/testing/formatPart';
 import { shareScore } from './shareScore';
 
 const SCORE = buildScore('C4 D4 E4 C5');

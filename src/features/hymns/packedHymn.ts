@@ -3,6 +3,7 @@
  * place of one object per note, which is about a sixth of the size.
  */
 import { fillBars, type UnbarredNote } from '../../music/barring';
+import { getSyllables, hasSyllable } from '../../music/lyrics/syllables';
 import { NOTE_LETTERS, type Bar, type Part } from '../../music/score';
 import type { Hymn } from '../../music/sheet';
 import { convertBeatsToTicks } from '../../music/time';
@@ -27,9 +28,9 @@ interface PackedHymn extends Omit<Hymn, 'parts'> {
 
 function packPart({ notes, ...fields }: Part): PackedPart {
   const syllables: PackedPart['syllables'] = {};
-  notes.forEach(({ syllable, laterSyllables }, index) => {
-    if (syllable || laterSyllables) {
-      syllables[index] = [syllable ?? '', ...(laterSyllables ?? [])];
+  notes.forEach((note, index) => {
+    if (hasSyllable(note)) {
+      syllables[index] = getSyllables(note);
     }
   });
   return {

@@ -2,10 +2,9 @@ import { Fragment, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ImportedTrack } from '../../music/importers/reduction/reduceScore';
 import { MAX_PART_COUNT } from '../../music/importers/reduction/trackProfile';
+import { MIDDLE_C } from '../../music/pitch';
 import { Card, Divider } from '../../ui/Card';
 import { SwitchRow } from '../../ui/SwitchRow';
-
-const MIDDLE_C = 60;
 
 interface TrackListProps {
   tracks: ImportedTrack[];

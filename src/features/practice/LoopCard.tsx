@@ -28,7 +28,7 @@ export function LoopCard({
   const { t } = useTranslation();
   const { haptics } = useServices();
 
-  function moveBy(barCount: number): void {
+  function moveLoop(barCount: number): void {
     haptics.trigger('selection');
     onMove(firstBar + barCount);
   }
@@ -48,7 +48,7 @@ export function LoopCard({
         icon={ChevronLeft}
         label={t('practice.loop.earlier')}
         disabled={firstBar === bars[0].number}
-        onPress={() => moveBy(-1)}
+        onPress={() => moveLoop(-1)}
       />
       <Text
         aria-live="polite"
@@ -67,7 +67,7 @@ export function LoopCard({
         icon={ChevronRight}
         label={t('practice.loop.later')}
         disabled={firstBar > 0 && lastBar === bars[bars.length - 1].number}
-        onPress={() => moveBy(1)}
+        onPress={() => moveLoop(1)}
       />
     </Card>
   );

@@ -1,5 +1,5 @@
 import type { PartGains } from '../../audio/mixer';
-import type { BarRange } from '../../audio/schedule';
+import { isInBarRange, type BarRange } from '../../audio/schedule';
 import { locateNote, type NotePosition } from '../../music/edits/position';
 import type { Bar, Part, PartName, Score } from '../../music/score';
 
@@ -48,13 +48,6 @@ export function createLoop(
   };
 }
 
-export function isInLoop(
-  barNumber: number,
-  { firstBar, lastBar }: BarRange,
-): boolean {
-  return barNumber >= firstBar && barNumber <= lastBar;
-}
-
 /** Returns the first pitch that a part sings from `position`, within the loop if there is one. */
 export function findFirstPitch(
   score: Score,
@@ -66,7 +59,7 @@ export function findFirstPitch(
     .slice(noteIndex)
     .find(
       ({ midiPitch, bar }) =>
-        midiPitch !== null && (!loop || isInLoop(bar, loop)),
+        midiPitch !== null && (!loop || isInBarRange(bar, loop)),
     );
   return firstNote?.midiPitch ?? null;
 }

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { BarRange } from '../../audio/schedule';
+import { isInBarRange, type BarRange } from '../../audio/schedule';
 import { locateNote } from '../../music/edits/position';
 import type { PartName } from '../../music/score';
 import type { TitledScore } from '../../music/sheet';
@@ -9,7 +9,6 @@ import {
   createLoop,
   getPracticeGains,
   getPracticePart,
-  isInLoop,
   LOOP_BAR_COUNTS,
 } from './practiceRules';
 
@@ -79,7 +78,7 @@ export function usePractice({
   function goToTick(tick: number): void {
     const { part, noteIndex } = locateNote(score, { partName, tick });
     const { bar } = part.notes[noteIndex];
-    if (loop && !isInLoop(bar, loop)) {
+    if (loop && !isInBarRange(bar, loop)) {
       loopFrom(bar);
     } else {
       player.seek(tick);

@@ -1,4 +1,4 @@
-import { createPosition } from '../../music/edits/testing/formatPart';
+import { createPosition } from '../../music/edits/testing/createPosition';
 import { buildScore } from '../../music/testing/buildScore';
 import { getRecordingStartSec } from './recordingTime';
 

@@ -4,19 +4,20 @@ import { StyleSheet, View } from 'react-native';
 import { COMMON_TIME_SIGNATURES } from '../../music/edits/barEdits';
 import { MAX_TEXT_LENGTH } from '../../music/importers/limits';
 import { DEFAULT_TIME_SIG } from '../../music/importers/signatures';
-import { DEFAULT_KEY } from '../../music/importers/solfa/document';
 import {
   createKeyFromFifths,
+  DEFAULT_KEY,
   getDohName,
   getDohPitchClass,
   getKeyFifths,
+  MODES,
 } from '../../music/key';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { Chip } from '../../ui/Chip';
+import { InputBox } from '../../ui/InputBox';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
-import { InputBox } from '../../ui/InputBox';
 import { spacing } from '../../ui/tokens';
 import type { DialogProps } from '../sheet/useDialogs';
 import { setHeading, type EditableHeadings } from './headingEdits';
@@ -26,7 +27,6 @@ import type { SolfaEditor } from './useSolfaEditor';
 const DOH_FIFTHS = Array.from({ length: 12 }, (_, tonic) =>
   getKeyFifths({ tonic, mode: 'major' }),
 );
-const MODES = ['major', 'minor'] as const;
 
 function ChipGrid({
   label,

@@ -26,9 +26,9 @@ function PreviewScore({
   score,
 }: SolfaPreviewProps & { score: TitledScore }): ReactElement {
   const [naming] = usePreference('solfaNaming');
-  const { barRanges } = editor.result;
+  const { barLocations } = editor.result;
   const { applyEdit, parsedSelection } = editor;
-  const caretBar = findCaretBar(barRanges, parsedSelection)?.barNumber;
+  const caretBar = findCaretBar(barLocations, parsedSelection)?.barNumber;
   const shadedBars = useMemo(
     () =>
       caretBar === undefined
@@ -46,7 +46,7 @@ function PreviewScore({
   const moveCaret = useCallback(
     ({ partName, noteIndex }: PressedNote) => {
       const part = score.parts.find(({ name }) => name === partName);
-      const pressed = barRanges.find(
+      const pressed = barLocations.find(
         bar =>
           bar.partName === partName &&
           bar.barNumber === part?.notes[noteIndex].bar,
@@ -58,7 +58,7 @@ function PreviewScore({
         }));
       }
     },
-    [score, barRanges, applyEdit],
+    [score, barLocations, applyEdit],
   );
 
   return (

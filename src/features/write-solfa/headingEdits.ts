@@ -1,12 +1,12 @@
 import { formatHeadingLines } from '../../music/exporters/solfa/headingLines';
 import { DEFAULT_TIME_SIG } from '../../music/importers/signatures';
 import {
-  DEFAULT_KEY,
   findBodyIndex,
   readDocument,
 } from '../../music/importers/solfa/document';
 import type { Headings } from '../../music/importers/solfa/headings';
 import { readLines, type Line } from '../../music/importers/solfa/lines';
+import { DEFAULT_KEY } from '../../music/key';
 import { createCaret, replaceRange, type EditorText } from './editorText';
 
 export type EditableHeadings = Pick<Headings, 'title' | 'key' | 'timeSig'>;

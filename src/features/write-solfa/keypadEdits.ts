@@ -1,4 +1,5 @@
 /** What each key of the solfa keypad does to the text. */
+import { DEFAULT_TIME_SIG } from '../../music/importers/signatures';
 import {
   getTypedOctaveShift,
   getTypedPitch,
@@ -9,13 +10,13 @@ import {
   type Token,
 } from '../../music/importers/solfa/tokens';
 import { readPulses } from '../../music/importers/solfa/writtenPulses';
-import { DEFAULT_TIME_SIG } from '../../music/importers/signatures';
+import { getAccentPeriod } from '../../music/metre';
+import { SEMITONES_PER_OCTAVE } from '../../music/pitch';
 import {
   formatSolfaName,
   getSolfaName,
   type SolfaNaming,
 } from '../../music/solfa/naming';
-import { getAccentPeriod } from '../../music/solfa/pulses';
 import { parseTimeSignature } from '../../music/time';
 import { isCaretInRow, readCaretRows } from './caretRows';
 import {
@@ -31,7 +32,6 @@ type NoteToken = Extract<Token, { kind: 'note' }>;
 
 /** The end of a row in which the next pulse, or part of one, already has its mark. */
 const MARKED_PATTERN = /(?:[:;!/.,‘)[]|(?:^|[^|])\||segno)\s*$/i;
-const SEMITONES_PER_OCTAVE = 12;
 
 function getNoteTokens(row: Row | undefined): NoteToken[] {
   return row?.tokens.filter(token => token.kind === 'note') ?? [];

@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
 import type {
-  BarRange,
+  BarLocation,
   SolfaProblem,
   TextRange,
 } from '../../music/importers/solfa/problems';
@@ -18,9 +18,9 @@ function isCaretInBar(
 
 /** Where the margin reaches into the next bar, the later one wins. */
 export function findCaretBar(
-  bars: BarRange[],
+  bars: BarLocation[],
   selection: TextRange,
-): BarRange | undefined {
+): BarLocation | undefined {
   return bars.filter(({ range }) => isCaretInBar(range, selection)).pop();
 }
 
@@ -41,7 +41,10 @@ export function isUnfinished(
   );
 }
 
-function describeBar({ partName, barNumber }: BarRange, t: TFunction): string {
+function describeBar(
+  { partName, barNumber }: BarLocation,
+  t: TFunction,
+): string {
   const kind = barNumber === 0 ? 'pickup' : 'bar';
   return partName === 'melody'
     ? t(`writeSolfa.location.${kind}`, { barNumber })

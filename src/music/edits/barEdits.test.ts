@@ -1,7 +1,7 @@
 import { buildScore } from '../testing/buildScore';
+import { formatPart } from '../testing/formatPart';
 import { convertBeatsToTicks } from '../time';
 import { scaleLengths, setDownbeat, setTimeSignature } from './barEdits';
-import { formatPart } from './testing/formatPart';
 
 const oneBeat = convertBeatsToTicks(1);
 

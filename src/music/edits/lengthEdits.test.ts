@@ -1,4 +1,5 @@
 import { buildScore } from '../testing/buildScore';
+import { formatPart } from '../testing/formatPart';
 import { convertBeatsToTicks } from '../time';
 import {
   deleteNote,
@@ -6,7 +7,7 @@ import {
   setNoteLength,
   toggleDot,
 } from './lengthEdits';
-import { createPosition, formatPart } from './testing/formatPart';
+import { createPosition } from './testing/createPosition';
 
 function setLength(score, startBeats, lengthBeats, partName) {
   return setNoteLength(

@@ -11,7 +11,7 @@ import {
   type Sound,
 } from './sounds';
 import {
-  passOnWords,
+  moveWordsToNeighbour,
   replaceSounds,
   selectSound,
   type SoundSelection,
@@ -139,7 +139,7 @@ export function deleteNote<S extends Score>(
   score: S,
   position: NotePosition,
 ): S {
-  const selection = passOnWords(selectSound(score, position));
+  const selection = moveWordsToNeighbour(selectSound(score, position));
   if (!selection) {
     return score;
   }

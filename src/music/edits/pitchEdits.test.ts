@@ -1,6 +1,7 @@
 import { buildScore } from '../testing/buildScore';
+import { formatPart } from '../testing/formatPart';
 import { confirmPitch, movePitch } from './pitchEdits';
-import { createPosition, formatPart } from './testing/formatPart';
+import { createPosition } from './testing/createPosition';
 
 const first = createPosition(0);
 

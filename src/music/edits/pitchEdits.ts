@@ -1,3 +1,4 @@
+import { MAJOR_SCALE } from '../pitch';
 import { replaceFields } from '../replaceFields';
 import type { Key, Note, Score } from '../score';
 import { getDegree } from '../spelling';
@@ -9,8 +10,6 @@ export type PitchInterval = 'step' | 'halfStep' | 'octave';
 /** The range of a piano. */
 const MIN_MIDI_PITCH = 21;
 const MAX_MIDI_PITCH = 108;
-/** Semitones above doh of d, r, m, f, s, l and t. */
-const SCALE_DEGREES = [0, 2, 4, 5, 7, 9, 11];
 
 function getSemitones(
   midiPitch: number,
@@ -24,7 +23,7 @@ function getSemitones(
     case 'octave':
       return 12;
     case 'step':
-      return SCALE_DEGREES.includes(getDegree(midiPitch + direction, key))
+      return MAJOR_SCALE.includes(getDegree(midiPitch + direction, key))
         ? 1
         : 2;
   }

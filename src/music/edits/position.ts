@@ -1,3 +1,5 @@
+import { findFloorIndex } from '../collections';
+import { findTieEndIndex, findTieStartIndex } from '../notes';
 import type { Note, Part, PartName, Score } from '../score';
 import { getBarSpans, getNoteStartTick, type BarSpan } from '../time';
 
@@ -17,39 +19,17 @@ export interface LocatedNote {
   barSpans: BarSpan[];
 }
 
-function findNoteIndex(
-  notes: Note[],
-  barSpans: BarSpan[],
-  tick: number,
-): number {
-  let low = 0;
-  let high = notes.length - 1;
-  while (low < high) {
-    const middle = Math.ceil((low + high) / 2);
-    if (getNoteStartTick(barSpans, notes[middle]) <= tick) {
-      low = middle;
-    } else {
-      high = middle - 1;
-    }
-  }
-  return low;
-}
-
 /** A missing part means the first part, and a tick past the end the last note. */
 export function locateNote(score: Score, position: NotePosition): LocatedNote {
   const part =
     score.parts.find(({ name }) => name === position.partName) ??
     score.parts[0];
   const barSpans = getBarSpans(score);
-  const noteIndex = findNoteIndex(part.notes, barSpans, position.tick);
-  let firstIndex = noteIndex;
-  while (part.notes[firstIndex - 1]?.tie) {
-    firstIndex -= 1;
-  }
-  let lastIndex = noteIndex;
-  while (part.notes[lastIndex].tie && lastIndex < part.notes.length - 1) {
-    lastIndex += 1;
-  }
+  const noteIndex = findFloorIndex(part.notes, position.tick, note =>
+    getNoteStartTick(barSpans, note),
+  );
+  const firstIndex = findTieStartIndex(part.notes, noteIndex);
+  const lastIndex = findTieEndIndex(part.notes, noteIndex);
   return { part, noteIndex, firstIndex, lastIndex, barSpans };
 }
 
@@ -60,10 +40,10 @@ export function getAdjacentPosition(
   direction: -1 | 1,
 ): NotePosition | undefined {
   const { part, firstIndex, lastIndex, barSpans } = locateNote(score, position);
-  let index = direction > 0 ? lastIndex + 1 : firstIndex - 1;
-  while (direction < 0 && part.notes[index - 1]?.tie) {
-    index -= 1;
-  }
+  const index =
+    direction > 0
+      ? lastIndex + 1
+      : findTieStartIndex(part.notes, firstIndex - 1);
   const note: Note | undefined = part.notes[index];
   return (
     note && { partName: part.name, tick: getNoteStartTick(barSpans, note) }

@@ -1,4 +1,5 @@
 import { buildScore } from '../testing/buildScore';
+import { formatPart } from '../testing/formatPart';
 import {
   joinNotes,
   splitIntoTriplet,
@@ -7,7 +8,7 @@ import {
   toggleTie,
   toggleFermata,
 } from './rhythmEdits';
-import { createPosition, formatPart } from './testing/formatPart';
+import { createPosition } from './testing/createPosition';
 
 test.each([
   ['split halves a note', splitNote, 'C4*4^=Sing', 'C4*2=Sing C4*2^'],

@@ -1,5 +1,6 @@
 /** Edits inside one part that move no other note. Each returns `score` itself when it cannot apply. */
 import { setSyllables } from '../lyrics/syllables';
+import { MIDDLE_C } from '../pitch';
 import { replaceFields } from '../replaceFields';
 import type { Note, Score } from '../score';
 import { convertBeatsToTicks, TICKS_PER_QUARTER } from '../time';
@@ -14,14 +15,13 @@ import {
 } from './sounds';
 import {
   findNoteIndex,
-  passOnWords,
+  moveWordsToNeighbour,
   replaceSounds,
   selectSound,
 } from './soundSelection';
 
 /** A demisemiquaver, the shortest note that an edit creates. */
 export const MIN_NOTE_TICKS = TICKS_PER_QUARTER / 8;
-const MIDDLE_C = 60;
 
 /** Halves a plain length, and cuts the dot off a dotted one. */
 function getHeadTicks(durationTicks: number): number {
@@ -92,7 +92,7 @@ export function toggleRest<S extends Score>(
   const { sounds, index } = selection;
   const sound = sounds[index];
   if (!isRest(sound)) {
-    const cleared = passOnWords(selection);
+    const cleared = moveWordsToNeighbour(selection);
     return cleared
       ? replaceSounds(score, cleared, 1, [createRest(sound.durationTicks)])
       : score;

@@ -1,7 +1,7 @@
 import isEqual from 'fast-deep-equal';
+import { getMetricOffsetTicks } from '../metre';
 import { replaceFields } from '../replaceFields';
 import type { Bar, Key, Score } from '../score';
-import { getMetricOffsetTicks } from '../solfa/pulses';
 import { convertTicksToBeats, getBarSpans, getFullBarTicks } from '../time';
 
 /**

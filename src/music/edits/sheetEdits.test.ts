@@ -7,7 +7,7 @@ import {
   changeDoh,
   removeGeneratedParts,
 } from './sheetEdits';
-import { createPosition } from './testing/formatPart';
+import { createPosition } from './testing/createPosition';
 
 describe('changeDoh', () => {
   test('names the same pitches from the new doh', () => {

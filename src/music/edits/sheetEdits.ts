@@ -1,20 +1,11 @@
 import isEqual from 'fast-deep-equal';
-import { getKeyFifths } from '../key';
+import { getKeyFifths, MAX_KEY_FIFTHS } from '../key';
+import { ENHARMONIC_FIFTHS } from '../pitch';
 import type { Key, Score } from '../score';
-
-export const MIN_TEMPO_BPM = 20;
-export const MAX_TEMPO_BPM = 400;
-const ENHARMONIC_FIFTHS = 12;
-const MAX_SIGNATURE_FIFTHS = 7;
+import { clampTempo } from '../time';
 
 export function setTempo<S extends Score>(score: S, tempoBpm: number): S {
-  return {
-    ...score,
-    tempoBpm: Math.min(
-      Math.max(Math.round(tempoBpm), MIN_TEMPO_BPM),
-      MAX_TEMPO_BPM,
-    ),
-  };
+  return { ...score, tempoBpm: clampTempo(tempoBpm) };
 }
 
 /** Chooses F♯ or G♭, and the like, to suit the spelling of the source's notes. */
@@ -23,7 +14,7 @@ function getNearestFifths(key: Key, sourceFifths: number): number {
   const nearest =
     fifths +
     ENHARMONIC_FIFTHS * Math.round((sourceFifths - fifths) / ENHARMONIC_FIFTHS);
-  return Math.abs(nearest) <= MAX_SIGNATURE_FIFTHS ? nearest : fifths;
+  return Math.abs(nearest) <= MAX_KEY_FIFTHS ? nearest : fifths;
 }
 
 /** Names the same pitches from another doh, and records that the user chose it. */

@@ -58,7 +58,9 @@ export function findNoteIndex(
  * Prepares the removal of the selected note: its syllables and line end move
  * to a neighbour, so that no other word moves. Returns null for the only note.
  */
-export function passOnWords(selection: SoundSelection): SoundSelection | null {
+export function moveWordsToNeighbour(
+  selection: SoundSelection,
+): SoundSelection | null {
   const sounds = [...selection.sounds];
   const { note } = sounds[selection.index];
   const previousIndex = findNoteIndex(selection, -1);

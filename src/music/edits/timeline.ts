@@ -1,5 +1,7 @@
 /** Operations on consecutive spans of time: the sounds of a part, or the sections of a score. */
 
+import { sumBy } from '../arithmetic';
+
 export interface Timed {
   durationTicks: number;
 }
@@ -11,7 +13,7 @@ export interface TimedLocation {
 }
 
 export function getTotalTicks(items: Timed[]): number {
-  return items.reduce((sum, item) => sum + item.durationTicks, 0);
+  return sumBy(items, item => item.durationTicks);
 }
 
 /** Finds the item that contains `tick`, or the last item. */

@@ -1,7 +1,8 @@
 import { hasWords } from '../lyrics/syllables';
 import { getTypedVerses, setTypedVerses } from '../lyrics/verseText';
 import { buildScore } from '../testing/buildScore';
-import { createPosition, formatPart } from './testing/formatPart';
+import { formatPart } from '../testing/formatPart';
+import { createPosition } from './testing/createPosition';
 import {
   getNoteSyllable,
   setNoteSyllable,

@@ -1,5 +1,6 @@
 /** Edits of the words at one note. Each returns `score` itself when it cannot apply. */
 import { getWordsOwner, replaceWords } from '../lyrics/lyricPart';
+import { isRefrainNote } from '../lyrics/refrain';
 import {
   shiftSyllablesLeft,
   shiftSyllablesRight,
@@ -31,11 +32,10 @@ function locateSyllable(
   const noteIndex = hasSyllable(owner.notes[located.noteIndex])
     ? located.noteIndex
     : located.firstIndex;
-  const { syllable, laterSyllables } = owner.notes[noteIndex];
   return {
     owner,
     noteIndex,
-    verseIndex: syllable && !laterSyllables ? 0 : verseIndex,
+    verseIndex: isRefrainNote(owner.notes[noteIndex]) ? 0 : verseIndex,
   };
 }
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
-import { formatPart } from '../edits/testing/formatPart';
 import { importScore } from '../importers/importScore';
 import { importAbc, importMusicXml } from '../importers/testing/files';
 import { buildScore } from '../testing/buildScore';
+import { formatPart } from '../testing/formatPart';
 import { convertBeatsToTicks, getBarSpans, getNoteStartTick } from '../time';
 import { exportMidi } from './midi/exportMidi';
 import { exportMusicXml } from './musicxml/exportMusicXml';

@@ -1,4 +1,6 @@
-import { createKeyFromFifths } from '../key';
+import { sumBy } from '../arithmetic';
+import { createKeyFromFifths, MAX_KEY_FIFTHS } from '../key';
+import { ENHARMONIC_FIFTHS } from '../pitch';
 import type { Key, Mode } from '../score';
 import { ImportError } from './importError';
 
@@ -6,8 +8,6 @@ export const DEFAULT_TIME_SIG = '4/4';
 
 const MAX_NUMERATOR = 64;
 const DENOMINATORS = [1, 2, 4, 8, 16, 32, 64, 128];
-export const MAX_KEY_FIFTHS = 7;
-const ENHARMONIC_FIFTHS = 12;
 const MINOR_MODE_PATTERN = /^(m$|min|aeo|dor|phr|loc)/i;
 
 export function isValidTimeSig(
@@ -35,7 +35,7 @@ export function createTimeSig(numerator: number, denominator: number): string {
 
 /** Adds up a numerator such as "2+2+3". */
 export function sumBeatGroups(numerator: string): number {
-  return numerator.split('+').reduce((sum, group) => sum + Number(group), 0);
+  return sumBy(numerator.split('+'), Number);
 }
 
 /** Doh follows the signature in every mode; a mode with a minor third counts as minor. */

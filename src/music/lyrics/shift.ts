@@ -1,3 +1,4 @@
+import { findFloorIndex } from '../collections';
 import { replaceFields } from '../replaceFields';
 import type { Note } from '../score';
 import {
@@ -14,10 +15,7 @@ const EMPTY_SLOT: SlotText = { syllable: '', endsLine: false };
 
 /** Returns the slot that contains the note, or the first slot for a leading rest. */
 function findSlotIndex(slotIndices: number[], noteIndex: number): number {
-  return Math.max(
-    0,
-    slotIndices.filter(index => index <= noteIndex).length - 1,
-  );
+  return findFloorIndex(slotIndices, noteIndex, index => index);
 }
 
 /** Line ends move with the first verse. */

@@ -1,4 +1,5 @@
 /** A slot is a note that starts a syllable, with the notes up to the next slot. */
+import { splitIntoRuns } from '../collections';
 import { replaceFields } from '../replaceFields';
 import type { Note } from '../score';
 import {
@@ -127,12 +128,7 @@ export function convertVerseToSlots(verse: Verse): SlotText[] {
 }
 
 export function convertSlotsToVerse(slots: SlotText[]): Verse {
-  const verse: Verse = [];
-  slots.forEach((slot, index) => {
-    if (index === 0 || slots[index - 1].endsLine) {
-      verse.push([]);
-    }
-    verse[verse.length - 1].push(slot.syllable);
-  });
-  return verse;
+  return splitIntoRuns(slots, previous => !previous.endsLine).map(line =>
+    line.map(slot => slot.syllable),
+  );
 }

@@ -1,5 +1,5 @@
-import { formatPart } from '../edits/testing/formatPart';
 import { buildScore } from '../testing/buildScore';
+import { formatPart } from '../testing/formatPart';
 import { getTypedVerses, getVerseTexts, setTypedVerses } from './verseText';
 
 const tune = buildScore('C4 D4 E4 F4 G4 F4 E4 D4');

@@ -1,5 +1,6 @@
 import { getDohPitchClass } from '../key';
-import type { Key, Note, Part } from '../score';
+import { findBarStartIndex, isSlurredToNext } from '../notes';
+import type { Key, Part } from '../score';
 import { getMelodicPitch } from '../spelling';
 import { convertBeatsToTicks, getNoteBarSpan, type BarSpan } from '../time';
 import {
@@ -48,35 +49,6 @@ export function createSolfaRow(
   naming: SolfaNaming,
 ): SolfaRow {
   return { part, barSpans, naming, octaveShift: getOctaveShift(part) };
-}
-
-/** Returns the index of the first note in bar `barNumber` or a later bar. */
-export function findBarStartIndex(notes: Note[], barNumber: number): number {
-  let low = 0;
-  let high = notes.length;
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if (notes[middle].bar < barNumber) {
-      low = middle + 1;
-    } else {
-      high = middle;
-    }
-  }
-  return low;
-}
-
-/** Whether the note, with any notes tied after it, shares its syllable with the next. */
-export function isSlurredToNext(notes: Note[], noteIndex: number): boolean {
-  let index = noteIndex;
-  while (notes[index].tie && index + 1 < notes.length) {
-    index++;
-  }
-  return (
-    notes[index].slur === true &&
-    notes[index].midiPitch !== null &&
-    index + 1 < notes.length &&
-    notes[index + 1].midiPitch !== null
-  );
 }
 
 /** Returns the key in which the part's previous syllable was printed. */

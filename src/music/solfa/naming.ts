@@ -1,4 +1,5 @@
 import { getDohPitchClass } from '../key';
+import { MIDDLE_C } from '../pitch';
 import type { Key, Part } from '../score';
 import { getDegree, getFifthsAboveDoh, type MelodicPitch } from '../spelling';
 
@@ -26,7 +27,6 @@ const SPOKEN_SYLLABLES: Record<string, string | undefined> = {
   t: 'te',
 };
 
-const MIDI_C4 = 60;
 const MIDI_G3 = 55;
 
 function getStandardSyllable(pitch: MelodicPitch, key: Key): string {
@@ -69,7 +69,7 @@ export function getSolfaName(
   naming: SolfaNaming,
   octaveShift: number,
 ): SolfaName {
-  const unmarkedDoh = MIDI_C4 + getDohPitchClass(key);
+  const unmarkedDoh = MIDDLE_C + getDohPitchClass(key);
   return {
     syllable: getSyllable(pitch, key, naming),
     octave: Math.floor((pitch.midiPitch - unmarkedDoh) / 12) + octaveShift,
@@ -82,7 +82,7 @@ function isInMaleRange(part: Part): boolean {
   let reachesBelowG3 = false;
   for (const { midiPitch } of part.notes) {
     if (midiPitch !== null) {
-      semitonesAboveC4 += midiPitch - MIDI_C4;
+      semitonesAboveC4 += midiPitch - MIDDLE_C;
       reachesBelowG3 ||= midiPitch < MIDI_G3;
     }
   }

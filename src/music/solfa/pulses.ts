@@ -1,6 +1,8 @@
+import { getGreatestCommonDivisor } from '../arithmetic';
+import { getAccentPeriod, getMetricOffsetTicks } from '../metre';
 import {
-  getFullBarTicks,
   getPulseTicks,
+  getSpanTicks,
   parseTimeSignature,
   type BarSpan,
 } from '../time';
@@ -26,44 +28,6 @@ export interface PulseDivision {
 /** The separator that halves a span at each depth. Eighths of a pulse have none. */
 const HALVING_SEPARATORS: CellSeparator[] = ['.', ',', ''];
 
-function getSpanTicks(span: BarSpan | undefined): number {
-  return span ? span.endTick - span.startTick : 0;
-}
-
-/**
- * Returns how far into a full bar the bar begins. It is positive for a pickup,
- * also in mid-piece, and for the second part of a bar that a repeat sign splits.
- */
-export function getMetricOffsetTicks(
-  barSpans: BarSpan[],
-  barIndex: number,
-): number {
-  const { bar, timeSig } = barSpans[barIndex];
-  const barTicks = getSpanTicks(barSpans[barIndex]);
-  const missingTicks = getFullBarTicks(timeSig) - barTicks;
-  if (missingTicks <= 0) {
-    return 0;
-  }
-  const completesPrevious =
-    getSpanTicks(barSpans[barIndex - 1]) === missingTicks && bar.number > 1;
-  if (bar.number === 0 || completesPrevious) {
-    return missingTicks;
-  }
-  const nextTicks = getSpanTicks(barSpans[barIndex + 1]);
-  const endsSection = nextTicks === 0 || bar.repeatEnd || bar.fine || bar.jump;
-  const isPickup =
-    !endsSection && nextTicks !== missingTicks && barTicks < missingTicks;
-  return isPickup ? missingTicks : 0;
-}
-
-/** Returns the number of pulses from one accent to the next. */
-export function getAccentPeriod(pulseCount: number): number {
-  if (pulseCount % 3 === 0 || pulseCount === 5) {
-    return 3;
-  }
-  return pulseCount === 7 ? 4 : 2;
-}
-
 function getPulseMark(pulseIndex: number, pulseCount: number): PulseMark {
   if (pulseIndex === 0) {
     return 'strong';
@@ -85,10 +49,6 @@ export function getBarPulses(barSpans: BarSpan[], barIndex: number): Pulse[] {
     pulses.push({ mark, offsetTicks, durationTicks });
   }
   return pulses;
-}
-
-export function getGreatestCommonDivisor(a: number, b: number): number {
-  return b === 0 ? a : getGreatestCommonDivisor(b, a % b);
 }
 
 /** Returns 2 or 3, or 1 when neither halves nor thirds lead to the `offsets`. */

@@ -1,3 +1,4 @@
+import { sumBy } from '../arithmetic';
 import { createBars, fillBars, type UnbarredNote } from '../barring';
 import { getMidiPitch } from '../pitch';
 import type { NoteLetter, PartName } from '../score';
@@ -61,9 +62,7 @@ export function buildScore(
     notes: source.trim().split(/\s+/).map(parseNote),
   }));
   const totalTicks = Math.max(
-    ...lines.map(line =>
-      line.notes.reduce((sum, note) => sum + note.durationTicks, 0),
-    ),
+    ...lines.map(line => sumBy(line.notes, note => note.durationTicks)),
   );
   const timeSig = fields.timeSig ?? '4/4';
   const bars =

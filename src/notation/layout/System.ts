@@ -75,11 +75,11 @@ export class System implements Block {
   }
 
   getDrawing(): Drawing {
-    this.drawing ??= this.engrave();
+    this.drawing ??= this.createDrawing();
     return this.drawing;
   }
 
-  private engrave(): Drawing {
+  private createDrawing(): Drawing {
     const drawing = new Drawing();
     const system = this.getSpacing();
     const { groups, hasStaff, hasSolfa } = system.format;

@@ -1,3 +1,5 @@
+import { clamp } from '../../music/arithmetic';
+import { isSameWrittenKey } from '../../music/key';
 import type { Note } from '../../music/score';
 import type { BarSpan } from '../../music/time';
 import type { LayoutContext, ScoreFormat } from './context';
@@ -27,9 +29,7 @@ function isSameSpan(a: BarSpan, b: BarSpan | undefined): boolean {
   return (
     a.bar === b?.bar &&
     a.timeSig === b.timeSig &&
-    a.key.tonic === b.key.tonic &&
-    a.key.mode === b.key.mode &&
-    a.key.fifths === b.key.fifths
+    isSameWrittenKey(a.key, b.key)
   );
 }
 
@@ -48,7 +48,7 @@ function findChangedSpans(before: BarSpan[], after: BarSpan[]): BarIndexRange {
  * that side. Names, ties, slurs and bridge notes depend on nothing further away.
  */
 function findContextEnd(notes: Note[], startIndex: number, step: number): Note {
-  let index = Math.min(Math.max(startIndex, 0), notes.length - 1);
+  let index = clamp(startIndex, 0, notes.length - 1);
   let firstPitch: number | null = null;
   for (; notes[index + step]; index += step) {
     const { midiPitch } = notes[index];

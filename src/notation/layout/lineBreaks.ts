@@ -51,8 +51,8 @@ function findCandidates(
         (isInsideWord || next.extendsWord ? SPLIT_WORD_PENALTY : 0);
       candidates.push({ end, cost });
     }
-    tight.place(next);
-    natural.place(next);
+    tight.addColumn(next);
+    natural.addColumn(next);
     // A new key has its own heading, so it starts a system.
     if (tight.x > width || next.previousKey) {
       break;

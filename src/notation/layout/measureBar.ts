@@ -1,4 +1,5 @@
-import { findBarStartIndex } from '../../music/solfa/cells';
+import { isSameWrittenKey } from '../../music/key';
+import { getBarNotes } from '../../music/notes';
 import { getBarPulses, type PulseMark } from '../../music/solfa/pulses';
 import {
   convertBeatsToTicks,
@@ -46,7 +47,7 @@ function markBarStart(column: Column, previous: BarSpan | undefined): void {
   if (!previous) {
     return;
   }
-  if (key.tonic !== previous.key.tonic || key.mode !== previous.key.mode) {
+  if (!isSameWrittenKey(key, previous.key)) {
     column.previousKey = previous.key;
   }
   const { repeatEnd, fine, jump } = previous.bar;
@@ -69,9 +70,10 @@ function markFermatas(
   // Parts reach one pause on notes of different lengths; it gets one sign.
   const markedEndTicks: number[] = [];
   for (const { part } of rows) {
-    let index = findBarStartIndex(part.notes, barNumber);
-    for (; part.notes[index]?.bar === barNumber; index++) {
-      const { fermata, beat, durationBeats } = part.notes[index];
+    for (const { fermata, beat, durationBeats } of getBarNotes(
+      part.notes,
+      barNumber,
+    )) {
       if (fermata) {
         const endTicks = convertBeatsToTicks(beat + durationBeats);
         if (!markedEndTicks.includes(endTicks)) {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../music/arithmetic';
 import { getBarLineWidth } from './barLines';
 import type { Column } from './column';
 import type { ScoreFormat } from './context';
@@ -39,7 +40,7 @@ export class ColumnPlacer {
     this.placeWords();
   }
 
-  place(next: Column): void {
+  addColumn(next: Column): void {
     const { rightWidth, idealWidth } = this.column;
     this.x += Math.max(
       rightWidth + COLUMN_GAP + next.leftWidth,
@@ -125,7 +126,7 @@ function placeColumns(
   const placer = new ColumnPlacer(columns[0], firstX, stretch);
   const xs = [placer.x];
   for (let index = 1; index < columns.length; index++) {
-    placer.place(columns[index]);
+    placer.addColumn(columns[index]);
     xs.push(placer.x);
   }
   xs.push(placer.getEndX(getClosingWidth(nextColumn)));
@@ -143,9 +144,7 @@ function justifyColumns(content: SystemContent, width: number): number[] {
     return shortXs;
   }
   let low = 0;
-  let high =
-    (width + END_TRIM) /
-    columns.reduce((sum, column) => sum + column.idealWidth, 0);
+  let high = (width + END_TRIM) / sumBy(columns, column => column.idealWidth);
   for (let step = 0; step < STRETCH_SEARCH_STEPS; step++) {
     const middle = (low + high) / 2;
     if (placeColumns(content, firstX, middle)[columns.length] <= width) {

@@ -1,3 +1,4 @@
+import { sumBy } from '../../music/arithmetic';
 import { getBottom, type Block, type PlacedBlock } from '../drawing';
 import { System } from '../layout/System';
 
@@ -14,11 +15,14 @@ export function stackBlocks(blocks: Block[], systemGap = 0): PlacedBlock[] {
 }
 
 function getTotalHeight(blocks: Block[]): number {
-  return blocks.reduce((height, block) => height + block.height, 0);
+  return sumBy(blocks, block => block.height);
 }
 
 /** Fills pages with whole blocks, and uses spare height to open the gaps between systems. */
-export function paginate(blocks: Block[], pageHeight: number): PlacedBlock[][] {
+export function paginateBlocks(
+  blocks: Block[],
+  pageHeight: number,
+): PlacedBlock[][] {
   const pages: Block[][] = [];
   let usedHeight = Infinity;
   for (const block of blocks) {

@@ -1,10 +1,11 @@
+import { escapeXml } from '../../music/exporters/escapeXml';
 import type { TitledScore } from '../../music/sheet';
 import { Drawing, SECONDARY, type Block, type PlacedBlock } from '../drawing';
 import type { FontData, MeasureText } from '../fonts';
 import { SMALL_FONT } from '../layout/dimensions';
 import { wrapText } from '../layout/words/wrapText';
-import { escapeText, renderFontStyles, renderSvg } from '../renderers/svg';
-import { paginate } from './paginate';
+import { renderFontStyles, renderSvg } from '../renderers/svg';
+import { paginateBlocks } from './paginate';
 import { createPrintBlocks, type PrintOptions } from './printBlocks';
 
 /** In PostScript points. */
@@ -43,7 +44,10 @@ function layOutAtScale(
 ): PrintLayout {
   const width = (pageSize.width - 2 * MARGINS.side) / scale;
   const height = (pageSize.height - MARGINS.top - MARGINS.bottom) / scale;
-  const pages = paginate(createPrintBlocks(score, options, width), height);
+  const pages = paginateBlocks(
+    createPrintBlocks(score, options, width),
+    height,
+  );
   return { scale, width, height, pages };
 }
 
@@ -110,7 +114,7 @@ export function renderPrintHtml(
   });
   return [
     '<!DOCTYPE html><html><head><meta charset="utf-8">',
-    `<title>${escapeText(score.title)}</title><style>`,
+    `<title>${escapeXml(score.title)}</title><style>`,
     `@page{size:${pageSize.width}pt ${pageSize.height}pt;margin:0}body{margin:0}`,
     'svg{display:block;width:100%;height:auto;page-break-inside:avoid}',
     'svg+svg{page-break-before:always}',

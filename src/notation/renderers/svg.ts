@@ -1,4 +1,4 @@
-import { escapeUTF8 } from 'entities';
+import { escapeXml } from '../../music/exporters/escapeXml';
 import {
   getPathData,
   getTextRun,
@@ -7,11 +7,6 @@ import {
   type PlacedBlock,
 } from '../drawing';
 import { FONT_NAMES, type FontData } from '../fonts';
-
-/** Keeps the text literal, and drops the control characters that XML forbids. */
-export function escapeText(text: string): string {
-  return escapeUTF8(text.replace(/[^ -\ufffd]/g, ''));
-}
 
 function formatNumber(value: number): string {
   return String(Math.round(value * 100) / 100);
@@ -25,7 +20,7 @@ function renderCommand(command: DrawCommand): string {
       const { text, font } = getTextRun(command);
       const [x, y, size] = [command.x, command.y, font.size].map(formatNumber);
       const attributes = `class="${font.name}" font-size="${size}" x="${x}" y="${y}"`;
-      return `<text ${attributes}>${escapeText(text)}</text>`;
+      return `<text ${attributes}>${escapeXml(text)}</text>`;
     }
     case 'rect': {
       const [x, y, width, height] = [
@@ -57,18 +52,17 @@ export function renderSvg(
   { x, y, width, height }: Box,
   styles = '',
 ): string {
-  const viewBox = [x, y, width, height].map(formatNumber);
+  const viewBox = [x, y, width, height].map(formatNumber).join(' ');
+  const size = `width="${formatNumber(width)}" height="${formatNumber(
+    height,
+  )}"`;
   const groups = blocks.map(({ block, top }) => {
-    const elements = block.getDrawing().commands.map(renderCommand);
-    return `<g transform="translate(0 ${formatNumber(top)})">${elements.join(
-      '',
-    )}</g>`;
+    const body = block.getDrawing().commands.map(renderCommand).join('');
+    return `<g transform="translate(0 ${formatNumber(top)})">${body}</g>`;
   });
   return [
     '<svg xmlns="http://www.w3.org/2000/svg" xml:space="preserve" text-rendering="geometricPrecision"',
-    ` viewBox="${viewBox.join(' ')}" width="${viewBox[2]}" height="${
-      viewBox[3]
-    }">`,
+    ` viewBox="${viewBox}" ${size}>`,
     styles && `<style>${styles}</style>`,
     groups.join('\n'),
     '</svg>',

@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import { sumBy } from '../../music/arithmetic';
 import { fillBars, type UnbarredNote } from '../../music/barring';
 import type { Bar, Part, PartName, Score } from '../../music/score';
+import { makeRare, rareFlag } from '../../music/testing/arbitraries';
 import {
   convertTicksToBeats,
   getFullBarTicks,
@@ -44,16 +46,6 @@ const PITCH_RANGES = {
   B: [38, 62],
 };
 
-function rarely<Value>(
-  arbitrary: fc.Arbitrary<Value>,
-): fc.Arbitrary<Value | undefined> {
-  return fc.oneof(
-    { arbitrary: fc.constant(undefined), weight: 7 },
-    { arbitrary, weight: 1 },
-  );
-}
-
-const flag = rarely(fc.constant(true));
 const timeSig = fc.constantFrom(
   '4/4',
   '3/4',
@@ -70,17 +62,19 @@ const key = fc.record({
 });
 
 const barMarks = fc.record({
-  timeSig: rarely(timeSig),
-  key: rarely(key),
-  repeatStart: flag,
-  repeatEnd: flag,
-  endings: rarely(fc.constantFrom([1], [2], [1, 2]).map(passes => [...passes])),
-  segno: flag,
-  fine: flag,
-  jump: rarely(fc.constantFrom('daCapo', 'dalSegno')),
+  timeSig: makeRare(timeSig),
+  key: makeRare(key),
+  repeatStart: rareFlag,
+  repeatEnd: rareFlag,
+  endings: makeRare(
+    fc.constantFrom([1], [2], [1, 2]).map(passes => [...passes]),
+  ),
+  segno: rareFlag,
+  fine: rareFlag,
+  jump: makeRare(fc.constantFrom('daCapo', 'dalSegno')),
 });
 
-function arbitraryBars(openingTimeSig: string): fc.Arbitrary<Bar[]> {
+function generateBars(openingTimeSig: string): fc.Arbitrary<Bar[]> {
   return fc
     .tuple(fc.boolean(), fc.array(barMarks, { maxLength: 9 }))
     .map(([hasPickup, laterMarks]) => {
@@ -97,22 +91,21 @@ function arbitraryBars(openingTimeSig: string): fc.Arbitrary<Bar[]> {
     });
 }
 
-function arbitraryPart(name: PartName, bars: Bar[]): fc.Arbitrary<Part> {
+function generatePart(name: PartName, bars: Bar[]): fc.Arbitrary<Part> {
   const [min, max] = PITCH_RANGES[name];
   const sound = fc.record({
     midiPitch: fc.option(fc.integer({ min, max }), { freq: 8 }),
     syllable: fc.constantFrom(...SYLLABLES),
-    slur: flag,
-    fermata: rarely(flag),
-    lineEnd: flag,
+    slur: rareFlag,
+    fermata: makeRare(rareFlag),
+    lineEnd: rareFlag,
   });
   const sounds = fc.array(sound, { minLength: 1, maxLength: 25, size: 'max' });
   const rhythms = fc.array(fc.constantFrom(...RHYTHMS), { minLength: 1 });
   return fc.tuple(sounds, rhythms).map(([soundCycle, rhythmCycle]) => {
     const lengths = rhythmCycle.flat();
     const notes: UnbarredNote[] = [];
-    let freeTicks =
-      bars.reduce((sum, bar) => sum + bar.durationBeats, 0) * TICKS_PER_QUARTER;
+    let freeTicks = sumBy(bars, bar => bar.durationBeats) * TICKS_PER_QUARTER;
     for (let index = 0; freeTicks > 0; index++) {
       const ticks = Math.round(
         lengths[index % lengths.length] * TICKS_PER_QUARTER,
@@ -137,8 +130,8 @@ const partNames = fc.constantFrom<PartName[]>(
 export const arbitraryScore: fc.Arbitrary<Score> = fc
   .tuple(timeSig, key, partNames)
   .chain(([openingTimeSig, { tonic, mode }, names]) =>
-    arbitraryBars(openingTimeSig).chain(bars =>
-      fc.tuple(...names.map(name => arbitraryPart(name, bars))).map(parts => ({
+    generateBars(openingTimeSig).chain(bars =>
+      fc.tuple(...names.map(name => generatePart(name, bars))).map(parts => ({
         keyTonic: tonic,
         mode,
         keyCandidates: [],

@@ -1,3 +1,4 @@
+import { findMinimum } from '../../music/collections';
 import type { PartName, Score } from '../../music/score';
 import { getNoteStartTick } from '../../music/time';
 import type { Box, PartNote } from '../drawing';
@@ -55,10 +56,9 @@ export function findNoteAt(
   const rowRegions = noteRegions.filter(
     region => region.notation === 'solfa' && isInRow(region, y),
   );
-  const { partName, note } = (
-    rowRegions.length > 0 ? rowRegions : noteRegions
-  ).reduce((nearest, region) =>
-    getDistance(region, x, y) < getDistance(nearest, x, y) ? region : nearest,
+  const { partName, note } = findMinimum(
+    rowRegions.length > 0 ? rowRegions : noteRegions,
+    region => getDistance(region, x, y),
   );
   const [{ notes }] = score.parts.filter(part => part.name === partName);
   return {

@@ -1,3 +1,5 @@
+import { clamp } from '../../music/arithmetic';
+
 /** Around the page, in points. */
 export const PAGE_PADDING = 10;
 
@@ -36,10 +38,7 @@ function getBaseScale({ width }: ViewSize): number {
   if (contentWidth > TABLET_PAGE_WIDTH) {
     return Math.min(MAX_TABLET_SCALE, contentWidth / TABLET_PAGE_WIDTH);
   }
-  return Math.min(
-    1,
-    Math.max(MIN_PHONE_SCALE, contentWidth / PHONE_PAGE_WIDTH),
-  );
+  return clamp(contentWidth / PHONE_PAGE_WIDTH, MIN_PHONE_SCALE, 1);
 }
 
 /** Limits `zoom` to what the view can show, and rounds it so that a pinch reflows in steps. */

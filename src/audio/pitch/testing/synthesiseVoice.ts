@@ -1,3 +1,4 @@
+import { sumBy } from '../../../music/arithmetic';
 import { MICROPHONE_SAMPLE_RATE } from '../../../services/microphone';
 
 /** The second harmonic is the strongest, as it is on a phone's microphone. */
@@ -10,10 +11,10 @@ export function synthesiseVoice(
   const frequencyHz = 440 * 2 ** ((midiPitch - 69) / 12);
   const phaseStep = (2 * Math.PI * frequencyHz) / MICROPHONE_SAMPLE_RATE;
   return new Int16Array(sampleCount).map((_, sampleIndex) =>
-    HARMONIC_AMPLITUDES.reduce(
-      (sum, amplitude, index) =>
-        sum + amplitude * Math.sin((index + 1) * phaseStep * sampleIndex),
-      0,
+    sumBy(
+      HARMONIC_AMPLITUDES,
+      (amplitude, index) =>
+        amplitude * Math.sin((index + 1) * phaseStep * sampleIndex),
     ),
   );
 }

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePreviewPlayer } from '../../../audio/usePreviewPlayer';
-import { getOpeningKey } from '../../../music/key';
+import { getOpeningKey, isSameKey } from '../../../music/key';
 import type { Key } from '../../../music/score';
 import type { Sheet } from '../../../music/sheet';
 import { formatKeyHeading } from '../../../notation/labels';
@@ -14,7 +14,6 @@ import {
   createKeyPreview,
   getDohCandidates,
   getPrintedKey,
-  isSameKey,
 } from './dohOptions';
 import { KeyPicker } from './KeyPicker';
 
@@ -53,7 +52,7 @@ export function DohChooser({
     }
   }
 
-  function reset(): void {
+  function resetChoice(): void {
     preview.stop();
     setPickedKey(undefined);
     setHasAskedForAllKeys(false);
@@ -67,7 +66,7 @@ export function DohChooser({
         showsAllKeys ? 'sheet.doh.changeMessage' : 'sheet.doh.message',
       )}
       onClose={onClose}
-      onHidden={reset}
+      onHidden={resetChoice}
       footer={
         <Button
           label={formatKeyHeading(getPrintedKey(sheet, selectedKey), t)}

@@ -1,16 +1,15 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { getTonicName } from '../../../music/key';
+import { getTonicName, MODES } from '../../../music/key';
 import { getPitchClass } from '../../../music/pitch';
-import type { Key, Mode } from '../../../music/score';
+import type { Key } from '../../../music/score';
 import type { Sheet } from '../../../music/sheet';
 import { Chip } from '../../../ui/Chip';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
 import { spacing } from '../../../ui/tokens';
 import { getPrintedKey } from './dohOptions';
 
-const MODES: Mode[] = ['major', 'minor'];
 const PITCH_CLASS_ROWS = [
   [0, 1, 2, 3, 4, 5],
   [6, 7, 8, 9, 10, 11],

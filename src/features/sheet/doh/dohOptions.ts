@@ -29,10 +29,6 @@ export function getDohCandidates(sheet: Sheet): KeyCandidate[] {
   return sheet.keyCandidates.slice(0, MAX_CANDIDATE_COUNT);
 }
 
-export function isSameKey(key: Key, other: Key): boolean {
-  return key.tonic === other.tonic && key.mode === other.mode;
-}
-
 /** Returns `key` as the sheet's heading would show it: spelled and transposed. */
 export function getPrintedKey(sheet: Sheet, key: Key): Key {
   return transposeKey(

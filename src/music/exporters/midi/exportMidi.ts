@@ -1,11 +1,12 @@
 import { getPerformanceOrder } from '../../barOrder';
-import { groupBy } from '../../collections';
 import { META_TYPE } from '../../midiEvents';
+import { getBarNotes } from '../../notes';
 import type { Note, Part } from '../../score';
 import type { TitledScore } from '../../sheet';
 import {
   convertBeatsToTicks,
   getBarSpans,
+  getSpanTicks,
   parseTimeSignature,
   type BarSpan,
   type TimeSignature,
@@ -31,7 +32,7 @@ function listPerformedBars(score: TitledScore): BarSpan[] {
   return getPerformanceOrder(score.bars).map(barIndex => {
     const span = barSpans[barIndex];
     const startTick = endTick;
-    endTick += span.endTick - span.startTick;
+    endTick += getSpanTicks(span);
     return { ...span, startTick, endTick };
   });
 }
@@ -92,8 +93,7 @@ function createPartTrack(
   channel: number,
   spans: BarSpan[],
 ): MidiEvent[] {
-  const notesByBar = groupBy(part.notes, note => note.bar);
-  const notes = spans.flatMap(span => notesByBar.get(span.bar.number) ?? []);
+  const notes = spans.flatMap(span => getBarNotes(part.notes, span.bar.number));
   const events = [
     createTextEvent(0, META_TYPE.trackName, PART_LABELS[part.name]),
   ];

@@ -1,7 +1,7 @@
+import { getGreatestCommonDivisor } from '../../arithmetic';
 import { getKeyFifths } from '../../key';
 import type { Key, Part, Score } from '../../score';
 import { getOctaveShift } from '../../solfa/naming';
-import { getGreatestCommonDivisor } from '../../solfa/pulses';
 import { getBarSpans, parseTimeSignature, TICKS_PER_QUARTER } from '../../time';
 import {
   createClosingSigns,

@@ -1,4 +1,5 @@
 import { getSyllables } from '../../lyrics/syllables';
+import { getNormalNoteCount } from '../../noteValues';
 import type { SpelledPitch } from '../../pitch';
 import type { Note } from '../../score';
 import { getWrittenTicks, type WrittenNote } from './writtenNotes';
@@ -114,10 +115,7 @@ export function createNoteElement(
     tuplet &&
       createElement('time-modification', [
         createElement('actual-notes', tuplet.number),
-        createElement(
-          'normal-notes',
-          2 ** Math.floor(Math.log2(tuplet.number)),
-        ),
+        createElement('normal-notes', getNormalNoteCount(tuplet)),
       ]),
     createNotations(written, tieTypes),
     ...(isFirst ? context.lyrics : []),

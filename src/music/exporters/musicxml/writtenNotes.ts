@@ -1,13 +1,12 @@
 import { groupBy } from '../../collections';
+import { getMetre, getMetricOffsetTicks } from '../../metre';
 import {
   findTuplets,
-  getMetre,
   splitDuration,
   type WrittenDuration,
 } from '../../noteValues';
 import type { SpelledPitch } from '../../pitch';
 import type { Note, Part } from '../../score';
-import { getMetricOffsetTicks } from '../../solfa/pulses';
 import { spellNote } from '../../spelling';
 import { convertBeatsToTicks, type BarSpan } from '../../time';
 

@@ -1,4 +1,4 @@
-import { escapeUTF8 } from 'entities';
+import { escapeXml } from '../escapeXml';
 
 export interface XmlNode {
   name: string;
@@ -8,9 +8,6 @@ export interface XmlNode {
 
 /** A falsy child is left out, so that callers can write `condition && createElement(...)`. */
 export type XmlChild = XmlNode | false | '' | null | undefined;
-
-// eslint-disable-next-line no-control-regex -- XML 1.0 forbids these characters even when escaped.
-const FORBIDDEN_CHARACTER_PATTERN = /[\0-\x08\v\f\x0e-\x1f\ufffe\uffff]/g;
 
 export function createElement(
   name: string,
@@ -37,28 +34,22 @@ export function createOptionalElement(
     : undefined;
 }
 
-function escapeText(text: string): string {
-  return escapeUTF8(text.replace(FORBIDDEN_CHARACTER_PATTERN, ''));
-}
-
 export function formatXml(
   { name, attributes, content }: XmlNode,
   indent = '',
 ): string {
   const attributeText = Object.entries(attributes)
     .map(([key, value]) =>
-      value === undefined ? '' : ` ${key}="${escapeText(String(value))}"`,
+      value === undefined ? '' : ` ${key}="${escapeXml(String(value))}"`,
     )
     .join('');
   const tagStart = `${indent}<${name}${attributeText}`;
   if (content.length === 0) {
     return `${tagStart}/>\n`;
   }
-  const body =
-    typeof content === 'string'
-      ? escapeText(content)
-      : `\n${content
-          .map(child => formatXml(child, `${indent}  `))
-          .join('')}${indent}`;
-  return `${tagStart}>${body}</${name}>\n`;
+  if (typeof content === 'string') {
+    return `${tagStart}>${escapeXml(content)}</${name}>\n`;
+  }
+  const body = content.map(child => formatXml(child, `${indent}  `)).join('');
+  return `${tagStart}>\n${body}${indent}</${name}>\n`;
 }

@@ -1,6 +1,6 @@
 import type { Bar } from '../../score';
 import { getBarPulses, type Pulse, type PulseMark } from '../../solfa/pulses';
-import { getFullBarTicks, type BarSpan } from '../../time';
+import { getFullBarTicks, getSpanTicks, type BarSpan } from '../../time';
 
 export const MARK_TEXTS: Record<PulseMark, string> = {
   strong: '|',
@@ -58,7 +58,7 @@ export function getBarText(barSpans: BarSpan[], barIndex: number): BarText {
   const span = barSpans[barIndex];
   const { bar } = span;
   const pulses = getBarPulses(barSpans, barIndex);
-  const pulseCount = (span.endTick - span.startTick) / pulses[0].durationTicks;
+  const pulseCount = getSpanTicks(span) / pulses[0].durationTicks;
   const unit = pulseCount === 1 ? 'beat' : 'beats';
   const length = needsDeclaredLength(barSpans, barIndex, pulses)
     ? ` (${Number(pulseCount.toFixed(PULSE_COUNT_DECIMALS))} ${unit}) `

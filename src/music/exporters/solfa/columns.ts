@@ -44,7 +44,7 @@ function formatPart(
   const row = createSolfaRow(part, barSpans, naming);
   const lineEndTicks = findLineEndTicks(part, barSpans);
   let isUnderlined = false;
-  const decorate: CellDecorator = (text, cell) => {
+  const decorateCell: CellDecorator = (text, cell) => {
     const note = part.notes[cell.noteIndex];
     const hasFermata =
       note.fermata && convertBeatsToTicks(note.beat) === cell.offsetTicks;
@@ -58,7 +58,7 @@ function formatPart(
   return barTexts.map(({ pulses }, barIndex) => {
     const { startTick } = barSpans[barIndex];
     return getSolfaPulses(row, barIndex, pulses).map((solfaPulse, index) =>
-      formatPulse(solfaPulse, pulses[index], decorate, cell =>
+      formatPulse(solfaPulse, pulses[index], decorateCell, cell =>
         lineEndTicks.has(startTick + cell.offsetTicks),
       ),
     );

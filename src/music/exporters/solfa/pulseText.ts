@@ -63,10 +63,10 @@ function hasPrintedMarks(cells: SolfaCell[], pulse: Pulse): boolean {
 export function formatPulse(
   { cells }: SolfaPulse,
   pulse: Pulse,
-  decorate: CellDecorator,
+  decorateCell: CellDecorator,
   startsLine: (cell: SolfaCell) => boolean,
 ): string {
-  const texts = cells.map(cell => decorate(formatContent(cell), cell));
+  const texts = cells.map(cell => decorateCell(formatContent(cell), cell));
   if (!hasPrintedMarks(cells, pulse)) {
     return formatEqualSteps(cells, texts, pulse);
   }

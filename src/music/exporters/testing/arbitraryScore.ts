@@ -1,6 +1,8 @@
 import fc from 'fast-check';
+import { sumBy } from '../../arithmetic';
 import { createBars, fillBars, type UnbarredNote } from '../../barring';
 import { createKeyFromFifths, getDohPitchClass } from '../../key';
+import { MAJOR_SCALE } from '../../pitch';
 import type { PartName } from '../../score';
 import type { TitledScore } from '../../sheet';
 import { buildScore } from '../../testing/buildScore';
@@ -17,13 +19,12 @@ const RHYTHMS = [
   [1 / 3, 2 / 3],
   [2 / 3, 2 / 3, 2 / 3],
 ];
-const SCALE = [0, 2, 4, 5, 7, 9, 11];
 const LOWEST_PITCHES = { melody: 60, S: 60, A: 48, T: 48, B: 36 };
 const PART_SETS: PartName[][] = [['melody'], ['S', 'B'], ['S', 'A', 'T', 'B']];
 const SYLLABLES = ['Ọlọ́-', 'run', 'a&b', '<sing>', 'sø'];
 
 const arbitrarySound = fc.record({
-  degree: fc.constantFrom(null, ...SCALE),
+  degree: fc.constantFrom(null, ...MAJOR_SCALE),
   syllables: fc.tuple(
     fc.constantFrom(...SYLLABLES),
     fc.constantFrom(...SYLLABLES),
@@ -82,9 +83,7 @@ export const arbitraryScore: fc.Arbitrary<TitledScore> = fc
     );
     return fc.tuple(...lines).map(notesByPart => {
       const totalTicks = Math.max(
-        ...notesByPart.map(notes =>
-          notes.reduce((sum, note) => sum + note.durationTicks, 0),
-        ),
+        ...notesByPart.map(notes => sumBy(notes, note => note.durationTicks)),
       );
       const bars = createBars(
         fields.timeSig,

@@ -138,10 +138,8 @@ export class AbcVoice {
   }
 
   private addMark(signs: BarSigns, tick = this.tick): void {
-    assertWithinLimit(
-      'tooManyNotes',
-      this.structure.marks.push({ ...signs, tick }),
-    );
+    this.structure.marks.push({ ...signs, tick });
+    assertWithinLimit('tooManyNotes', this.structure.marks.length);
   }
 
   /** Applies the pending decorations to what starts at `startTick`, and returns whether one is a fermata. */
@@ -259,19 +257,15 @@ export class AbcVoice {
 
   private startEnding(passes: number[]): void {
     this.openEnding = { startTick: this.tick, endTick: this.tick, passes };
-    assertWithinLimit(
-      'tooManyBars',
-      this.structure.endings.push(this.openEnding),
-    );
+    this.structure.endings.push(this.openEnding);
+    assertWithinLimit('tooManyBars', this.structure.endings.length);
   }
 
   private closeBar(): void {
     this.position = Math.max(this.position, this.barEndPosition);
     if (this.position > this.barStartPosition) {
-      assertWithinLimit(
-        'tooManyBars',
-        this.structure.barlineTicks.push(this.tick),
-      );
+      this.structure.barlineTicks.push(this.tick);
+      assertWithinLimit('tooManyBars', this.structure.barlineTicks.length);
     }
     this.barStartPosition = this.position;
     this.layerIndex = 0;

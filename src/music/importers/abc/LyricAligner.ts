@@ -70,7 +70,8 @@ export class LyricAligner {
   /** Words go under the last line of music, or under all unset notes if they need more room. */
   private selectSlots(slotCount: number): void {
     if (this.endIndex === this.slots.length) {
-      assertWithinLimit('tooManyVerses', ++this.verseIndex + 1);
+      this.verseIndex++;
+      assertWithinLimit('tooManyVerses', this.verseIndex + 1);
       return;
     }
     const lineStartIndex = Math.max(this.musicLineStartIndex, this.endIndex);

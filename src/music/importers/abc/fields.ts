@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import { TICKS_PER_QUARTER } from '../../time';
 import { ImportError } from '../importError';
 import { createTimeSig, sumBeatGroups } from '../signatures';
@@ -63,10 +64,10 @@ export function parseTempo(
     return undefined;
   }
   const [, beat = '', count] = match;
-  const beatTicks = [...beat.matchAll(/(\d{1,3})\/([1-9]\d*)/g)].reduce(
-    (sum, [, numerator, denominator]) =>
-      sum + (TICKS_PER_WHOLE * Number(numerator)) / Number(denominator),
-    0,
+  const beatTicks = sumBy(
+    [...beat.matchAll(/(\d{1,3})\/([1-9]\d*)/g)],
+    ([, numerator, denominator]) =>
+      (TICKS_PER_WHOLE * Number(numerator)) / Number(denominator),
   );
   return (Number(count) * (beatTicks || unitTicks)) / TICKS_PER_QUARTER;
 }

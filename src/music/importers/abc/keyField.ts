@@ -1,5 +1,6 @@
-import { LETTERS_BY_FIFTHS, spellFifths } from '../../pitch';
-import type { Key, NoteLetter } from '../../score';
+import { getPitchFifths } from '../../pitch';
+import { NOTE_LETTERS, type Key, type NoteLetter } from '../../score';
+import { getSignatureAlteration } from '../../spelling';
 import { ImportError } from '../importError';
 import { parseNoteLetter } from '../noteLetter';
 import { classifyMode, createKey } from '../signatures';
@@ -33,12 +34,12 @@ const MODE_FIFTHS: Record<string, number> = {
   phr: -4,
   loc: -5,
 };
-const TONIC_ACCIDENTAL_FIFTHS: Record<string, number> = {
+const TONIC_ALTERATIONS: Record<string, number> = {
   '': 0,
-  '#': 7,
-  '♯': 7,
-  b: -7,
-  '♭': -7,
+  '#': 1,
+  '♯': 1,
+  b: -1,
+  '♭': -1,
 };
 
 const KEY_PATTERN =
@@ -48,11 +49,11 @@ const PROPERTIES_ONLY_PATTERN =
 const EXPLICIT_ACCIDENTAL_PATTERN = /(\^\^?|__?|=)([A-Ga-g])/g;
 
 function getSignatureAlterations(fifths: number): LetterAlterations {
-  const scale = LETTERS_BY_FIFTHS.map((_, index) =>
-    spellFifths(fifths - 1 + index),
-  );
   return Object.fromEntries(
-    scale.map(pitch => [pitch.letter, pitch.alteration]),
+    NOTE_LETTERS.map(letter => [
+      letter,
+      getSignatureAlteration(letter, fifths),
+    ]),
   );
 }
 
@@ -69,11 +70,11 @@ export function parseKeyField(text: string): KeyField | undefined {
   }
   const [keyName, tonic, tonicAccidental, longMode, shortMode] = match;
   const modeName: string | undefined = longMode ?? shortMode;
-  const fifths =
-    LETTERS_BY_FIFTHS.indexOf(parseNoteLetter(tonic)) -
-    1 +
-    TONIC_ACCIDENTAL_FIFTHS[tonicAccidental.toLowerCase()] +
-    MODE_FIFTHS[modeName?.toLowerCase() ?? 'maj'];
+  const tonicFifths = getPitchFifths({
+    letter: parseNoteLetter(tonic),
+    alteration: TONIC_ALTERATIONS[tonicAccidental.toLowerCase()],
+  });
+  const fifths = tonicFifths + MODE_FIFTHS[modeName?.toLowerCase() ?? 'maj'];
 
   const modifiers = keyText
     .slice(keyName.length)

@@ -1,6 +1,6 @@
-import { formatPart } from '../../edits/testing/formatPart';
 import { getOpeningKey } from '../../key';
 import { getSyllable } from '../../solfa/naming';
+import { formatPart } from '../../testing/formatPart';
 import { importScore, listTuneTitles } from '../importScore';
 import { importAbc } from '../testing/files';
 

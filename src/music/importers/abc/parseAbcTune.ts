@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import { ImportError, parseAtLocation } from '../importError';
 import { assertWithinLimit } from '../limits';
 import type { ParsedScore } from '../parsedScore';
@@ -66,7 +67,8 @@ class TuneReader {
     voice.name = name ?? voice.name;
     voice.pitches.setOffsets(offsets);
     if (!this.voices.has(id)) {
-      assertWithinLimit('tooManyVoices', this.voices.set(id, voice).size);
+      this.voices.set(id, voice);
+      assertWithinLimit('tooManyVoices', this.voices.size);
       this.headerFields.forEach((text, field) => voice.applyField(field, text));
     }
     return voice;
@@ -144,7 +146,7 @@ export function parseAbcTune(tune: AbcTune): ParsedScore {
   const lines = [...tune.fileHeader, ...tune.lines];
   assertWithinLimit(
     'tooManySymbols',
-    lines.reduce((sum, line) => sum + line.text.length, 0),
+    sumBy(lines, line => line.text.length),
   );
   const reader = new TuneReader();
   for (const line of lines) {

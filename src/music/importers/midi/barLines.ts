@@ -1,5 +1,5 @@
+import { findMaximum, findMinimum } from '../../collections';
 import { getFullBarTicks, TICKS_PER_QUARTER } from '../../time';
-import { findMinimum } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import { getEndTick, type ParsedNote } from '../parsedScore';
 import { DEFAULT_TIME_SIG } from '../signatures';
@@ -55,10 +55,10 @@ function inferFirstBar(
   ) {
     return { tick: 0, timeSig: timeSigs[0] };
   }
-  return findMinimum(
+  return findMaximum(
     timeSigs.flatMap(timeSig => rateDownbeats(notes, timeSig)),
     ({ tick, accent }) =>
-      -accent * (tick === 0 && isTickZeroLikely ? FILE_BARRING_PREFERENCE : 1),
+      accent * (tick === 0 && isTickZeroLikely ? FILE_BARRING_PREFERENCE : 1),
   );
 }
 

@@ -1,5 +1,6 @@
-import { TICKS_PER_QUARTER } from '../../time';
+import { sumBy } from '../../arithmetic';
 import { findMinimum, groupBy } from '../../collections';
+import { TICKS_PER_QUARTER } from '../../time';
 import { findWrittenTick, isNearDivision, roundToDivision } from '../noteGrid';
 
 /** Coarse enough that a player does not hit them by chance. */
@@ -38,14 +39,8 @@ export function snapSequencedTick(tick: number): number {
 export function measureClickLatency(onsetTicks: number[]): number | undefined {
   for (const division of [2, 3, 4]) {
     const radiansPerTick = (2 * Math.PI * division) / TICKS_PER_QUARTER;
-    const sine = onsetTicks.reduce(
-      (sum, tick) => sum + Math.sin(tick * radiansPerTick),
-      0,
-    );
-    const cosine = onsetTicks.reduce(
-      (sum, tick) => sum + Math.cos(tick * radiansPerTick),
-      0,
-    );
+    const sine = sumBy(onsetTicks, tick => Math.sin(tick * radiansPerTick));
+    const cosine = sumBy(onsetTicks, tick => Math.cos(tick * radiansPerTick));
     if (Math.hypot(sine, cosine) >= MIN_CLICK_COHERENCE * onsetTicks.length) {
       return Math.atan2(sine, cosine) / radiansPerTick;
     }
@@ -56,9 +51,8 @@ export function measureClickLatency(onsetTicks: number[]): number | undefined {
 function snapBeat(ticks: number[]): number[] {
   const options = PLAYED_DIVISION_COSTS.map(({ division, cost }) => {
     const snappedTicks = ticks.map(tick => roundToDivision(tick, division));
-    const errorTicks = ticks.reduce(
-      (sum, tick, index) => sum + Math.abs(tick - snappedTicks[index]),
-      0,
+    const errorTicks = sumBy(ticks, (tick, index) =>
+      Math.abs(tick - snappedTicks[index]),
     );
     const collisionCount = ticks.length - new Set(snappedTicks).size;
     return {

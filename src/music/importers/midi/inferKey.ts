@@ -1,7 +1,8 @@
-import { getDohPitchClass } from '../../key';
-import { getPitchClass } from '../../pitch';
+import { sumBy, sumValues } from '../../arithmetic';
+import { findMaximum, findMinimum, groupBy } from '../../collections';
+import { getDohPitchClass, MODES } from '../../key';
+import { getPitchClass, MAJOR_SCALE } from '../../pitch';
 import type { Key, KeyCandidate, Mode } from '../../score';
-import { findMinimum, groupBy } from '../../collections';
 import { getEndTick, type ParsedNote } from '../parsedScore';
 import type { KeyChange } from './metaEvents';
 
@@ -16,8 +17,6 @@ const KEY_PROFILES: Record<Mode, number[]> = {
     0.034,
   ],
 };
-const MODES: Mode[] = ['major', 'minor'];
-const MAJOR_SCALE = [0, 2, 4, 5, 7, 9, 11];
 /** Neighbouring notes are not independent evidence, so each counts as half, up to this total. */
 const MAX_EVIDENCE_NOTE_COUNT = 10;
 const FINAL_NOTE_LOG_ODDS = 2.5;
@@ -26,10 +25,6 @@ const MAX_CANDIDATE_COUNT = 3;
 const MIN_CONTRADICTING_SHARE = 0.06;
 /** Sequencers write C major by default, so it takes less to overrule. */
 const MIN_DEFAULT_CONTRADICTING_SHARE = 0.02;
-
-function sumValues(values: number[]): number {
-  return values.reduce((sum, value) => sum + value, 0);
-}
 
 function measurePitchClassShares(notes: ParsedNote[]): number[] {
   const ticks = new Array<number>(12).fill(0);
@@ -41,7 +36,7 @@ function measurePitchClassShares(notes: ParsedNote[]): number[] {
 }
 
 function findFinalBassPitchClass(notes: ParsedNote[]): number {
-  const lastOnsetTick = findMinimum(notes, note => -note.startTick).startTick;
+  const lastOnsetTick = findMaximum(notes, note => note.startTick).startTick;
   const finalChord = notes.filter(note => note.endTick > lastOnsetTick);
   return findMinimum(finalChord, note => note.midiPitch).midiPitch % 12;
 }
@@ -52,11 +47,10 @@ function rankKeys(notes: ParsedNote[], shares: number[]): KeyCandidate[] {
   const finalPitchClass = findFinalBassPitchClass(notes);
   const keys = MODES.flatMap(mode =>
     shares.map((_, tonic) => {
-      const logLikelihood = sumValues(
-        shares.map(
-          (share, pitch) =>
-            share * Math.log(KEY_PROFILES[mode][getPitchClass(pitch - tonic)]),
-        ),
+      const logLikelihood = sumBy(
+        shares,
+        (share, pitch) =>
+          share * Math.log(KEY_PROFILES[mode][getPitchClass(pitch - tonic)]),
       );
       const finalNoteBonus =
         tonic === finalPitchClass ? FINAL_NOTE_LOG_ODDS : 0;
@@ -67,12 +61,11 @@ function rankKeys(notes: ParsedNote[], shares: number[]): KeyCandidate[] {
       };
     }),
   );
-  const totalWeight = sumValues(keys.map(key => key.weight));
+  const totalWeight = sumBy(keys, key => key.weight);
   return [...groupBy(keys, getDohPitchClass).values()]
     .map(relativeKeys => {
-      const { tonic, mode } = findMinimum(relativeKeys, key => -key.weight);
-      const confidence =
-        sumValues(relativeKeys.map(key => key.weight)) / totalWeight;
+      const { tonic, mode } = findMaximum(relativeKeys, key => key.weight);
+      const confidence = sumBy(relativeKeys, key => key.weight) / totalWeight;
       return { tonic, mode, confidence: Math.min(confidence, 1) };
     })
     .sort((first, second) => second.confidence - first.confidence)

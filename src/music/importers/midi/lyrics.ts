@@ -1,6 +1,6 @@
+import { findFloorIndex, findMaximum, groupBy } from '../../collections';
 import { joinSyllables } from '../../lyrics/syllables';
 import { META_TYPE } from '../../midiEvents';
-import { findFirstIndexAbove, findMinimum, groupBy } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import type { ParsedNote } from '../parsedScore';
 import { stripVerseNumber } from '../verseNumbers';
@@ -67,9 +67,8 @@ function addVerse(track: NoteTrack, syllables: TimedSyllable[]): void {
   );
   assertWithinLimit('tooManyVerses', verseIndex + 1);
   const chords = [...groupBy(track.notes, note => note.startTick).values()];
-  const onsetTicks = chords.map(chord => chord[0].startTick);
   const getChordIndex = ({ tick }: TimedSyllable): number =>
-    Math.max(0, findFirstIndexAbove(onsetTicks, tick) - 1);
+    findFloorIndex(chords, tick, ([note]) => note.startTick);
   groupBy(syllables, getChordIndex).forEach((chordSyllables, chordIndex) => {
     const chord = chords[chordIndex];
     const verses = Array.from(
@@ -104,9 +103,9 @@ export function attachLyrics(
   eventsByChunk.forEach((chunkEvents, chunkIndex) => {
     const syllables = readSyllables(chunkEvents, timeMap);
     const ownTracks = tracks.filter(track => track.chunkIndex === chunkIndex);
-    const track = findMinimum(
+    const track = findMaximum(
       ownTracks.length > 0 ? ownTracks : tracks,
-      other => -countAligned(syllables, other),
+      other => countAligned(syllables, other),
     );
     if (
       !isKaraoke ||

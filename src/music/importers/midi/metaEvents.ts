@@ -1,8 +1,8 @@
-import { createKeyFromFifths } from '../../key';
+import { findMaximum, sortByTick } from '../../collections';
+import { createKeyFromFifths, MAX_KEY_FIFTHS } from '../../key';
 import { META_TYPE, MICROSECONDS_PER_MINUTE } from '../../midiEvents';
 import type { Key } from '../../score';
-import { findMinimum, sortByTick } from '../../collections';
-import { isValidTimeSig, MAX_KEY_FIFTHS } from '../signatures';
+import { isValidTimeSig } from '../signatures';
 
 export interface MetaEvent {
   tick: number;
@@ -71,5 +71,5 @@ export function readPrevailingTempo(
       Math.min(tick, endTick);
     ticksByTempo.set(tempoBpm, (ticksByTempo.get(tempoBpm) ?? 0) + ticks);
   });
-  return findMinimum([...ticksByTempo], ([, ticks]) => -ticks)[0];
+  return findMaximum([...ticksByTempo], ([, ticks]) => ticks)[0];
 }

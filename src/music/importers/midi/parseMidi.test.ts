@@ -1,4 +1,3 @@
-import { formatPart } from '../../edits/testing/formatPart';
 import {
   createKeyEvent,
   createTempoEvent,
@@ -8,6 +7,7 @@ import {
 } from '../../exporters/midi/encodeMidiFile';
 import { createKeyFromFifths } from '../../key';
 import { META_TYPE } from '../../midiEvents';
+import { formatPart } from '../../testing/formatPart';
 import { parseTimeSignature, TICKS_PER_QUARTER as QUARTER } from '../../time';
 import { importScore } from '../importScore';
 import { buildMidiNotes, importMidi } from '../testing/files';

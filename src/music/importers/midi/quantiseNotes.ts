@@ -1,5 +1,5 @@
+import { findPartitionIndex } from '../../collections';
 import { TICKS_PER_QUARTER } from '../../time';
-import { findFirstIndexAbove } from '../../collections';
 import type { ParsedNote } from '../parsedScore';
 import { snapSequencedTick } from './beatGrid';
 import type { MidiNote } from './readMidiFile';
@@ -16,13 +16,16 @@ const MIN_PLAYED_REST_TICKS = 1.1 * TICKS_PER_QUARTER;
 const MAX_LEGATO_OVERLAP_TICKS = 0.3 * TICKS_PER_QUARTER;
 const LATE_RELEASE_STEPS = 0.2;
 
+function getReleaseStepTicks(durationTicks: number): number {
+  if (durationTicks > TICKS_PER_QUARTER + EIGHTH_TICKS) {
+    return TICKS_PER_QUARTER;
+  }
+  return durationTicks > SIXTEENTH_TICKS ? EIGHTH_TICKS : SIXTEENTH_TICKS;
+}
+
 /** Rounds a release before a rest up to a value that suits the note's length. */
 function roundReleaseUp({ startTick, endTick }: ParsedNote): number {
-  const stepTicks =
-    [TICKS_PER_QUARTER, EIGHTH_TICKS].find(
-      step =>
-        endTick - startTick > (step === TICKS_PER_QUARTER ? 1.5 : 0.5) * step,
-    ) ?? SIXTEENTH_TICKS;
+  const stepTicks = getReleaseStepTicks(endTick - startTick);
   return Math.ceil(endTick / stepTicks - LATE_RELEASE_STEPS) * stepTicks;
 }
 
@@ -33,7 +36,8 @@ function findNextOnset(
   overlapTicks: number,
 ): number {
   const earliestTick = Math.max(note.startTick, note.endTick - overlapTicks);
-  return onsetTicks[findFirstIndexAbove(onsetTicks, earliestTick)] ?? Infinity;
+  const index = findPartitionIndex(onsetTicks, tick => tick <= earliestTick);
+  return onsetTicks[index] ?? Infinity;
 }
 
 function getPlayedEndTick(note: ParsedNote, onsetTicks: number[]): number {

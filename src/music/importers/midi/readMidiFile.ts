@@ -1,3 +1,4 @@
+import { isomorphicDecode } from '@exodus/bytes/encoding-lite.js';
 import { META_TYPE, MIDI_STATUS } from '../../midiEvents';
 import { getFullBarTicks, TICKS_PER_QUARTER } from '../../time';
 import { addErrorLocation, ImportError } from '../importError';
@@ -83,10 +84,8 @@ class TrackChunkReader {
     const type = reader.readByte();
     const data = reader.readBytes(reader.readVariableLength());
     const { tick, chunkIndex } = this;
-    assertWithinLimit(
-      'tooManyNotes',
-      this.file.metaEvents.push({ tick, chunkIndex, type, data }),
-    );
+    this.file.metaEvents.push({ tick, chunkIndex, type, data });
+    assertWithinLimit('tooManyNotes', this.file.metaEvents.length);
     return type;
   }
 
@@ -131,7 +130,8 @@ class TrackChunkReader {
         chunkIndex,
       };
       notes.push(note);
-      assertWithinLimit('tooManyNotes', this.file.notes.push(note));
+      this.file.notes.push(note);
+      assertWithinLimit('tooManyNotes', this.file.notes.length);
     } else {
       const note = notes.shift();
       if (note) {
@@ -168,8 +168,8 @@ function readTrackChunk(
 
 /** Reads the notes and meta events of a Standard MIDI File. */
 export function readMidiFile(bytes: Uint8Array): MidiFile {
-  const headerOffset = String.fromCharCode(
-    ...bytes.subarray(0, HEADER_SEARCH_BYTES),
+  const headerOffset = isomorphicDecode(
+    bytes.subarray(0, HEADER_SEARCH_BYTES),
   ).indexOf('MThd');
   if (headerOffset < 0) {
     throw new ImportError('unsupportedFormat', 'no MThd chunk');
@@ -183,7 +183,7 @@ export function readMidiFile(bytes: Uint8Array): MidiFile {
 
   const file: MidiFile = { notes: [], metaEvents: [] };
   for (let chunkIndex = 0; chunkIndex < trackCount; ) {
-    if (String.fromCharCode(...reader.readBytes(4)) === 'MTrk') {
+    if (isomorphicDecode(reader.readBytes(4)) === 'MTrk') {
       readTrackChunk(reader, file, chunkIndex++, tickScale);
     } else {
       reader.readBytes(reader.readUnsigned(4));

@@ -1,5 +1,5 @@
+import { findFloorIndex, findPartitionIndex } from '../../collections';
 import { TICKS_PER_QUARTER } from '../../time';
-import { findFirstIndexAbove } from '../../collections';
 import {
   isSequenced,
   measureClickLatency,
@@ -69,8 +69,8 @@ function createTimeMap(
       (chord, index) =>
         (chords[index][chords[index].length - 1] + chord[0]) / 2,
     );
-  const interpolate = (tick: number): number => {
-    const index = Math.max(0, findFirstIndexAbove(playedTicks, tick) - 1);
+  const interpolateTick = (tick: number): number => {
+    const index = findFloorIndex(playedTicks, tick, playedTick => playedTick);
     const slope =
       index < lastIndex && tick >= playedTicks[0]
         ? (writtenTicks[index + 1] - writtenTicks[index]) /
@@ -81,8 +81,11 @@ function createTimeMap(
   return {
     timing,
     tempoFactor,
-    mapOnset: tick => writtenTicks[findFirstIndexAbove(boundaryTicks, tick)],
-    mapTime: timing === 'playedFreely' ? interpolate : tick => tick,
+    mapOnset: tick =>
+      writtenTicks[
+        findPartitionIndex(boundaryTicks, boundary => boundary <= tick)
+      ],
+    mapTime: timing === 'playedFreely' ? interpolateTick : tick => tick,
   };
 }
 

@@ -1,5 +1,6 @@
 /** Finds the beat of a performance that ignores the file's tempo, by beam search. */
 
+import { clamp } from '../../arithmetic';
 import { TICKS_PER_QUARTER } from '../../time';
 import { roundToDivision } from '../noteGrid';
 
@@ -70,9 +71,10 @@ function extendHypothesis(
     const logError = Math.log(
       (playedBeats + TIMING_FLOOR_BEATS) / (writtenBeats + TIMING_FLOOR_BEATS),
     );
-    const adaptedError = Math.max(
+    const adaptedError = clamp(
+      logError,
       -MAX_ADAPTED_LOG_ERROR,
-      Math.min(logError, MAX_ADAPTED_LOG_ERROR),
+      MAX_ADAPTED_LOG_ERROR,
     );
     const beatSec =
       previous.beatSec * Math.exp(TEMPO_ADAPTATION * adaptedError);

@@ -48,7 +48,8 @@ export class PartReader {
       hasNotes: false,
       endingPasses: this.openEndingPasses,
     };
-    assertWithinLimit('tooManyBars', this.measures.push(measure));
+    this.measures.push(measure);
+    assertWithinLimit('tooManyBars', this.measures.length);
     this.position = 0;
     this.chordPosition = 0;
     for (const element of elements) {
@@ -124,10 +125,8 @@ export class PartReader {
     );
     const reader = existing?.reader ?? new VoiceReader(this.lyricReader);
     if (!existing) {
-      assertWithinLimit(
-        'tooManyVoices',
-        this.voices.push({ staffNumber, voiceId, reader }),
-      );
+      this.voices.push({ staffNumber, voiceId, reader });
+      assertWithinLimit('tooManyVoices', this.voices.length);
     }
     return reader;
   }

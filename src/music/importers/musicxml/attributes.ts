@@ -1,4 +1,6 @@
-import { getMidiPitch, getPitchClass } from '../../pitch';
+import { sumBy } from '../../arithmetic';
+import { findMaximum } from '../../collections';
+import { convertSemitonesToFifths, getMidiPitch } from '../../pitch';
 import { NOTE_LETTERS, type Key, type NoteLetter } from '../../score';
 import { ImportError } from '../importError';
 import { parseNoteLetter } from '../noteLetter';
@@ -30,7 +32,7 @@ export function readTransposition(transpose: XmlElement): Transposition {
       `invalid transposition of ${semitones} semitones`,
     );
   }
-  return { semitones, fifths: getPitchClass(semitones * 7 + 6) - 6 };
+  return { semitones, fifths: convertSemitonesToFifths(semitones) };
 }
 
 /** An octave clef needs no correction: `<pitch>` already includes it. */
@@ -80,13 +82,10 @@ export function readTimeSig(time: XmlElement): string | undefined {
   if (numerators.length === 0) {
     return undefined;
   }
-  const denominator = denominators.reduce(
-    (max, value) => Math.max(max, value),
-    0,
-  );
-  const numerator = numerators.reduce(
-    (sum, value, index) => sum + (value * denominator) / denominators[index],
-    0,
+  const denominator = findMaximum(denominators, value => value);
+  const numerator = sumBy(
+    numerators,
+    (value, index) => (value * denominator) / denominators[index],
   );
   return createTimeSig(numerator, denominator);
 }

@@ -1,4 +1,4 @@
-import { formatPart } from '../../edits/testing/formatPart';
+import { formatPart } from '../../testing/formatPart';
 import {
   buildMusicXml,
   buildXmlLyric,

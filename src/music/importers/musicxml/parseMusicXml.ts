@@ -48,7 +48,8 @@ class ScoreHandler implements XmlHandler {
     elements: XmlElement[],
   ): void {
     const part = this.parts.get(partId) ?? new PartReader();
-    assertWithinLimit('tooManyVoices', this.parts.set(partId, part).size);
+    this.parts.set(partId, part);
+    assertWithinLimit('tooManyVoices', this.parts.size);
     const bar = /^\d+$/.test(measureNumber)
       ? Number(measureNumber)
       : part.measures.length + 1;

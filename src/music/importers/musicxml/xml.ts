@@ -37,8 +37,10 @@ function createParser(handler: XmlHandler): Parser {
         ? getAttributes()
         : NO_ATTRIBUTES;
       openElement = { name, attributes, children: [], rawText: '' };
-      assertWithinLimit('nestingTooDeep', ancestors.push(openElement));
-      assertWithinLimit('tooManySymbols', ++elementCount);
+      ancestors.push(openElement);
+      assertWithinLimit('nestingTooDeep', ancestors.length);
+      elementCount++;
+      assertWithinLimit('tooManySymbols', elementCount);
     })
     .on('text', appendText)
     .on('cdata', text => appendText(text.replace(/&/g, '&amp;')))

@@ -1,7 +1,7 @@
-import { createKeyFromFifths, getKeyFifths } from '../../key';
+import { sortByTick } from '../../collections';
+import { DEFAULT_KEY, isSameWrittenKey } from '../../key';
 import type { Bar, Key } from '../../score';
 import { convertTicksToBeats, getFullBarTicks } from '../../time';
-import { sortByTick } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import type {
   BarMark,
@@ -38,7 +38,10 @@ function createValueReader<Value>(
   };
 }
 
-function listBarRanges(barlineTicks: number[], marks: BarMark[]): TickRange[] {
+function listBarLocations(
+  barlineTicks: number[],
+  marks: BarMark[],
+): TickRange[] {
   const readTimeSig = createValueReader(
     marks,
     mark => mark.timeSig,
@@ -54,7 +57,8 @@ function listBarRanges(barlineTicks: number[], marks: BarMark[]): TickRange[] {
       const endTick = isUnbarred
         ? Math.min(startTick + fullTicks, barlineTick)
         : barlineTick;
-      assertWithinLimit('tooManyBars', ranges.push({ startTick, endTick }));
+      ranges.push({ startTick, endTick });
+      assertWithinLimit('tooManyBars', ranges.length);
       startTick = endTick;
     }
   }
@@ -101,26 +105,16 @@ function applyRepeatSigns(
   }
 }
 
-function isSameKey(first: Key, second: Key): boolean {
-  return (
-    getKeyFifths(first) === getKeyFifths(second) && first.mode === second.mode
-  );
-}
-
 /** Builds the source's bars, extended if necessary to reach `endTick`. */
 export function buildBars(structure: BarStructure, endTick: number): Barring {
   const marks = sortByTick(structure.marks);
-  const ranges = listBarRanges([...structure.barlineTicks, endTick], marks);
+  const ranges = listBarLocations([...structure.barlineTicks, endTick], marks);
   const readTimeSig = createValueReader(
     marks,
     mark => mark.timeSig,
     DEFAULT_TIME_SIG,
   );
-  const readKey = createValueReader(
-    marks,
-    mark => mark.key,
-    createKeyFromFifths(0, 'major'),
-  );
+  const readKey = createValueReader(marks, mark => mark.key, DEFAULT_KEY);
   const timeSigs = ranges.map(range => readTimeSig(range.startTick));
   const keys = ranges.map(range => readKey(range.startTick));
   const hasPickup =
@@ -139,7 +133,9 @@ export function buildBars(structure: BarStructure, endTick: number): Barring {
           timeSig: timeSigs[index],
         }),
       ...(index > 0 &&
-        !isSameKey(keys[index], keys[index - 1]) && { key: keys[index] }),
+        !isSameWrittenKey(keys[index], keys[index - 1]) && {
+          key: keys[index],
+        }),
       ...(passes && passes.length > 0 && { endings: passes }),
     };
   });

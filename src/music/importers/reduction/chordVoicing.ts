@@ -1,5 +1,6 @@
-import type { VoiceName } from '../../score';
+import { sumBy } from '../../arithmetic';
 import { findMinimum } from '../../collections';
+import type { VoiceName } from '../../score';
 import type { ParsedNote } from '../parsedScore';
 import { VOICE_RANGES } from './voiceRanges';
 
@@ -48,10 +49,8 @@ function doubleSlots(lines: Line[], slots: ChordSlot[]): ChordSlot[] {
   const voicing = findMinimum(
     listDoublings(lines.length, slots.length),
     slotIndexes =>
-      lines.reduce(
-        (sum, line, index) =>
-          sum + getLeapCost(line, slots[slotIndexes[index]]),
-        0,
+      sumBy(lines, (line, index) =>
+        getLeapCost(line, slots[slotIndexes[index]]),
       ),
   ).map(slotIndex => slots[slotIndex]);
   return voicing.map((note, index) => {

@@ -1,6 +1,6 @@
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../edits/sheetEdits';
 import { getSyllables } from '../../lyrics/syllables';
 import type { TitledScore } from '../../sheet';
+import { clampTempo } from '../../time';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { ParsedScore } from '../parsedScore';
 
@@ -39,14 +39,13 @@ export function createHeadings(
   );
   const credits = limitTexts([...new Set(parsed.credits)], MAX_TEXT_LENGTH);
   const extraVerses = limitTexts(parsed.extraVerses, MAX_STANZA_LENGTH);
-  const tempoBpm = Math.round(parsed.tempoBpm || DEFAULT_TEMPO_BPM);
   return {
     title,
     ...(tune && { tune }),
     ...(metre && { metre }),
     ...(credits.length > 0 && { credits }),
     ...(extraVerses.length > 0 && { extraVerses }),
-    tempoBpm: Math.min(Math.max(tempoBpm, MIN_TEMPO_BPM), MAX_TEMPO_BPM),
+    tempoBpm: clampTempo(parsed.tempoBpm || DEFAULT_TEMPO_BPM),
     lyricsLang: LANGUAGE_TAG_PATTERN.test(lyricsLang)
       ? lyricsLang
       : UNDETERMINED_LANGUAGE,
@@ -54,7 +53,7 @@ export function createHeadings(
 }
 
 /** Returns every text of a score, the sung words before the credits. */
-export function listTexts(score: TitledScore): string[] {
+function listTexts(score: TitledScore): string[] {
   const syllables = score.parts.flatMap(part =>
     part.notes.flatMap(getSyllables),
   );

@@ -1,4 +1,4 @@
-import { formatPart } from '../../edits/testing/formatPart';
+import { formatPart } from '../../testing/formatPart';
 import { importAbc } from '../testing/files';
 
 const SATB = { S: 'G4*2 A4*2', A: 'E4*2 F4*2', T: 'C4*2 C4*2', B: 'C3*2 F3*2' };

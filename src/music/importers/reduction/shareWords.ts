@@ -1,4 +1,4 @@
-import { findMinimum } from '../../collections';
+import { findMaximum } from '../../collections';
 import type { ParsedNote } from '../parsedScore';
 import type { Line } from './chordVoicing';
 
@@ -62,7 +62,7 @@ function copyWords(donor: Line, receiver: Line): void {
 }
 
 function findMostWorded(lines: Line[]): Line {
-  return findMinimum(lines, line => -getSungNotes(line).length);
+  return findMaximum(lines, line => getSungNotes(line).length);
 }
 
 /**

@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import type { VoiceName } from '../../score';
 import { TICKS_PER_QUARTER } from '../../time';
 import type { ParsedNote, ParsedTrack, ParsedVoice } from '../parsedScore';
@@ -136,10 +137,7 @@ function closeShortGaps({ notes }: Line): void {
 }
 
 function getMeanPitch(notes: ParsedNote[]): number {
-  return (
-    notes.reduce((sum, note) => sum + note.midiPitch, 0) /
-    Math.max(notes.length, 1)
-  );
+  return sumBy(notes, note => note.midiPitch) / Math.max(notes.length, 1);
 }
 
 /** Separates a track's voices and chords into one monophonic line per entry of `voices`. */

@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import {
   compareOnsets,
   getTrackNotes,
@@ -46,10 +47,7 @@ export function profileTrack(track: ParsedTrack, index: number): TrackProfile {
       lineIndex === 0 ||
       fullChords.length >= MIN_LINE_SHARE * chords.length
     ) {
-      const sum = fullChords.reduce(
-        (total, chord) => total + chord[lineIndex],
-        0,
-      );
+      const sum = sumBy(fullChords, chord => chord[lineIndex]);
       linePitches.push(sum / fullChords.length);
     }
   }

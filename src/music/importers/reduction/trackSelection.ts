@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import { VOICE_NAMES } from '../../score';
 import { getNamedVoices, isInstrumentName, isSingerName } from './trackNames';
 import { MAX_PART_COUNT, type TrackProfile } from './trackProfile';
@@ -15,10 +16,8 @@ function isSung(track: TrackProfile): boolean {
 }
 
 function countVoices(tracks: TrackProfile[]): number {
-  return tracks.reduce(
-    (sum, track) =>
-      sum + Math.min(track.linePitches.length, MAX_VOICES_PER_STAFF),
-    0,
+  return sumBy(tracks, track =>
+    Math.min(track.linePitches.length, MAX_VOICES_PER_STAFF),
   );
 }
 

@@ -1,5 +1,6 @@
+import { sumBy } from '../../arithmetic';
+import { findMaximum, findMinimum } from '../../collections';
 import { VOICE_NAMES, type VoiceName } from '../../score';
-import { findMinimum } from '../../collections';
 import { getNamedVoices } from './trackNames';
 import { MAX_PART_COUNT, type TrackProfile } from './trackProfile';
 import { VOICE_RANGES } from './voiceRanges';
@@ -50,7 +51,7 @@ function orderByPitch(tracks: TrackProfile[]): TrackProfile[] {
 function limitLines(tracks: TrackProfile[]): number[][] {
   const linePitches = tracks.map(track => [...track.linePitches]);
   while (linePitches.flat().length > MAX_PART_COUNT) {
-    findMinimum(linePitches, pitches => -pitches.length).pop();
+    findMaximum(linePitches, pitches => pitches.length).pop();
   }
   return linePitches;
 }
@@ -71,10 +72,8 @@ function findNearestVoices(pitches: number[]): VoiceName[] {
         (subset[0] === 'S' || pitches[0] < MIN_SOPRANO_MEAN_PITCH),
     ),
     subset =>
-      subset.reduce(
-        (sum, voice, index) =>
-          sum + Math.abs(VOICE_RANGES[voice].centre - pitches[index]),
-        0,
+      sumBy(subset, (voice, index) =>
+        Math.abs(VOICE_RANGES[voice].centre - pitches[index]),
       ),
   );
 }

@@ -1,6 +1,6 @@
+import { getBarNotes } from '../../notes';
 import type { Bar, Score } from '../../score';
 import { getBarSpans, type BarSpan } from '../../time';
-import { groupBy } from '../../collections';
 import { assertWithinLimit } from '../limits';
 import type { ImportedBar } from './buildBars';
 
@@ -28,9 +28,8 @@ function copyBars(
     };
   });
   const parts = score.parts.map(part => {
-    const notesByBar = groupBy(part.notes, note => note.bar);
     const notes = spans.flatMap((span, index) =>
-      (notesByBar.get(span.bar.number) ?? []).map(note => ({
+      getBarNotes(part.notes, span.bar.number).map(note => ({
         ...note,
         bar: bars[index].number,
       })),

@@ -1,4 +1,4 @@
-import { createKeyFromFifths } from '../../key';
+import { DEFAULT_KEY } from '../../key';
 import type { PartName } from '../../score';
 import type { Headings } from './headings';
 import { readLines, type Line } from './lines';
@@ -18,7 +18,6 @@ export interface SolfaDocument extends Words {
   problems: SolfaProblem[];
 }
 
-export const DEFAULT_KEY = createKeyFromFifths(0, 'major');
 const FIRST_VERSE_PATTERN = /^(?:1[.)]|verse 1\b)/i;
 
 /** `opening` supplies the key and time of the rows above the first heading. */

@@ -1,7 +1,8 @@
-import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../edits/sheetEdits';
-import { getDohPitchClass } from '../../key';
-import { LETTERS_BY_FIFTHS } from '../../pitch';
+import { DOH_TO_LAH_FIFTHS, getDohPitchClass } from '../../key';
+import { getPitchFifths } from '../../pitch';
 import { VOICE_NAMES, type Key, type Mode, type PartName } from '../../score';
+import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../time';
+import { parseNoteLetter } from '../noteLetter';
 import { createKey, isValidTimeSig } from '../signatures';
 
 /** What the heading lines of typed solfa can state. */
@@ -21,7 +22,6 @@ export interface Headings {
 
 /** Longer lines are not signatures, and would make the patterns slow. */
 const MAX_SIGNATURE_LINE_LENGTH = 200;
-const DOH_TO_LAH_FIFTHS = 3;
 
 const FIELD_PATTERN = /^([a-z]+)\s*:\s*(.+)$/i;
 export const CREDIT_PATTERN =
@@ -38,11 +38,10 @@ const SIGNATURE_LABEL_PATTERN =
 
 function readKey([, degree, letter, flat, sharp, minor]: string[]): Key {
   const mode: Mode = minor || /^l/i.test(degree ?? '') ? 'minor' : 'major';
-  const letterIndex = LETTERS_BY_FIFTHS.findIndex(
-    name => name === letter.toUpperCase(),
-  );
-  const alteration = (sharp ? 1 : 0) - (flat ? 1 : 0);
-  const tonicFifths = letterIndex - 1 + alteration * 7;
+  const tonicFifths = getPitchFifths({
+    letter: parseNoteLetter(letter),
+    alteration: (sharp ? 1 : 0) - (flat ? 1 : 0),
+  });
   const fifths = tonicFifths - (mode === 'minor' ? DOH_TO_LAH_FIFTHS : 0);
   return createKey(fifths, mode);
 }

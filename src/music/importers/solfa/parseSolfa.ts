@@ -3,9 +3,13 @@ import type { TitledScore } from '../../sheet';
 import { readDocument, type SolfaDocument } from './document';
 import type { Headings } from './headings';
 import { groupRowsByPart, inferRowLayouts, type RowLayout } from './partRows';
-import type { BarRange, SolfaProblem, WholeTextCode } from './problems';
+import type { BarLocation, SolfaProblem, WholeTextCode } from './problems';
 import { inferTimeSignatures } from './segments';
-import { findBarProblems, listBarRanges, type WrittenPart } from './sharedBars';
+import {
+  findBarProblems,
+  listBarLocations,
+  type WrittenPart,
+} from './sharedBars';
 import { createScore, exceedsMusicLimits, setVerses } from './typedScore';
 import { readBars } from './writtenBars';
 import { readPulses } from './writtenPulses';
@@ -25,7 +29,7 @@ export interface SolfaResult {
   /** In text order. Without a score there is at least one. */
   problems: SolfaProblem[];
   headings: Headings;
-  barRanges: BarRange[];
+  barLocations: BarLocation[];
   /** The possible readings, likeliest first. Two entries mean an open question. */
   timeSigs: string[];
   rowLayouts: RowLayout[];
@@ -47,7 +51,7 @@ function createEmptyResult(
   headings: Headings,
 ): SolfaResult {
   const problems = [createProblem(code)];
-  return { problems, headings, barRanges: [], timeSigs: [], rowLayouts: [] };
+  return { problems, headings, barLocations: [], timeSigs: [], rowLayouts: [] };
 }
 
 function createResult(
@@ -72,8 +76,14 @@ function createResult(
   if (isSilent && problems.length === 0) {
     return createEmptyResult('noNotes', headings);
   }
-  const barRanges = listBarRanges(parts, music.bars);
-  return { ...readings, score: score ?? music, problems, headings, barRanges };
+  const barLocations = listBarLocations(parts, music.bars);
+  return {
+    ...readings,
+    score: score ?? music,
+    problems,
+    headings,
+    barLocations,
+  };
 }
 
 /** Never throws. `preferred` applies only where the text leaves the question open. */

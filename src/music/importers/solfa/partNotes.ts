@@ -1,6 +1,6 @@
 import { fillBars, type UnbarredNote } from '../../barring';
 import { getDohPitchClass, getKeyFifths } from '../../key';
-import { getPitchClass, spellFifths } from '../../pitch';
+import { FAH_FIFTHS, getPitchClass, MIDDLE_C, spellFifths } from '../../pitch';
 import type { Bar, Key, Note, PartName } from '../../score';
 import { convertBeatsToTicks, getPulseTicks } from '../../time';
 import type { WrittenSound } from './slots';
@@ -8,8 +8,6 @@ import type { Sound } from './tokens';
 import { getBarTicks, type WrittenBar } from './writtenBars';
 import { positionSounds } from './writtenPulses';
 
-const MIDI_C4 = 60;
-const FAH_FIFTHS = -1;
 const TE_FIFTHS = 5;
 
 type TypedPitch = Pick<Note, 'midiPitch' | 'spelling'>;
@@ -34,7 +32,7 @@ export function getTypedPitch(
   }
   const { fifthsAboveDoh, octave } = sound;
   const midiPitch =
-    MIDI_C4 +
+    MIDDLE_C +
     getDohPitchClass(key) +
     getPitchClass(fifthsAboveDoh * 7) +
     (octave - octaveShift) * 12;

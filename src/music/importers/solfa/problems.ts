@@ -7,7 +7,7 @@ export interface TextRange {
 }
 
 /** Where one part's bar stands in the typed text. */
-export interface BarRange {
+export interface BarLocation {
   partName: PartName;
   barNumber: number;
   range: TextRange;
@@ -19,9 +19,9 @@ export type WholeTextCode = 'textTooLong' | 'tooManyWords' | 'noNotes';
 export type SolfaProblem =
   | { code: WholeTextCode; range: TextRange }
   | { code: 'unknownHeading'; range: TextRange; text: string }
-  | (BarRange & { code: 'unknownSymbol'; text: string })
-  | (BarRange & { code: 'partTooShort' })
-  | (BarRange & {
+  | (BarLocation & { code: 'unknownSymbol'; text: string })
+  | (BarLocation & { code: 'partTooShort' })
+  | (BarLocation & {
       code: 'wrongBarLength';
       pulseCount: number;
       expectedPulseCount: number;

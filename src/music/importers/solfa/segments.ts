@@ -1,5 +1,5 @@
 /** A segment is the pulses between two bar lines or breaks: a bar, or part of one. */
-import { getAccentPeriod } from '../../solfa/pulses';
+import { getAccentPeriod } from '../../metre';
 import { parseTimeSignature } from '../../time';
 import { DEFAULT_TIME_SIG } from '../signatures';
 import type { WrittenPulse } from './writtenPulses';

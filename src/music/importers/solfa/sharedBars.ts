@@ -1,18 +1,18 @@
 /** Combines the bars of all parts, and finds where they are wrong. */
+import { isSameWrittenKey } from '../../key';
 import type { Bar, PartName } from '../../score';
 import {
   convertTicksToBeats,
   getFullBarTicks,
   getPulseTicks,
 } from '../../time';
-import type { BarRange, SolfaProblem } from './problems';
+import type { BarLocation, SolfaProblem } from './problems';
 import {
   getBarMarks,
   getBarRange,
   getBarTicks,
   hasDeclaredLength,
   hasValidLength,
-  isSameKey,
   type WrittenBar,
 } from './writtenBars';
 
@@ -42,7 +42,7 @@ export function createSharedBars(parts: WrittenPart[]): Bar[] {
       number: hasPickup ? index : index + 1,
       durationBeats: convertTicksToBeats(Math.max(...written.map(getBarTicks))),
       ...(timeSig !== previous.timeSig && { timeSig }),
-      ...(!isSameKey(key, previous.key) && { key }),
+      ...(!isSameWrittenKey(key, previous.key) && { key }),
       ...Object.assign({}, ...written.map(getBarMarks)),
     };
   });
@@ -70,7 +70,7 @@ function locateBar(
   part: WrittenPart,
   index: number,
   sharedBars: Bar[],
-): BarRange {
+): BarLocation {
   return {
     partName: part.name,
     barNumber: sharedBars[index].number,
@@ -78,10 +78,10 @@ function locateBar(
   };
 }
 
-export function listBarRanges(
+export function listBarLocations(
   parts: WrittenPart[],
   sharedBars: Bar[],
-): BarRange[] {
+): BarLocation[] {
   return parts.flatMap(part =>
     part.bars.map((_, index) => locateBar(part, index, sharedBars)),
   );
@@ -89,7 +89,7 @@ export function listBarRanges(
 
 function findUnknownSymbols(
   bar: WrittenBar,
-  location: BarRange,
+  location: BarLocation,
 ): SolfaProblem[] {
   return bar.pulses
     .flatMap(pulse => pulse.slot.items)

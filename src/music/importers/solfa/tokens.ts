@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import type { Bar } from '../../score';
 import type { TextRange } from './problems';
 import { readSyllables } from './syllables';
@@ -56,7 +57,7 @@ function readNotes(
   [text, word, marks]: RegExpExecArray,
   isSpelledOut: boolean,
 ): TokenValue[] {
-  const octave = [...marks].reduce((sum, mark) => sum + OCTAVE_MARKS[mark], 0);
+  const octave = sumBy([...marks], mark => OCTAVE_MARKS[mark]);
   const syllables = readSyllables(word, isSpelledOut);
   if (syllables.length === 0 || Math.abs(octave) > MAX_OCTAVE_MARKS) {
     return [{ kind: 'unknown', text }];

@@ -1,3 +1,4 @@
+import { sumBy } from '../../arithmetic';
 import { flowVerses } from '../../lyrics/flow';
 import { getSyllables, getVerseCount } from '../../lyrics/syllables';
 import { splitVerse } from '../../lyrics/verseSyntax';
@@ -43,7 +44,7 @@ export function createScore(
 }
 
 export function exceedsMusicLimits({ bars, parts }: TitledScore): boolean {
-  const noteCount = parts.reduce((sum, part) => sum + part.notes.length, 0);
+  const noteCount = sumBy(parts, part => part.notes.length);
   return (
     bars.length > IMPORT_LIMITS.tooManyBars.maximum ||
     noteCount > IMPORT_LIMITS.tooManyNotes.maximum

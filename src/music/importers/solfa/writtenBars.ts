@@ -1,5 +1,6 @@
+import { isSameWrittenKey } from '../../key';
+import { getAccentPeriod } from '../../metre';
 import type { Key } from '../../score';
-import { getAccentPeriod } from '../../solfa/pulses';
 import { getPulseTicks, parseTimeSignature } from '../../time';
 import type { TextRange } from './problems';
 import {
@@ -47,10 +48,6 @@ function startsOffAccent({ pulses, pulseCount }: WrittenBar): boolean {
   return accent === 'weak' || accent === 'medium' || pulseCount < pulses.length;
 }
 
-export function isSameKey(first: Key, second: Key): boolean {
-  return first.fifths === second.fifths && first.mode === second.mode;
-}
-
 /** Whether `next` is the rest of `bar`, after a medium accent or a line end. */
 function continuesBar(bar: WrittenBar, next: WrittenBar): boolean {
   const [first] = next.pulses;
@@ -59,7 +56,7 @@ function continuesBar(bar: WrittenBar, next: WrittenBar): boolean {
     first.declaredPulseCount !== undefined ||
     getLastPulse(bar).barMarks.repeatEnd ||
     bar.timeSig !== next.timeSig ||
-    !isSameKey(bar.key, next.key) ||
+    !isSameWrittenKey(bar.key, next.key) ||
     bar.pulses.length + next.pulses.length > Math.ceil(bar.expectedPulseCount);
   if (isSeparate || first.accent !== 'bar') {
     return !isSeparate;
@@ -132,7 +129,7 @@ function isSectionBoundary(before?: WrittenBar, after?: WrittenBar): boolean {
     !after ||
     endsSection(before) ||
     getBarMarks(after).repeatStart === true ||
-    !isSameKey(before.key, after.key)
+    !isSameWrittenKey(before.key, after.key)
   );
 }
 

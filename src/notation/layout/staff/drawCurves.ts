@@ -1,10 +1,11 @@
 /** Ties and slurs. A `side` is -1 above the notes and 1 below them. */
+import { clamp } from '../../../music/arithmetic';
+import { splitIntoRuns } from '../../../music/collections';
 import { GLYPHS } from '../../glyphs';
 import { STAFF_SPACE } from '../dimensions';
 import {
   getRightX,
   getStemX,
-  splitIntoRuns,
   type PlacedNote,
   type PlacedVoice,
 } from './placedNote';
@@ -43,8 +44,7 @@ function drawCurve(
   const width = end.x - start.x;
   const startY = staffTop + start.y * STAFF_SPACE;
   const endY = staffTop + end.y * STAFF_SPACE;
-  const arch =
-    side * Math.min(MAX_ARCH, Math.max(MIN_ARCH, width * ARCH_PER_WIDTH));
+  const arch = side * clamp(width * ARCH_PER_WIDTH, MIN_ARCH, MAX_ARCH);
   const thickness = side * CURVE_THICKNESS;
   const x1 = start.x + width / 4;
   const x2 = end.x - width / 4;
@@ -131,7 +131,8 @@ export function drawSlurs(voice: PlacedVoice): void {
     ({ staffNote }) =>
       staffNote.isSlurredToNext || staffNote.isSlurredFromPrevious,
   );
-  for (const run of splitIntoRuns(slurredNotes, note => note.isSlurredToNext)) {
-    drawSlur(voice, run);
-  }
+  splitIntoRuns(
+    slurredNotes,
+    ({ staffNote }) => staffNote.isSlurredToNext,
+  ).forEach(run => drawSlur(voice, run));
 }

@@ -1,14 +1,10 @@
+import { splitIntoRuns } from '../../../music/collections';
 import { PRIMARY, type Role } from '../../drawing';
 import { DOWN_FLAG_GLYPHS, GLYPHS, UP_FLAG_GLYPHS } from '../../glyphs';
 import { STAFF_SPACE } from '../dimensions';
 import { LEDGER_EXTENSION } from './chords';
 import { BOTTOM_LINE } from './clefs';
-import {
-  getStemX,
-  splitIntoRuns,
-  type PlacedNote,
-  type PlacedVoice,
-} from './placedNote';
+import { getStemX, type PlacedNote, type PlacedVoice } from './placedNote';
 import { BEAM_SPACING, BEAM_THICKNESS, hasStem, STEM_THICKNESS } from './stems';
 
 const LEDGER_THICKNESS = 1.1;
@@ -99,11 +95,13 @@ function drawStemAndFlag(voice: PlacedVoice, placed: PlacedNote): void {
 
 /** Returns the x range of each beam at `level`. A lone short note gets a hook that points inwards. */
 function getBeamRanges(group: PlacedNote[], level: number): [number, number][] {
+  const hasBeam = ({ staffNote }: PlacedNote): boolean =>
+    staffNote.value.flagLevel >= level;
   return splitIntoRuns(
     group,
-    (a, b) => a.value.flagLevel >= level && b.value.flagLevel >= level,
+    (previous, next) => hasBeam(previous) && hasBeam(next),
   )
-    .filter(([first]) => first.staffNote.value.flagLevel >= level)
+    .filter(([first]) => hasBeam(first))
     .map(run => {
       const startX = getStemX(run[0]);
       const endX = getStemX(run[run.length - 1]) + STEM_THICKNESS * STAFF_SPACE;
@@ -156,7 +154,11 @@ export function drawNotes(voice: PlacedVoice): void {
   for (const placed of voice.notes) {
     drawHead(voice, placed);
   }
-  for (const group of splitIntoRuns(voice.notes, note => note.isBeamedToNext)) {
+  const groups = splitIntoRuns(
+    voice.notes,
+    ({ staffNote }) => staffNote.isBeamedToNext,
+  );
+  for (const group of groups) {
     if (group[0].staffNote.isBeamed) {
       drawBeamedStems(voice, group);
     } else if (hasStem(group[0].staffNote)) {

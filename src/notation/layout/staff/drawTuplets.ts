@@ -1,3 +1,4 @@
+import { splitIntoRuns } from '../../../music/collections';
 import { PRIMARY } from '../../drawing';
 import { getTupletGlyphs } from '../../glyphs';
 import { STAFF_HEIGHT, STAFF_SPACE } from '../dimensions';
@@ -5,7 +6,6 @@ import { getOverhang } from './extents';
 import {
   getRightX,
   getStemX,
-  splitIntoRuns,
   type PlacedNote,
   type PlacedVoice,
 } from './placedNote';
@@ -72,10 +72,11 @@ export function drawTuplets(
   staffNotes: PlacedNote[],
 ): void {
   const tupletNotes = voice.notes.filter(({ staffNote }) => staffNote.tuplet);
-  for (const run of splitIntoRuns(
+  const runs = splitIntoRuns(
     tupletNotes,
-    (a, b) => a.tuplet === b.tuplet,
-  )) {
+    (previous, next) => previous.staffNote.tuplet === next.staffNote.tuplet,
+  );
+  for (const run of runs) {
     const { tuplet } = run[0].staffNote;
     if (tuplet) {
       drawTuplet(voice, run, staffNotes, tuplet.number);

@@ -1,10 +1,9 @@
 import { getKeyFifths, transposeKey } from '../../../music/key';
-import { getMetricOffsetTicks } from '../../../music/solfa/pulses';
+import { getMetre, getMetricOffsetTicks } from '../../../music/metre';
 import type { GetColumn } from '../column';
 import type { LayoutContext, PartGroup } from '../context';
 import { BarAccidentals } from './accidentals';
 import { displaceRest, reserveChordWidth, separateVoices } from './chords';
-import { getMetre } from '../../../music/noteValues';
 import { createStaffNotes, type StaffBar, type StaffNote } from './staffNotes';
 import { assignStems } from './stems';
 

@@ -33,19 +33,3 @@ export function getStemX(placed: PlacedNote): number {
     ? getRightX(placed) - STEM_THICKNESS * STAFF_SPACE
     : placed.x;
 }
-
-/** Splits `notes` after each one that `joinsNext` rejects. */
-export function splitIntoRuns(
-  notes: PlacedNote[],
-  joinsNext: (staffNote: StaffNote, next: StaffNote) => boolean,
-): PlacedNote[][] {
-  const runs: PlacedNote[][] = [];
-  notes.forEach((placed, index) => {
-    if (index > 0 && joinsNext(notes[index - 1].staffNote, placed.staffNote)) {
-      runs[runs.length - 1].push(placed);
-    } else {
-      runs.push([placed]);
-    }
-  });
-  return runs;
-}

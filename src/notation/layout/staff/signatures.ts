@@ -1,3 +1,4 @@
+import { sumBy } from '../../../music/arithmetic';
 import { getKeyFifths, transposeKey } from '../../../music/key';
 import { parseTimeSignature } from '../../../music/time';
 import { PRIMARY, type Drawing } from '../../drawing';
@@ -86,7 +87,7 @@ export function drawStaffHeader(
 }
 
 export function getDigitsWidth(digits: Glyph[], staffSpace: number): number {
-  return digits.reduce((width, digit) => width + digit.width * staffSpace, 0);
+  return sumBy(digits, digit => digit.width * staffSpace);
 }
 
 export function drawDigits(

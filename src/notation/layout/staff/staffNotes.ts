@@ -1,24 +1,25 @@
+import type { Metre } from '../../../music/metre';
+import { findBarStartIndex, isSlurredToNext } from '../../../music/notes';
+import {
+  findTuplets,
+  splitDuration,
+  WHOLE_NOTE,
+  type NoteValue,
+  type Tuplet,
+  type WrittenDuration,
+} from '../../../music/noteValues';
 import type { SpelledPitch } from '../../../music/pitch';
 import type { Note } from '../../../music/score';
-import { findBarStartIndex, isSlurredToNext } from '../../../music/solfa/cells';
 import { spellNote } from '../../../music/spelling';
 import {
   convertBeatsToTicks,
   getFullBarTicks,
+  getSpanTicks,
   TICKS_PER_QUARTER,
   type BarSpan,
 } from '../../../music/time';
 import { GLYPHS, REST_GLYPHS, type Glyph } from '../../glyphs';
 import { getStaffY, MIDDLE_LINE, type Clef } from './clefs';
-import {
-  findTuplets,
-  splitDuration,
-  WHOLE_NOTE,
-  type Metre,
-  type NoteValue,
-  type Tuplet,
-  type WrittenDuration,
-} from '../../../music/noteValues';
 
 /**
  * One notehead or rest. Lengths are in staff spaces: y from the top line, and x
@@ -154,7 +155,7 @@ export function createStaffNotes(
   clef: Clef,
 ): StaffNote[] {
   const { span, metre, metricOffsetTicks, transposeSemitones } = bar;
-  const barTicks = span.endTick - span.startTick;
+  const barTicks = getSpanTicks(span);
   const firstIndex = findBarStartIndex(notes, span.bar.number);
   const boundaries: number[] = [];
   let isSilent = true;

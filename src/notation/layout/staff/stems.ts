@@ -1,5 +1,7 @@
-import { MIDDLE_LINE } from './clefs';
+import { clamp } from '../../../music/arithmetic';
+import { splitIntoRuns } from '../../../music/collections';
 import { WHOLE_NOTE } from '../../../music/noteValues';
+import { MIDDLE_LINE } from './clefs';
 import type { StaffNote } from './staffNotes';
 
 export const STEM_THICKNESS = 0.13;
@@ -46,9 +48,10 @@ function alignStemsToBeam(group: StaffNote[]): void {
   const isLevel =
     Math.max(...reaches.slice(1, -1)) >=
     Math.max(reaches[0], reaches[lastIndex]);
-  const rise = Math.max(
+  const rise = clamp(
+    (reaches[lastIndex] - reaches[0]) / 2,
     -MAX_BEAM_RISE,
-    Math.min(MAX_BEAM_RISE, (reaches[lastIndex] - reaches[0]) / 2),
+    MAX_BEAM_RISE,
   );
   const slope = isLevel ? 0 : rise / lastIndex;
   const firstReach = Math.max(
@@ -75,12 +78,7 @@ export function assignStems(
   staffNotes: StaffNote[],
   direction: 'up' | 'down' | 'free',
 ): void {
-  let group: StaffNote[] = [];
-  for (const last of staffNotes) {
-    group.push(last);
-    if (last.isBeamedToNext) {
-      continue;
-    }
+  for (const group of splitIntoRuns(staffNotes, note => note.isBeamedToNext)) {
     const isStemUp =
       direction === 'free' ? prefersStemsUp(group) : direction === 'up';
     for (const staffNote of group) {
@@ -90,7 +88,6 @@ export function assignStems(
     if (group.length > 1) {
       alignStemsToBeam(group);
     }
-    group = [];
   }
 }
 

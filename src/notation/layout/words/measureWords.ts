@@ -1,6 +1,7 @@
-import { getSyllable, hasSyllable } from '../../../music/lyrics/syllables';
-import type { Note, Part } from '../../../music/score';
-import { findBarStartIndex } from '../../../music/solfa/cells';
+import { getSungSyllable } from '../../../music/lyrics/refrain';
+import { hasSyllable } from '../../../music/lyrics/syllables';
+import { findBarStartIndex, getBarNotes } from '../../../music/notes';
+import type { Note } from '../../../music/score';
 import { convertBeatsToTicks } from '../../../music/time';
 import type { MeasureText } from '../../fonts';
 import type { GetColumn, Word } from '../column';
@@ -13,11 +14,6 @@ import { wrapText } from './wrapText';
 const MAX_WORD_WIDTH = 90;
 /** A long syllable starts near its note instead of being centred under it. */
 const MAX_WORD_LEFT_WIDTH = 13;
-
-/** A note without later syllables belongs to a refrain, which every verse shares. */
-function getSungText(note: Note, verseIndex: number): string {
-  return getSyllable(note, note.laterSyllables ? verseIndex : 0);
-}
 
 function createWord(text: string, measureText: MeasureText): Word {
   const hasHyphen = text.length > 1 && text.endsWith('-');
@@ -70,17 +66,10 @@ export function markTextLines(
   return offsets;
 }
 
-function getBarNotes({ notes }: Part, barNumber: number): Note[] {
-  return notes.slice(
-    findBarStartIndex(notes, barNumber),
-    findBarStartIndex(notes, barNumber + 1),
-  );
-}
-
 /** Parts are often punctuated differently where they sing the same words. */
 function getComparableText(notes: Note[], verseIndex: number): string {
   return notes
-    .map(note => getSungText(note, verseIndex))
+    .map(note => getSungSyllable(note, verseIndex))
     .join('')
     .replace(/[-\s.,;:!?]/g, '')
     .toLowerCase();
@@ -112,7 +101,7 @@ export function measureWords(
 
   function addWords(notes: Note[], lineIndex: number): void {
     for (const note of notes) {
-      const text = getSungText(note, verseIndex);
+      const text = getSungSyllable(note, verseIndex);
       if (text) {
         const column = getColumn(convertBeatsToTicks(note.beat));
         column.words[lineIndex] = createWord(text, measureText);
@@ -120,11 +109,11 @@ export function measureWords(
     }
   }
 
-  const mainNotes = getBarNotes(lyricPart, barNumber);
+  const mainNotes = getBarNotes(lyricPart.notes, barNumber);
   addWords(mainNotes, MAIN_LINE);
   markMelismas(context, barNumber, getColumn);
   rows.forEach(({ part }, rowIndex) => {
-    const notes = part === lyricPart ? [] : getBarNotes(part, barNumber);
+    const notes = part === lyricPart ? [] : getBarNotes(part.notes, barNumber);
     if (
       notes.some(hasSyllable) &&
       getComparableText(notes, verseIndex) !==

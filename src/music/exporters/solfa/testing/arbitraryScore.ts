@@ -1,8 +1,10 @@
 import fc from 'fast-check';
+import { sumBy } from '../../../arithmetic';
 import { fillBars, type UnbarredNote } from '../../../barring';
 import { createKeyFromFifths } from '../../../key';
 import type { Bar, Mode, PartName } from '../../../score';
 import type { TitledScore } from '../../../sheet';
+import { makeRare, rareFlag } from '../../../testing/arbitraries';
 import { buildScore } from '../../../testing/buildScore';
 import {
   convertBeatsToTicks,
@@ -37,12 +39,6 @@ const arbitraryKey = fc
     fc.constantFrom<Mode>('major', 'minor'),
   )
   .map(([fifths, mode]) => createKeyFromFifths(fifths, mode));
-
-function makeRare<Value>(arbitrary: fc.Arbitrary<Value>) {
-  return fc.oneof({ arbitrary: fc.constant(undefined), weight: 7 }, arbitrary);
-}
-
-const rareFlag = makeRare(fc.constant(true));
 
 const arbitraryBar = fc.record({
   durationBeats: makeRare(fc.constantFrom(0.25, 0.5, 1, 1.5, 2, 3.5, 5)),
@@ -102,9 +98,7 @@ function fitLine(
   [first, ...rest]: UnbarredNote[],
   bars: Bar[],
 ): UnbarredNote[] {
-  let freeTicks = convertBeatsToTicks(
-    bars.reduce((sum, bar) => sum + bar.durationBeats, 0),
-  );
+  let freeTicks = convertBeatsToTicks(sumBy(bars, bar => bar.durationBeats));
   return [{ ...first, midiPitch: first.midiPitch ?? 60 }, ...rest].flatMap(
     note => {
       const durationTicks = Math.min(note.durationTicks, freeTicks);

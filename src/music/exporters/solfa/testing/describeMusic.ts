@@ -1,3 +1,4 @@
+import { sumBy } from '../../../arithmetic';
 import { getKeyFifths } from '../../../key';
 import type { Part, Score } from '../../../score';
 import {
@@ -15,7 +16,7 @@ function describeSounds({ notes }: Part, barSpans: BarSpan[]): string[] {
     }
     const endIndex = notes.findIndex((next, at) => at >= index && !next.tie);
     const tied = notes.slice(index, endIndex + 1);
-    const beats = tied.reduce((sum, next) => sum + next.durationBeats, 0);
+    const beats = sumBy(tied, next => next.durationBeats);
     const isSlurred = notes[endIndex].slur && notes[endIndex + 1]?.midiPitch;
     return [
       `${note.midiPitch} at ${getNoteStartTick(barSpans, note)}`,

@@ -1,6 +1,5 @@
-import type { Note, PartName, Score } from '../../score';
-import { convertBeatsToTicks } from '../../time';
-import type { NotePosition } from '../position';
+import type { Note, PartName, Score } from '../score';
+import { convertBeatsToTicks } from '../time';
 
 const PITCH_NAMES = 'C C# D Eb E F F# G G# A Bb B'.split(' ');
 
@@ -42,12 +41,4 @@ export function formatPart(score: Score, partName?: PartName): string {
         .join(' '),
     )
     .join(' | ');
-}
-
-/** Returns the position that lies `beats` quarter notes into the score. */
-export function createPosition(
-  beats: number,
-  partName: PartName = 'melody',
-): NotePosition {
-  return { partName, tick: convertBeatsToTicks(beats) };
 }

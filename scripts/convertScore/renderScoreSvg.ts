@@ -1,16 +1,16 @@
-import { i18n } from '../src/i18n/i18n';
-import type { TitledScore } from '../src/music/sheet';
-import { getBottom } from '../src/notation/drawing';
-import { stackBlocks } from '../src/notation/print/paginate';
+import { i18n } from '../../src/i18n/i18n';
+import type { TitledScore } from '../../src/music/sheet';
+import { getBottom } from '../../src/notation/drawing';
+import { stackBlocks } from '../../src/notation/print/paginate';
 import {
   createPrintBlocks,
   type PrintOptions,
-} from '../src/notation/print/printBlocks';
-import { renderFontStyles, renderSvg } from '../src/notation/renderers/svg';
+} from '../../src/notation/print/printBlocks';
+import { renderFontStyles, renderSvg } from '../../src/notation/renderers/svg';
 import {
   measureTextInNode,
   readFontDataInNode,
-} from '../src/notation/testing/nodeFonts';
+} from '../../src/notation/testing/nodeFonts';
 
 const CONTENT_WIDTH = 760;
 const MARGIN = 30;

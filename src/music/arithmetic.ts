@@ -1,0 +1,18 @@
+export function clamp(value: number, minimum: number, maximum: number): number {
+  return Math.min(Math.max(value, minimum), maximum);
+}
+
+export function sumBy<Item>(
+  items: readonly Item[],
+  getValue: (item: Item, index: number) => number,
+): number {
+  return items.reduce((sum, item, index) => sum + getValue(item, index), 0);
+}
+
+export function sumValues(values: readonly number[]): number {
+  return sumBy(values, value => value);
+}
+
+export function getGreatestCommonDivisor(a: number, b: number): number {
+  return b === 0 ? a : getGreatestCommonDivisor(b, a % b);
+}
