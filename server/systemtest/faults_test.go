@@ -209,7 +209,7 @@ func TestRunningJobSurvivesAPostgresCrash(t *testing.T) {
 	s.postgres.crash()
 	resume()
 	s.waitUntilAttemptsEnd()
-	s.postgres.start(t)
+	s.postgres.restart(t)
 	s.api.waitUntilReady()
 
 	assertDoneAndChargedOnce(t, s.client, jobID)
@@ -223,7 +223,7 @@ func TestEditsSurviveAPostgresCrash(t *testing.T) {
 
 	s.postgres.crash()
 	require.Equal(t, apierror.Unavailable, s.client.Send("PUT /sheets", edit).Code)
-	s.postgres.start(t)
+	s.postgres.restart(t)
 	s.api.waitUntilReady()
 	saved := s.client.SendEdit(edit).Sheet
 

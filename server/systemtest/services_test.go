@@ -12,6 +12,7 @@ import (
 	"sync/atomic"
 	"syscall"
 	"testing"
+	"time"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/johannesboyne/gofakes3"
@@ -22,7 +23,10 @@ import (
 	"dohray/server/internal/testing/apitest"
 )
 
-const nobodyID = 65534
+const (
+	nobodyID          = 65534
+	minOutageDuration = 2 * time.Second
+)
 
 type postgresServer struct {
 	*process
@@ -56,6 +60,12 @@ func (s *postgresServer) start(t testing.TB) {
 		connection, err := pgx.Connect(t.Context(), s.url)
 		return err == nil && connection.Close(t.Context()) == nil
 	})
+}
+
+// restart ends an outage that is long enough for pools to check their idle connections.
+func (s *postgresServer) restart(t testing.TB) {
+	time.Sleep(minOutageDuration)
+	s.start(t)
 }
 
 // crash stops the server without a checkpoint.

@@ -22,7 +22,7 @@ type Config struct {
 	LogLevel       slog.Level `env:"LOG_LEVEL" envDefault:"info"`
 
 	DatabaseURL      string `env:"DATABASE_URL,notEmpty"`
-	DatabasePoolSize int    `env:"DATABASE_POOL_SIZE" envDefault:"16"`
+	DatabasePoolSize int32  `env:"DATABASE_POOL_SIZE" envDefault:"16"`
 	RedisURL         string `env:"REDIS_URL,notEmpty"`
 	RedisNamespace   string `env:"REDIS_NAMESPACE" envDefault:"dohray"`
 	MediaDirectory   string `env:"MEDIA_DIRECTORY" envDefault:"data/media"`

@@ -9,6 +9,8 @@ import (
 	"hash/crc32"
 	"time"
 
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
 	"gorm.io/driver/postgres"
@@ -26,36 +28,40 @@ const (
 
 // DB is a connection pool.
 type DB struct {
+	pool *pgxpool.Pool
+	sql  *sql.DB
 	gorm *gorm.DB
-	pool *sql.DB
 }
 
-// Open connects to the database at url.
-func Open(url string, poolSize int) (*DB, error) {
-	connection, err := gorm.Open(postgres.Open(url), &gorm.Config{
+// Open returns a pool for the database at url. The pool is pgx's, which serves
+// waiting requests in order; that of database/sql picks one at random, which
+// doubles the 95th percentile of latency under load.
+func Open(url string, poolSize int32) (*DB, error) {
+	settings, err := pgxpool.ParseConfig(url)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_URL: %w", err)
+	}
+	settings.MaxConns, settings.MaxConnIdleTime = poolSize, maxConnectionIdleTime
+	pool, err := pgxpool.NewWithConfig(context.Background(), settings)
+	if err != nil {
+		return nil, fmt.Errorf("create a pool of %d connections: %w", poolSize, err)
+	}
+	db := &DB{pool: pool, sql: stdlib.OpenDBFromPool(pool)}
+	db.gorm, err = gorm.Open(postgres.New(postgres.Config{Conn: db.sql}), &gorm.Config{
 		// GORM's log would contain users' data. Callers log the errors.
 		Logger:                 logger.Discard,
 		SkipDefaultTransaction: true,
 		TranslateError:         true,
+		DisableAutomaticPing:   true,
 	})
-	if err != nil {
-		return nil, fmt.Errorf("connect to PostgreSQL: %w", err)
-	}
-	pool, err := connection.DB()
-	if err != nil {
-		return nil, err
-	}
-	pool.SetMaxOpenConns(poolSize)
-	pool.SetMaxIdleConns(poolSize)
-	pool.SetConnMaxIdleTime(maxConnectionIdleTime)
-	return &DB{gorm: connection, pool: pool}, nil
+	return db, err
 }
 
 // Migrate applies pending migrations. A lock per schema makes it safe for
 // several processes to start together.
 func (db *DB) Migrate(ctx context.Context) error {
 	var schema []byte
-	if err := db.pool.QueryRowContext(ctx, "SELECT current_schema()").Scan(&schema); err != nil {
+	if err := db.sql.QueryRowContext(ctx, "SELECT current_schema()").Scan(&schema); err != nil {
 		return fmt.Errorf("read the current schema: %w", err)
 	}
 	locker, err := lock.NewPostgresSessionLocker(
@@ -65,7 +71,7 @@ func (db *DB) Migrate(ctx context.Context) error {
 	if err != nil {
 		return err
 	}
-	provider, err := goose.NewProvider(goose.DialectPostgres, db.pool, migrations.Files, goose.WithSessionLocker(locker))
+	provider, err := goose.NewProvider(goose.DialectPostgres, db.sql, migrations.Files, goose.WithSessionLocker(locker))
 	if err != nil {
 		return err
 	}
@@ -77,10 +83,11 @@ func (db *DB) Migrate(ctx context.Context) error {
 
 // Ping checks the connection.
 func (db *DB) Ping(ctx context.Context) error {
-	return db.pool.PingContext(ctx)
+	return db.pool.Ping(ctx)
 }
 
 // Close closes the pool.
 func (db *DB) Close() error {
-	return db.pool.Close()
+	defer db.pool.Close()
+	return db.sql.Close()
 }

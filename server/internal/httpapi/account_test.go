@@ -88,9 +88,9 @@ func TestDeletionRemovesSheetsMediaAndProfile(t *testing.T) {
 
 func TestDeletedUsersEmailStartsAnEmptyAccount(t *testing.T) {
 	server := startServer(t)
-	deleted := server.verifyCode(server.requestCode(singerEmail))
+	deleted := server.verifyCode(server.requestCode())
 	deleted.CreateSheet("Anthem")
 	deleted.Require("DELETE /account", nil)
 
-	assert.Empty(t, server.verifyCode(server.requestCode(singerEmail)).ListTitles())
+	assert.Empty(t, server.verifyCode(server.requestCode()).ListTitles())
 }

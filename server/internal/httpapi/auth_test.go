@@ -15,10 +15,10 @@ import (
 
 const singerEmail = "ada@example.com"
 
-// requestCode returns the verification of a newly mailed code.
-func (s *testServer) requestCode(email string) httpapi.SignInCodeVerification {
-	s.connectSignedOut().Require("POST /auth/code", httpapi.SignInCodeRequest{Email: email})
-	return httpapi.SignInCodeVerification{Email: email, Code: s.inbox.GetCode(email), TimeZone: "Africa/Lagos"}
+// requestCode returns the verification of a code newly mailed to singerEmail.
+func (s *testServer) requestCode() httpapi.SignInCodeVerification {
+	s.connectSignedOut().Require("POST /auth/code", httpapi.SignInCodeRequest{Email: singerEmail})
+	return httpapi.SignInCodeVerification{Email: singerEmail, Code: s.inbox.GetCode(singerEmail), TimeZone: "Africa/Lagos"}
 }
 
 func (s *testServer) sendVerification(verification httpapi.SignInCodeVerification) apitest.Response {
@@ -37,15 +37,15 @@ func alterCode(verification httpapi.SignInCodeVerification) httpapi.SignInCodeVe
 func TestMailedCodeCreatesAnAccount(t *testing.T) {
 	server := startServer(t)
 
-	account := server.verifyCode(server.requestCode(singerEmail)).GetAccount()
+	account := server.verifyCode(server.requestCode()).GetAccount()
 
 	assert.Equal(t, []string{singerEmail, "ada", "Africa/Lagos"}, []string{account.Email, account.DisplayName, account.TimeZone})
 }
 
 func TestEmailInAnotherLetterCaseReachesTheSameAccount(t *testing.T) {
 	server := startServer(t)
-	first := server.verifyCode(server.requestCode(singerEmail))
-	verification := server.requestCode(singerEmail)
+	first := server.verifyCode(server.requestCode())
+	verification := server.requestCode()
 	verification.Email = " Ada@Example.com"
 
 	assert.Equal(t, first.UserID, server.verifyCode(verification).UserID)
@@ -60,7 +60,7 @@ func TestMalformedEmailIsRefused(t *testing.T) {
 
 func TestUnknownTimeZoneDoesNotPreventSignIn(t *testing.T) {
 	server := startServer(t)
-	verification := server.requestCode(singerEmail)
+	verification := server.requestCode()
 	verification.TimeZone = "GMT+01:00"
 
 	assert.Equal(t, "UTC", server.verifyCode(verification).GetAccount().TimeZone)
@@ -68,7 +68,7 @@ func TestUnknownTimeZoneDoesNotPreventSignIn(t *testing.T) {
 
 func TestCodeWorksOnce(t *testing.T) {
 	server := startServer(t)
-	verification := server.requestCode(singerEmail)
+	verification := server.requestCode()
 
 	counts := sendSimultaneously(4, func(int) apitest.Response { return server.sendVerification(verification) })
 
@@ -77,7 +77,7 @@ func TestCodeWorksOnce(t *testing.T) {
 
 func TestCodeExpires(t *testing.T) {
 	server := startServer(t)
-	verification := server.requestCode(singerEmail)
+	verification := server.requestCode()
 
 	server.advanceClock(auth.CodeLifetime)
 
@@ -86,7 +86,7 @@ func TestCodeExpires(t *testing.T) {
 
 func TestCodeAllowsFiveGuesses(t *testing.T) {
 	server := startServer(t)
-	verification := server.requestCode(singerEmail)
+	verification := server.requestCode()
 
 	counts := sendSimultaneously(20, func(int) apitest.Response { return server.sendVerification(alterCode(verification)) })
 
@@ -96,15 +96,15 @@ func TestCodeAllowsFiveGuesses(t *testing.T) {
 
 func TestNewCodeWorksAfterTooManyGuesses(t *testing.T) {
 	server := startServer(t)
-	guess := alterCode(server.requestCode(singerEmail))
+	guess := alterCode(server.requestCode())
 	sendSimultaneously(6, func(int) apitest.Response { return server.sendVerification(guess) })
 
-	assert.Equal(t, success, server.sendVerification(server.requestCode(singerEmail)).Code)
+	assert.Equal(t, success, server.sendVerification(server.requestCode()).Code)
 }
 
 func TestCodeIsNotStoredInPlainText(t *testing.T) {
 	server := startServer(t)
-	verification := server.requestCode(singerEmail)
+	verification := server.requestCode()
 
 	var stored string
 	require.NoError(t, server.DB.Query(t.Context()).Raw("SELECT code_hash FROM sign_in_codes").Scan(&stored).Error)

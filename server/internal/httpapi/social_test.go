@@ -104,7 +104,7 @@ func TestCallbackWithAnotherProvidersStateIsRefused(t *testing.T) {
 
 func TestSocialSignInJoinsTheAccountOfAProvedEmail(t *testing.T) {
 	server, _ := startSocialServer(t)
-	existing := server.verifyCode(server.requestCode(singerEmail))
+	existing := server.verifyCode(server.requestCode())
 
 	assert.Equal(t, existing.UserID, server.signInWithApple().UserID)
 }
