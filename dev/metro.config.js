@@ -45,7 +45,10 @@ module.exports = mergeConfig(phoneConfig, {
         platform,
       ),
   },
-  serializer: { getModulesRunBeforeMainModule: () => [] },
+  serializer: {
+    customSerializer: null,
+    getModulesRunBeforeMainModule: () => [],
+  },
   server: {
     enhanceMiddleware: metroMiddleware =>
       connect()

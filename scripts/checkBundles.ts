@@ -31,6 +31,7 @@ function checkBundle(platform: string): void {
     '--minify=false',
     '--entry-file=index.js',
     `--bundle-output=${basePath}.js`,
+    `--assets-dest=${basePath}-assets`,
     `--sourcemap-output=${basePath}.map`,
   ]);
   const forbiddenSources = listForbiddenSources(`${basePath}.map`);
@@ -43,6 +44,8 @@ function checkBundle(platform: string): void {
     '-O',
     '-w',
     '-emit-binary',
+    // As in both release builds, which keeps debug information out of the bytecode.
+    '-output-source-map',
     `-out=${basePath}.hbc`,
     `${basePath}.js`,
   ]);
