@@ -38,6 +38,7 @@ const WARNING_MESSAGES: Record<ImportWarning, string> = {
   unevenVoices: 'the voices disagree about bar lengths',
   quantised: 'the rhythm was played in and has been quantised',
   codaWrittenOut: 'a jump with a coda was written out',
+  octaveLowered: 'a tenor or bass above its range was lowered by octaves',
 };
 
 /** The id and timestamp are fixed, so that equal music gives equal output. */

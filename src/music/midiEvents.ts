@@ -21,6 +21,13 @@ export const META_TYPE = {
   tempo: 0x51,
   timeSignature: 0x58,
   keySignature: 0x59,
+  sequencerSpecific: 0x7f,
 };
+
+/**
+ * Starts our sequencer-specific event, which holds the written time signature of
+ * bars that have another length. 0x7d is the identifier for private use.
+ */
+export const WRITTEN_TIME_PREFIX = [0x7d, 0x44, 0x54];
 
 export const MICROSECONDS_PER_MINUTE = 60_000_000;

@@ -1,12 +1,12 @@
 import { sumBy } from '../../music/arithmetic';
 import { getSungSyllable } from '../../music/lyrics/refrain';
 import { getSlotIndices } from '../../music/lyrics/slots';
+import { splitIntoVerses } from '../../music/lyrics/stanzas';
 import {
   getLyricPart,
   getPartVerseCount,
   separateSyllables,
 } from '../../music/lyrics/syllables';
-import { splitStanzas } from '../../music/lyrics/verseSyntax';
 import { getTypedVerses, setTypedVerses } from '../../music/lyrics/verseText';
 import type { Score } from '../../music/score';
 
@@ -35,7 +35,7 @@ export function applyWordsDraft<S extends Score>(
   ) {
     return null;
   }
-  const edited = setTypedVerses(score, splitStanzas(text), lang);
+  const edited = setTypedVerses(score, splitIntoVerses(text), lang);
   return getPartVerseCount(getLyricPart(edited)) > MAX_VERSE_COUNT
     ? null
     : edited;

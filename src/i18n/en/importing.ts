@@ -65,6 +65,8 @@ export const importing = {
       'This was played on a keyboard, so the rhythm and bar lines are our best guess. Check them against the tune you know.',
     codaWrittenOut:
       'The bars that repeat before the coda are written out again.',
+    octaveLowered:
+      'A tenor or bass part was written too high to sing, so we moved it down to its own octave.',
   },
   failure: {
     title: 'We couldn’t read this file',

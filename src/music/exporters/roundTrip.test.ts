@@ -114,6 +114,15 @@ test.each([
   expect(formatPart(reimportMidi(score))).toBe(formatPart(score));
 });
 
+test.each([
+  ['a long bar', 'C4 | D4 E | F4 |'],
+  ['a short bar', 'C4 | D | F4 |'],
+  ['one bar in another time', 'C4 | [M:2/4] D2 | [M:4/4] F4 |'],
+])('MIDI keeps the time signatures around %s', (_, body) => {
+  const { score } = importAbc(body);
+  expect(reimportMidi(score).bars).toEqual(score.bars);
+});
+
 test('MIDI keeps a doh that the notes do not suggest', () => {
   expect(reimportMidi(buildScore('G4*2 F#4*2 G4*4')).keyFifths).toBe(0);
 });

@@ -15,7 +15,9 @@ export type ImportWarning =
   /** The rhythm was played in, and has been rounded to note values. */
   | 'quantised'
   /** A jump with a coda has been replaced by the bars that it repeats. */
-  | 'codaWrittenOut';
+  | 'codaWrittenOut'
+  /** A tenor or bass lay far above its range, and has been moved down by octaves. */
+  | 'octaveLowered';
 
 export interface TickRange {
   startTick: number;
@@ -54,6 +56,7 @@ export interface ParsedTrack {
   voices: ParsedVoice[];
   /** Recorded from a keyboard, so its note lengths are approximate. */
   isPlayedIn?: boolean;
+  hasBassClef?: boolean;
 }
 
 export interface BarSigns

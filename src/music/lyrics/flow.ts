@@ -1,5 +1,6 @@
 import type { Note, Score } from '../score';
 import { replaceWords } from './lyricPart';
+import { isFirstVerseExtra, markInnerRefrains } from './refrain';
 import {
   convertSlotsToVerse,
   convertVerseToSlots,
@@ -88,7 +89,7 @@ function flowLineEnds(notes: Note[], firstVerse: Verse): Note[] {
 /** A syllable that only the first verse sang must not turn into a refrain. */
 function keepFirstVerseExtras(notes: Note[], oldNotes: Note[]): Note[] {
   return notes.map((note, index) =>
-    !note.laterSyllables && oldNotes[index].laterSyllables?.join('') === ''
+    !note.laterSyllables && isFirstVerseExtra(oldNotes[index])
       ? setSyllable(note, 1, '')
       : note,
   );
@@ -123,6 +124,8 @@ export function flowVerses<S extends Score>(score: S, verses: Verse[]): S {
   return replaceWords(
     score,
     part,
-    wrappedVerses.length > 1 ? keepFirstVerseExtras(notes, tune) : notes,
+    wrappedVerses.length > 1
+      ? keepFirstVerseExtras(markInnerRefrains(notes), tune)
+      : notes,
   );
 }

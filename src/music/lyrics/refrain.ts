@@ -1,7 +1,11 @@
 /** A refrain is stored once, as syllables of verse 1 on notes without later syllables. */
 
+import { splitIntoRuns } from '../collections';
 import type { Note } from '../score';
-import { getSyllable } from './syllables';
+import { getSyllable, hasSyllable, setSyllables } from './syllables';
+
+/** Fewer consecutive syllables in one verse alone are extra syllables of that verse. */
+export const MIN_REFRAIN_SYLLABLE_COUNT = 3;
 
 export function isRefrainNote({ syllable, laterSyllables }: Note): boolean {
   return Boolean(syllable) && !laterSyllables;
@@ -10,4 +14,23 @@ export function isRefrainNote({ syllable, laterSyllables }: Note): boolean {
 /** Returns the note's syllable in the zero-based verse, or that of its refrain. */
 export function getSungSyllable(note: Note, verseIndex: number): string {
   return getSyllable(note, isRefrainNote(note) ? 0 : verseIndex);
+}
+
+/** Whether verse 1 has a syllable here that every later verse skips. */
+export function isFirstVerseExtra(note: Note): boolean {
+  return note.laterSyllables?.join('') === '';
+}
+
+/** Makes a refrain of each long run of extra syllables, such as an "Alleluia" inside a line. */
+export function markInnerRefrains(notes: Note[]): Note[] {
+  const runs = splitIntoRuns(
+    notes.filter(hasSyllable),
+    (previous, note) => isFirstVerseExtra(previous) && isFirstVerseExtra(note),
+  );
+  const refrainNotes = new Set(
+    runs.filter(run => run.length >= MIN_REFRAIN_SYLLABLE_COUNT).flat(),
+  );
+  return notes.map(note =>
+    refrainNotes.has(note) ? setSyllables(note, [getSyllable(note, 0)]) : note,
+  );
 }

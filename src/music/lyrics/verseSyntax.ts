@@ -12,15 +12,12 @@ export type Verse = string[][];
 
 type WordSplitter = (word: string) => string[];
 
-const SKIP_MARK = '_';
+export const SKIP_MARK = '_';
 const WORD_PATTERN = /(?:\[[^[\]]*\]|\S)+/g;
 const SYLLABLE_PATTERN = /_|((?:\[[^[\]]*\]|[^-_])+)(-?)/g;
 const TYPED_MARK_PATTERN = /[-_]|\[.*\]/;
 const BRACKETED_PATTERN = /\[([^[\]]*)\]/g;
 const PUNCTUATION_PATTERN = /^[!-%(-/:-?«»–—‘’“”…]+$/;
-const LABEL_LINE_PATTERN =
-  /^[[(]?(?:(?:verse|stanza|chorus|refrain) ?\d*|\d+)[.:]?[\])]?:?$/i;
-const VERSE_NUMBER_PATTERN = /^\d{1,2}[.)]\s*/;
 
 function splitTypedWord(word: string): string[] {
   return [...word.matchAll(SYLLABLE_PATTERN)].map(([token, text, hyphen]) =>
@@ -64,22 +61,6 @@ export function splitVerse(text: string, lang: string): Verse {
 /** Splits at typed marks only: any other word is one syllable. */
 export function splitHyphenatedVerse(text: string): Verse {
   return splitLines(text, word => [word]);
-}
-
-/** Splits pasted text at blank lines and verse labels, and removes the labels. */
-export function splitStanzas(text: string): string[] {
-  return text
-    .split('\n')
-    .map(line =>
-      line
-        .trim()
-        .replace(LABEL_LINE_PATTERN, '')
-        .replace(VERSE_NUMBER_PATTERN, '\n'),
-    )
-    .join('\n')
-    .split(/\n{2,}/)
-    .map(stanza => stanza.trim())
-    .filter(stanza => stanza !== '');
 }
 
 function formatLine(syllables: string[], lang: string): string {

@@ -103,3 +103,12 @@ test('a syllable inside a phrase slur keeps its note', () => {
   const score = buildScore('C4_=O D4=God E4*2=our');
   expect(setVerses(score, ...getTypedVerses(score))).toEqual(score);
 });
+
+test('three syllables inside a line that every later verse skips are a refrain', () => {
+  const score = setVerses(
+    tune,
+    'O God praise the Lord our help',
+    'My King _ _ _ our hope',
+  );
+  expect(score.parts[0].notes[2].laterSyllables).toBeUndefined();
+});

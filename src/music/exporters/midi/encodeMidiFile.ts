@@ -4,6 +4,7 @@ import {
   META_TYPE,
   MICROSECONDS_PER_MINUTE,
   MIDI_STATUS,
+  WRITTEN_TIME_PREFIX,
 } from '../../midiEvents';
 import type { Key } from '../../score';
 import { TICKS_PER_QUARTER, type TimeSignature } from '../../time';
@@ -89,6 +90,17 @@ export function createTimeEvent(
     Math.log2(denominator),
     CLOCKS_PER_CLICK,
     THIRTY_SECONDS_PER_QUARTER,
+  ]);
+}
+
+export function createWrittenTimeEvent(
+  tick: number,
+  { numerator, denominator }: TimeSignature,
+): MidiEvent {
+  return createMetaEvent(tick, META_TYPE.sequencerSpecific, [
+    ...WRITTEN_TIME_PREFIX,
+    numerator,
+    Math.log2(denominator),
   ]);
 }
 

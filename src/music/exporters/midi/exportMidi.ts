@@ -19,6 +19,7 @@ import {
   createTempoEvent,
   createTextEvent,
   createTimeEvent,
+  createWrittenTimeEvent,
   encodeMidiFile,
   type MidiEvent,
 } from './encodeMidiFile';
@@ -70,6 +71,14 @@ function createConductorTrack(
     if (!hasSameTime || isSecondBar) {
       events.push(
         createTimeEvent(span.startTick, getActualTimeSignature(span)),
+      );
+    }
+    if (span.timeSig !== previous?.timeSig) {
+      events.push(
+        createWrittenTimeEvent(
+          span.startTick,
+          parseTimeSignature(span.timeSig),
+        ),
       );
     }
     if (span.key !== previous?.key || isSecondBar) {

@@ -1,14 +1,11 @@
 /** Writes the text format of docs/typed-solfa.md. */
-import { EXTRA_VERSES_LABEL } from '../../importers/solfa/words';
 import { getOpeningKey } from '../../key';
-import { hasSyllable } from '../../lyrics/syllables';
-import { formatVerse } from '../../lyrics/verseSyntax';
-import { readVerses } from '../../lyrics/verseText';
-import type { Note, Part } from '../../score';
+import type { Part } from '../../score';
 import type { TitledScore } from '../../sheet';
 import { getOctaveShift, type SolfaNaming } from '../../solfa/naming';
 import { createColumns, type Column } from './columns';
 import { formatHeadingLines } from './headingLines';
+import { formatWords, separateSungNotes } from './wordsText';
 
 /** Where no line of words ends, a row stops at the first bar line after this. */
 const MAX_ROW_PULSE_COUNT = 16;
@@ -67,35 +64,11 @@ function formatSystem(
   return [changes, ...rows].filter(Boolean).join('\n');
 }
 
-function formatWords(score: TitledScore): string[] {
-  const verses = readVerses(score).map(verse =>
-    formatVerse(verse, score.lyricsLang),
-  );
-  const stanzas = [...verses, ...(score.extraVerses ?? [])].map(
-    (text, index) => `${index + 1}. ${text}`,
-  );
-  if (stanzas.length > verses.length) {
-    stanzas.splice(verses.length, 0, EXTRA_VERSES_LABEL);
-  }
-  return stanzas;
-}
-
-/** Typed verses skip underlined notes, so a note that any verse sings must be free. */
-function unslurSungNotes(part: Part): Part {
-  const notes = part.notes.map((note, index) => {
-    const next: Note | undefined = part.notes[index + 1];
-    return note.slur && next && hasSyllable(next)
-      ? { ...note, slur: false }
-      : note;
-  });
-  return { ...part, notes };
-}
-
 export function exportSolfa(
   source: TitledScore,
   naming: SolfaNaming = 'standard',
 ): string {
-  const score = { ...source, parts: source.parts.map(unslurSungNotes) };
+  const score = { ...source, parts: source.parts.map(separateSungNotes) };
   const systems = splitSystems(createColumns(score, naming));
   const music = systems
     .map((system, index) =>

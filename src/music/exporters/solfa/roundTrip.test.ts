@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import { importSolfa } from '../../importers/solfa/importSolfa';
+import { importAbc } from '../../importers/testing/files';
 import { getTypedVerses } from '../../lyrics/verseText';
 import { SOLFA_NAMINGS } from '../../solfa/naming';
 import { buildScore } from '../../testing/buildScore';
+import { formatPart } from '../../testing/formatPart';
 import { exportSolfa } from './exportSolfa';
 import { arbitraryScore } from './testing/arbitraryScore';
 import { describeMusic } from './testing/describeMusic';
@@ -70,4 +72,24 @@ test('export then import keeps stanzas that are not under the notes', () => {
   );
 
   expect(score.extraVerses).toEqual(extraVerses);
+});
+
+test('export then import keeps a later syllable on a tied note', () => {
+  const { score } = importAbc('C- C D2\nw: Lord * God\nw: O my King');
+
+  const [{ notes }] = importSolfa(exportSolfa(score)).parts;
+
+  expect(notes.flatMap(note => note.laterSyllables)).toEqual([
+    'O',
+    'my',
+    'King',
+  ]);
+});
+
+test('export then import keeps words that only a lower part sings', () => {
+  const original = buildScore({ S: 'G4*4;=Come', B: 'R*2 C3=O C3;=come' });
+
+  const score = importSolfa(exportSolfa(original));
+
+  expect(formatPart(score, 'B')).toBe(formatPart(original, 'B'));
 });

@@ -31,12 +31,14 @@ const TUPLET_NORMAL_COUNTS: Record<number, number> = {
   6: 2,
   8: 3,
 };
+const BASS_CLEF_PATTERN = /(?:\s|clef=)bass\b/;
 const FERMATA_PATTERN = /^(inverted)?ferm(ata)?$/;
 
 /** Collects the notes and bar lines of one `V:` voice. */
 export class AbcVoice {
   name = '';
   isModeStated = false;
+  hasBassClef = false;
   /** The voice itself, then the overlays that `&` adds to a bar. */
   readonly layers: ParsedVoice[] = [{ notes: [], rests: [] }];
   readonly structure: BarStructure = {
@@ -91,6 +93,11 @@ export class AbcVoice {
     }
   }
 
+  /** Reads the opening clef from the text of a `K:` or `V:` field. */
+  applyClef(text: string): void {
+    this.hasBassClef ||= this.tick === 0 && BASS_CLEF_PATTERN.test(text);
+  }
+
   applyToken(token: MusicToken): void {
     switch (token.type) {
       case 'chord':
@@ -127,6 +134,7 @@ export class AbcVoice {
 
   private applyKeyField(text: string): void {
     this.pitches.setOffsets(parsePitchOffsets(text));
+    this.applyClef(text);
     const keyField = parseKeyField(text);
     if (keyField) {
       this.pitches.setKey(keyField.alterations);

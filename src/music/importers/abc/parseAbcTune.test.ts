@@ -190,3 +190,22 @@ test.each([
     expect.objectContaining({ code, location: { line: 6 } }),
   );
 });
+
+test.each([
+  ['a backslash continues a line of words', 'w: Praise \\\nw: Him'],
+  ['a verse number without a full stop is not sung', 'w: 1~Praise Him'],
+])('%s', (_, words) => {
+  expect(formatPart(importAbc(`C2 D2\n${words}`).score)).toBe(
+    'C4*2=Praise D4*2=Him',
+  );
+});
+
+test('a last ending without a double bar is as long as the first', () => {
+  const { bars } = importAbc('C4 |1 D4 :|2 E4 | F4 |]').score;
+  expect(bars.map(bar => bar.endings)).toEqual([
+    undefined,
+    [1],
+    [2],
+    undefined,
+  ]);
+});

@@ -2,6 +2,7 @@ import { sumBy } from '../../arithmetic';
 import { ImportError, parseAtLocation } from '../importError';
 import { assertWithinLimit } from '../limits';
 import type { ParsedScore } from '../parsedScore';
+import { groupStanzas } from '../verseNumbers';
 import { AbcVoice } from './AbcVoice';
 import {
   parseStaffLayout,
@@ -9,7 +10,6 @@ import {
   parseVoiceField,
   type VoiceField,
 } from './fields';
-import { groupStanzas } from './stanzas';
 import { createTracks, hasUnevenVoices, mergeStructures } from './staves';
 import { decodeAbcText } from './text';
 import { scanMusicLine, type AbcToken } from './tokens';
@@ -79,6 +79,7 @@ class TuneReader {
       this.applyVoiceField(field, text);
     } else if (field === 'V') {
       const voice = this.declareVoice(parseVoiceField(text));
+      voice.applyClef(text);
       this.selectedVoice = this.isInHeader ? undefined : voice;
     } else if (field === 'w' && !this.isInHeader) {
       this.voice.lyrics.addVerseLine(text);
@@ -167,7 +168,7 @@ export function parseAbcTune(tune: AbcTune): ParsedScore {
     title: tune.title,
     credits: getFieldTexts('C').map(decodeAbcText),
     tempoBpm: parseTempo(reader.tempoText ?? '', voices[0].unitTicks),
-    extraVerses: groupStanzas(getFieldTexts('W')),
+    extraVerses: groupStanzas(getFieldTexts('W').map(decodeAbcText)),
     isModeStated: voices[0].isModeStated,
     keyCandidates: [],
     tracks,

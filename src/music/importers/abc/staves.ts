@@ -1,4 +1,9 @@
-import type { BarStructure, ParsedTrack, ParsedVoice } from '../parsedScore';
+import type {
+  BarStructure,
+  Ending,
+  ParsedTrack,
+  ParsedVoice,
+} from '../parsedScore';
 import { getNamedVoices } from '../reduction/trackNames';
 import type { AbcVoice } from './AbcVoice';
 
@@ -42,8 +47,32 @@ export function createTracks(
       voices: staff
         .flatMap(([, voice]) => getSoundingLayers(voice))
         .filter(layer => layer.notes.length > 0),
+      hasBassClef: staff.every(([, voice]) => voice.hasBassClef),
     }))
     .filter(track => track.voices.length > 0);
+}
+
+/** A last ending often has no double bar, so it lasts no longer than the ending before it. */
+function limitLastEndings({ endings, marks }: BarStructure): Ending[] {
+  const repeatEndTicks = new Set(
+    marks.filter(mark => mark.repeatEnd).map(mark => mark.tick),
+  );
+  return endings.map((ending, index) => {
+    const previous: Ending | undefined = endings[index - 1];
+    if (
+      previous?.endTick !== ending.startTick ||
+      repeatEndTicks.has(ending.endTick)
+    ) {
+      return ending;
+    }
+    return {
+      ...ending,
+      endTick: Math.min(
+        ending.endTick,
+        ending.startTick + previous.endTick - previous.startTick,
+      ),
+    };
+  });
 }
 
 /** The first voice defines the bars, and a longer voice continues them. */
@@ -66,7 +95,7 @@ export function mergeStructures([first, ...others]: AbcVoice[]): BarStructure {
   return {
     barlineTicks: [...barlineTicks, coveredTick],
     marks,
-    endings: first.structure.endings,
+    endings: limitLastEndings(first.structure),
   };
 }
 

@@ -37,11 +37,21 @@ function classifyLine(text: string, lineNumber: number): AbcLine {
   };
 }
 
+/** Under continued music, a backslash instead joins each verse to its next group of lines. */
+function continuesWords(previous: AbcLine | undefined, line: AbcLine): boolean {
+  return (
+    line.field === 'w' &&
+    previous?.field === 'w' &&
+    previous.text.endsWith('\\')
+  );
+}
+
 /** Returns field and music lines, without comments and the prose between tunes. */
 function readLines(source: string): AbcLine[] {
   const lines: AbcLine[] = [];
   let isInTextBlock = false;
   let isAfterBlankLine = false;
+  let isMusicContinued = false;
   const rawLines = source.split(
     /\r\n?|\n/,
     IMPORT_LIMITS.tooManySymbols.maximum + 1,
@@ -63,8 +73,13 @@ function readLines(source: string): AbcLine[] {
     const previous = lines[lines.length - 1];
     if (line.field === '+' && previous?.field) {
       previous.text += `\n${line.text}`;
-    } else if (line.field || (line.text && !isAfterBlankLine)) {
+    } else if (!isMusicContinued && continuesWords(previous, line)) {
+      previous.text = `${previous.text.slice(0, -1)} ${line.text}`;
+    } else if (line.field) {
       lines.push(line);
+    } else if (line.text && !isAfterBlankLine) {
+      lines.push(line);
+      isMusicContinued = line.text.endsWith('\\');
     }
   });
   return lines;

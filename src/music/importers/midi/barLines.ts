@@ -62,21 +62,30 @@ function inferFirstBar(
   );
 }
 
-/** MIDI has no pickup or short bar, so programs give one a time signature of its own. */
+/**
+ * MIDI has no short bar, so programs give a time signature of its own to a pickup,
+ * a short last bar, and each half of a bar that a repeat sign splits.
+ */
 function removeShortBarSignatures(
   changes: TimeSigChange[],
   endTick: number,
 ): TimeSigChange[] {
-  const longestBarTicks = changes.reduce(
-    (max, { timeSig }) => Math.max(max, getFullBarTicks(timeSig)),
-    0,
+  const barTicks = changes.map(({ timeSig }) => getFullBarTicks(timeSig));
+  const distinctBarTicks = new Set(barTicks);
+  const longestBarTicks = findMaximum(barTicks, ticks => ticks);
+  const isShortBar = changes.map(
+    ({ tick }, index) =>
+      barTicks[index] < longestBarTicks &&
+      (changes[index + 1]?.tick ?? endTick) - tick <= barTicks[index],
   );
-  return changes.filter(({ tick, timeSig }, index) => {
-    const barTicks = getFullBarTicks(timeSig);
-    return (
-      barTicks === longestBarTicks ||
-      (changes[index + 1]?.tick ?? endTick) - tick > barTicks
+  return changes.filter((_, index) => {
+    const isAtEdge = index === 0 || index === changes.length - 1;
+    const isSplitBar = [index - 1, index + 1].some(
+      other =>
+        isShortBar[other] &&
+        distinctBarTicks.has(barTicks[index] + barTicks[other]),
     );
+    return !(isShortBar[index] && (isAtEdge || isSplitBar));
   });
 }
 

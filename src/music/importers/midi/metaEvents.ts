@@ -1,6 +1,10 @@
 import { findMaximum, sortByTick } from '../../collections';
 import { createKeyFromFifths, MAX_KEY_FIFTHS } from '../../key';
-import { META_TYPE, MICROSECONDS_PER_MINUTE } from '../../midiEvents';
+import {
+  META_TYPE,
+  MICROSECONDS_PER_MINUTE,
+  WRITTEN_TIME_PREFIX,
+} from '../../midiEvents';
 import type { Key } from '../../score';
 import { isValidTimeSig } from '../signatures';
 
@@ -33,10 +37,30 @@ function listChanges(events: MetaEvent[], type: number): MetaEvent[] {
   );
 }
 
-export function readTimeSignatures(events: MetaEvent[]): TimeSigChange[] {
-  return listChanges(events, META_TYPE.timeSignature)
+function decodeTimeSignatures(events: MetaEvent[]): TimeSigChange[] {
+  return events
     .filter(({ data }) => isValidTimeSig(data[0], 2 ** data[1]))
     .map(({ tick, data }) => ({ tick, timeSig: `${data[0]}/${2 ** data[1]}` }));
+}
+
+export function readTimeSignatures(events: MetaEvent[]): TimeSigChange[] {
+  return decodeTimeSignatures(listChanges(events, META_TYPE.timeSignature));
+}
+
+/** Returns nothing unless the file is one of our exports. */
+export function readWrittenTimeSignatures(
+  events: MetaEvent[],
+): TimeSigChange[] {
+  return decodeTimeSignatures(
+    listChanges(events, META_TYPE.sequencerSpecific)
+      .filter(({ data }) =>
+        WRITTEN_TIME_PREFIX.every((byte, index) => data[index] === byte),
+      )
+      .map(event => ({
+        ...event,
+        data: event.data.subarray(WRITTEN_TIME_PREFIX.length),
+      })),
+  );
 }
 
 export function readKeySignatures(events: MetaEvent[]): KeyChange[] {

@@ -8,7 +8,11 @@ import {
 import { createKeyFromFifths } from '../../key';
 import { META_TYPE } from '../../midiEvents';
 import { formatPart } from '../../testing/formatPart';
-import { parseTimeSignature, TICKS_PER_QUARTER as QUARTER } from '../../time';
+import {
+  convertBeatsToTicks,
+  parseTimeSignature,
+  TICKS_PER_QUARTER as QUARTER,
+} from '../../time';
 import { importScore } from '../importScore';
 import { buildMidiNotes, importMidi } from '../testing/files';
 
@@ -203,4 +207,16 @@ test('a truncated file fails at the bar where it ends', () => {
   expect(() => importScore({ name: 'song.mid', bytes })).toThrow(
     expect.objectContaining({ code: 'damagedFile', location: { bar: 6 } }),
   );
+});
+
+test('one bar of 2/4 in mid-piece keeps its time signature', () => {
+  const timeEvents = [
+    [0, 4],
+    [4, 2],
+    [6, 4],
+  ].map(([beat, numerator]) =>
+    createTimeEvent(convertBeatsToTicks(beat), { numerator, denominator: 4 }),
+  );
+  const { score } = importMidi(timeEvents, buildMidiNotes('C4*4 D4*2 E4*4'));
+  expect(score.bars[1].timeSig).toBe('2/4');
 });

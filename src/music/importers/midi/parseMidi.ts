@@ -14,6 +14,7 @@ import {
   readKeySignatures,
   readPrevailingTempo,
   readTimeSignatures,
+  readWrittenTimeSignatures,
 } from './metaEvents';
 import { quantiseNotes } from './quantiseNotes';
 import { readMidiFile, type MidiNote } from './readMidiFile';
@@ -83,6 +84,10 @@ export function parseMidi(bytes: Uint8Array, encoding?: string): ParsedScore {
     notes,
     mapChanges(statedTimeSigs, timeMap),
   );
+  const writtenTimeSigs = mapChanges(
+    readWrittenTimeSignatures(file.metaEvents),
+    timeMap,
+  );
   const { keys, keyCandidates } = resolveKeys(
     notes,
     mapChanges(readKeySignatures(file.metaEvents), timeMap),
@@ -105,7 +110,10 @@ export function parseMidi(bytes: Uint8Array, encoding?: string): ParsedScore {
     isModeStated: keyCandidates.length > 0,
     keyCandidates,
     barlineTicks: barlineTicks.map(tick => tick - startTick),
-    marks: [...timeSigs, ...keys].map(mark => ({
+    marks: [
+      ...(writtenTimeSigs.length > 0 ? writtenTimeSigs : timeSigs),
+      ...keys,
+    ].map(mark => ({
       ...mark,
       tick: mark.tick - startTick,
     })),

@@ -2,13 +2,17 @@ import { assertWithinLimit, IMPORT_LIMITS } from '../limits';
 import { stripVerseNumber } from '../verseNumbers';
 import { findChildren, getText, type XmlElement } from './xml';
 
+/** Without an elision between them, several `<text>` elements are styled runs of one syllable. */
+function readLyricPiece(element: XmlElement): string {
+  if (element.name === 'elision') {
+    return ' ';
+  }
+  return element.name === 'text' ? getText(element) : '';
+}
+
 function readSyllable(lyric: XmlElement): string {
   const text = stripVerseNumber(
-    findChildren(lyric, 'text')
-      .map(getText)
-      .join(' ')
-      .replace(/\s+/g, ' ')
-      .trim(),
+    lyric.children.map(readLyricPiece).join('').replace(/\s+/g, ' ').trim(),
   );
   // Some programs write an extender or a lone hyphen as a syllable.
   if (/^[-_]*$/.test(text)) {

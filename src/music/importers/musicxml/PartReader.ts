@@ -14,7 +14,7 @@ import { LyricReader } from './LyricReader';
 import { MEASURE_END_TICK, type Measure } from './measures';
 import { readJumpSigns, readTempo } from './playbackSigns';
 import { VoiceReader } from './VoiceReader';
-import { findChild, getChildText, type XmlElement } from './xml';
+import { findChild, findChildren, getChildText, type XmlElement } from './xml';
 
 interface StaffVoice {
   staffNumber: number;
@@ -31,6 +31,8 @@ export class PartReader {
 
   private readonly voices: StaffVoice[] = [];
   private readonly lyricReader = new LyricReader();
+  /** Grace notes are left out, and their syllables pass to the main note. */
+  private readonly graceLyrics: XmlElement[] = [];
   private transposition: Transposition = { semitones: 0, fifths: 0 };
   private timeSig = DEFAULT_TIME_SIG;
   private ticksPerDivision = TICKS_PER_QUARTER;
@@ -38,6 +40,20 @@ export class PartReader {
   /** Ticks from the start of the measure; fractional inside a tuplet. */
   private position = 0;
   private chordPosition = 0;
+
+  get hasWords(): boolean {
+    return this.voices.some(({ reader }) =>
+      reader.notes.some(note => note.syllables),
+    );
+  }
+
+  /** Horns and drums often have no key signature, whatever the key. */
+  get isAtConcertPitch(): boolean {
+    return (
+      this.transposition.fifths === 0 &&
+      this.measures.some(measure => measure.hasNotes)
+    );
+  }
 
   readMeasure(elements: XmlElement[]): void {
     const measure: Measure = {
@@ -133,7 +149,12 @@ export class PartReader {
 
   private readNote(element: XmlElement, measure: Measure): void {
     if (findChild(element, 'grace')) {
+      this.graceLyrics.push(...findChildren(element, 'lyric'));
       return;
+    }
+    const graceLyrics = this.graceLyrics.splice(0);
+    if (graceLyrics.length > 0 && !findChild(element, 'lyric')) {
+      element.children.push(...graceLyrics);
     }
     const ticks = this.readDuration(element);
     if (!findChild(element, 'chord')) {

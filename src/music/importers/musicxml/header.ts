@@ -1,4 +1,5 @@
 import type { ParsedScore } from '../parsedScore';
+import { groupStanzas, startsWithVerseNumber } from '../verseNumbers';
 import {
   findChild,
   findChildren,
@@ -21,15 +22,43 @@ function readHeading(element: XmlElement | undefined): string {
   return PLACEHOLDER_PATTERN.test(text) ? '' : text;
 }
 
+const AUTHOR_CREDIT_TYPES = ['composer', 'lyricist', 'arranger', 'rights'];
+
+/** Returns the `<credit-words>` of each text frame of this type, which is empty for plain text. */
+function findFrames(root: XmlElement, type: string): XmlElement[][] {
+  return findChildren(root, 'credit')
+    .filter(credit => getChildText(credit, 'credit-type') === type)
+    .map(credit => findChildren(credit, 'credit-words'));
+}
+
+function readFrameLines(frame: XmlElement[]): string[] {
+  return frame.flatMap(words => getText(words).split('\n'));
+}
+
+function isStanzaFrame(frame: XmlElement[]): boolean {
+  const lines = readFrameLines(frame);
+  return lines.length > 1 && startsWithVerseNumber(lines[0]);
+}
+
 function readTitle(root: XmlElement): string {
-  const titleCredit = findChildren(root, 'credit').find(
-    credit => getChildText(credit, 'credit-type') === 'title',
-  );
   return (
     readHeading(findChild(findChild(root, 'work'), 'work-title')) ||
     readHeading(findChild(root, 'movement-title')) ||
-    readHeading(findChild(titleCredit, 'credit-words'))
+    readHeading(findFrames(root, 'title')[0]?.[0]) ||
+    readHeading(findFrames(root, '').find(frame => !isStanzaFrame(frame))?.[0])
   );
+}
+
+/** The printed credits stand in for missing metadata. */
+function readCredits(root: XmlElement): string[] {
+  const credits = ['creator', 'rights']
+    .flatMap(name => findChildren(findChild(root, 'identification'), name))
+    .map(readHeading);
+  return credits.some(Boolean)
+    ? credits
+    : AUTHOR_CREDIT_TYPES.flatMap(type => findFrames(root, type).flat()).map(
+        readHeading,
+      );
 }
 
 export function readHeader(root: XmlElement): Header {
@@ -43,12 +72,15 @@ export function readHeader(root: XmlElement): Header {
       .map(getText);
   return {
     title: readTitle(root),
-    credits: ['creator', 'rights'].flatMap(name =>
-      findChildren(identification, name).map(readHeading),
-    ),
+    credits: readCredits(root),
     tune: readFields('tune')[0],
     metre: readFields('metre')[0],
-    extraVerses: readFields('stanza'),
+    extraVerses: [
+      ...readFields('stanza'),
+      ...groupStanzas(
+        findFrames(root, '').filter(isStanzaFrame).flatMap(readFrameLines),
+      ),
+    ],
     lyricsLang: findChild(findChild(root, 'defaults'), 'lyric-language')
       ?.attributes['xml:lang'],
   };

@@ -1,3 +1,4 @@
+import { TICKS_PER_QUARTER } from '../../time';
 import type { BarMark, BarStructure, TickRange } from '../parsedScore';
 
 /** Stands for the end of a measure, whose length is known only once every part has been read. */
@@ -15,12 +16,22 @@ export interface Measure {
   hasNotes: boolean;
 }
 
+/** A whole rest also fills a bar that is shorter than a whole note. */
+function getContentTicks({
+  hasNotes,
+  contentTicks,
+  fullTicks,
+}: Measure): number {
+  const isWholeRest = !hasNotes && contentTicks === 4 * TICKS_PER_QUARTER;
+  return isWholeRest ? Math.min(contentTicks, fullTicks) : contentTicks;
+}
+
 /** A silent part often has a whole bar's rest against the pickup of the others. */
 function getBarTicks(measures: Measure[], isFirstBar: boolean): number {
   const isSung = measures.some(measure => measure.hasNotes);
   const contentTicks = measures
     .filter(measure => measure.hasNotes || !isSung || !isFirstBar)
-    .map(measure => measure.contentTicks);
+    .map(getContentTicks);
   return Math.max(...contentTicks) || measures[0].fullTicks;
 }
 

@@ -47,6 +47,24 @@ test.each([
   ],
   ['a fermata', '', '<notations><fermata/></notations>', 'C4*2 C4*2^'],
   ['a grace note as nothing', '<grace/>', '', 'C4*2'],
+  [
+    "a grace note's syllable on the main note",
+    `<grace/>${buildXmlLyric('Lord')}`,
+    '',
+    'C4*2=Lord',
+  ],
+  [
+    'a cue note with a syllable as sung',
+    `<cue/>${buildXmlLyric('O')}`,
+    '',
+    'C4*2=O C4*2',
+  ],
+  [
+    'styled runs as one syllable',
+    '<lyric><text>L</text><text>ORD</text></lyric>',
+    '',
+    'C4*2=LORD C4*2',
+  ],
   ['a cue note as a rest', '<cue/>', '', 'R*2 C4*2'],
   [
     'a word in syllables',
@@ -142,6 +160,29 @@ test("a silent part's whole rest does not lengthen the pickup", () => {
     }),
   );
   expect(score.bars[0]).toEqual({ number: 0, durationBeats: 1 });
+});
+
+test('a whole rest does not lengthen a bar of 3/4', () => {
+  const time =
+    '<attributes><time><beats>3</beats><beat-type>4</beat-type></time></attributes>';
+  const score = importMeasures(
+    time + buildXmlNote('C4', 3),
+    '<note><rest/><duration>4</duration></note>',
+  );
+  expect(score.bars[1].durationBeats).toBe(3);
+});
+
+test('the key comes from the sung part, not from a horn above it', () => {
+  const { score } = importMusicXml(
+    buildMusicXml({
+      Horn: [WHOLE_NOTE],
+      Voice: [
+        '<attributes><key><fifths>-3</fifths></key></attributes>' +
+          buildXmlNote('G4', 4, buildXmlLyric('Lord')),
+      ],
+    }),
+  );
+  expect(score.keyFifths).toBe(-3);
 });
 
 test('reads a timewise document', () => {

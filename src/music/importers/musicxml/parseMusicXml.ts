@@ -61,6 +61,14 @@ class ScoreHandler implements XmlHandler {
   }
 }
 
+/** The first part supplies the key and time of the score. */
+function putKeyPartFirst(parts: PartReader[]): PartReader[] {
+  const keyPart =
+    parts.find(part => part.hasWords) ??
+    parts.find(part => part.isAtConcertPitch);
+  return keyPart ? [keyPart, ...parts.filter(part => part !== keyPart)] : parts;
+}
+
 /** Parses an uncompressed MusicXML document, partwise or timewise. */
 export function* parseMusicXml(
   bytes: Uint8Array,
@@ -83,7 +91,7 @@ export function* parseMusicXml(
     );
   }
   const partNames = readPartNames(root);
-  const parts = [...handler.parts.values()];
+  const parts = putKeyPartFirst([...handler.parts.values()]);
   const structure = joinMeasures(parts.map(part => part.measures));
   const tracks = [...handler.parts].flatMap(([id, part]) =>
     part.createTracks(partNames.get(id) ?? ''),

@@ -37,10 +37,11 @@ function getLeapCost({ voice, notes }: Line, slot: ChordSlot): number {
 
 function canJoinUnison(line: Line, note: ParsedNote): boolean {
   const { lowest, highest } = VOICE_RANGES[line.voice];
+  const isMelodyNote = line.voice === 'S' && note.syllables !== undefined;
   return (
     note.midiPitch >= lowest &&
     note.midiPitch <= highest &&
-    getLeapCost(line, note) <= line.maxUnisonLeap
+    (isMelodyNote || getLeapCost(line, note) <= line.maxUnisonLeap)
   );
 }
 

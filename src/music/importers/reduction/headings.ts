@@ -5,7 +5,7 @@ import { MAX_TEXT_LENGTH } from '../limits';
 import type { ParsedScore } from '../parsedScore';
 
 const DEFAULT_TEMPO_BPM = 100;
-const UNDETERMINED_LANGUAGE = 'und';
+export const UNDETERMINED_LANGUAGE = 'und';
 const LANGUAGE_TAG_PATTERN = /^[a-z\d-]{2,35}$/i;
 const MAX_LIST_LENGTH = 100;
 const MAX_STANZA_LENGTH = 10000;

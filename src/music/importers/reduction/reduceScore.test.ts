@@ -61,6 +61,36 @@ describe('parts', () => {
     expect(importParts('C D E [CEG]')).toEqual({ melody: 'C4 D4 E4 G4' });
   });
 
+  test('include the harmony of a refrain after a long unison verse', () => {
+    const body = `${'GGGG|'.repeat(6)}${'[EG][EG][EG][EG]|'.repeat(2)}`;
+    expect(importParts(body).A).toMatch(/E4 E4 E4 E4$/);
+  });
+
+  test('keep a low unison note that has words in the melody', () => {
+    expect(importParts('[CEGc] [CEGc] D [CEGc]\nw: a b c d').S).toBe(
+      'C5=a C5=b D4=c C5=d',
+    );
+  });
+
+  test.each([
+    [
+      'a tenor at written pitch',
+      'V:S\nG4\nV:Tenor\nc4',
+      { S: 'G4*4', T: 'C4*4' },
+    ],
+    [
+      'a bass clef two octaves up',
+      'V:1\nG4\nV:2 clef=bass middle=d\nc4',
+      { S: 'G4*4', B: 'C3*4' },
+    ],
+  ])('lower %s to its range', (_, body, expected) => {
+    expect(importParts(body)).toEqual(expected);
+  });
+
+  test('report a lowered octave', () => {
+    expect(importAbc('V:Tenor\nc4').warnings).toEqual(['octaveLowered']);
+  });
+
   test('report the notes that none of them takes', () => {
     expect(importAbc('C D E [CEG]').warnings).toEqual(['extraNotes']);
   });
@@ -130,6 +160,43 @@ describe('words', () => {
     expect(
       score.parts[0].notes.slice(2).filter(note => note.laterSyllables),
     ).toEqual([]);
+  });
+
+  test('of a refrain on the middle line are sung in every verse', () => {
+    const body = 'C C C C\nw: a\nw: b sing it out\nw: c';
+    expect(importParts(body).melody).toBe('C4=a C4=sing C4=it C4=out');
+  });
+
+  test('stay in the top part where a lower voice has a chord', () => {
+    const body = '%%score (1 2)\nV:1\nc E c2\nw: a b c\nV:2\nx [GA] x2';
+    expect(importParts(body).S).toMatch(/=a .*=b .*=c/);
+  });
+
+  test("are not copied onto a descant's own melisma", () => {
+    const body =
+      'V:1\n(cdcd|cdcd|c4)\nw: Ah\nV:2\nEEEE|EEEE|E4\nw: a b c d e f g h i';
+    expect(importParts(body).S.match(/=\w+/g)).toEqual(['=Ah']);
+  });
+
+  test('are not repeated as a stanza below the music', () => {
+    const { score } = importAbc(
+      'C2 C2\nw: A-men\nW: 1. Amen.\nW: 2. Praise Him',
+    );
+    expect(score.extraVerses).toEqual(['Praise Him']);
+  });
+
+  test.each([
+    ['en', 'the Lord of all'],
+    ['und', 'Nko-si the-tha'],
+  ])('have the language %s in "%s"', (expected, words) => {
+    expect(importAbc(`C C C C\nw: ${words}`).score.lyricsLang).toBe(expected);
+  });
+
+  test('of a later verse survive a note that only that verse has', () => {
+    const { score } = importAbc(
+      '%%score (1 2)\nV:1\nC2 DD|EEEE\nw: Lord\nw: heav-\nV:2\nx C x2\nw: *\nw: en',
+    );
+    expect(score.parts[0].notes[0].laterSyllables).toEqual(['heav-en']);
   });
 
   test('that only verse 1 has are not a refrain', () => {

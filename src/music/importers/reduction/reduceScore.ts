@@ -14,6 +14,7 @@ import { buildPart } from './buildPart';
 import type { Line } from './chordVoicing';
 import { restoreExactTuplets } from './exactTuplets';
 import { createHeadings, findUnreadableText } from './headings';
+import { restoreLowVoiceOctave } from './lowVoices';
 import {
   inferLineEnds,
   resolveLineEnds,
@@ -29,6 +30,7 @@ import {
 } from './trackProfile';
 import { selectTracks } from './trackSelection';
 import { alignVerses } from './verses';
+import { inferLanguage, removeSungStanzas } from './verseTexts';
 import { assignVoices } from './voiceAssignment';
 import { writeOutCoda } from './writeOutCoda';
 
@@ -154,7 +156,8 @@ export function reduceScore(
   source: ParsedScore,
   trackIndexes?: number[],
 ): ImportResult {
-  const parsed = restoreExactTuplets(source);
+  const correctedTracks = source.tracks.map(restoreLowVoiceOctave);
+  const parsed = restoreExactTuplets({ ...source, tracks: correctedTracks });
   const tracks = parsed.tracks.map(profileTrack);
   const selection = trackIndexes
     ? {
@@ -172,12 +175,19 @@ export function reduceScore(
     parsed,
     getEndTick(lines.flatMap(line => line.notes)),
   );
-  const score = buildScore(parsed, barring, lines);
+  const score = removeSungStanzas(buildScore(parsed, barring, lines));
   const writtenOutCoda = writeOutCoda(score, barring.bars);
 
   const warnings = [...parsed.warnings];
   if (hasExtraNotes) {
     warnings.push('extraNotes');
+  }
+  if (
+    selection.tracks.some(
+      ({ index }) => correctedTracks[index] !== source.tracks[index],
+    )
+  ) {
+    warnings.push('octaveLowered');
   }
   if (writtenOutCoda) {
     warnings.push('codaWrittenOut');
@@ -186,7 +196,7 @@ export function reduceScore(
     warnings.push('unreadableText');
   }
   return {
-    score: { ...score, ...writtenOutCoda },
+    score: { ...score, ...writtenOutCoda, lyricsLang: inferLanguage(score) },
     warnings,
     tracks: tracks.map(track => ({
       ...track,

@@ -1,29 +1,29 @@
-import { findMaximum } from '../../collections';
+import { findMaximum, splitIntoRuns } from '../../collections';
 import type { ParsedNote } from '../parsedScore';
 import type { Line } from './chordVoicing';
 
-/** A part with words of its own borrows others only for a passage at least this long. */
-const MIN_BORROWED_SYLLABLE_COUNT = 8;
+/** A part with words of its own takes those of another only for a passage at least this long. */
+const MIN_SHARED_SYLLABLE_COUNT = 8;
 
 function getSungNotes(line: Line): ParsedNote[] {
   return line.notes.filter(note => note.syllables);
 }
 
-/** Returns the donor's sung notes in the passages where the receiver has no words. */
-function findBorrowableNotes(
-  donorNotes: ParsedNote[],
-  receiver: Line,
+/** Returns the source's sung notes in the passages where the target has no words. */
+function findSharedNotes(
+  sourceNotes: ParsedNote[],
+  target: Line,
 ): ParsedNote[] {
-  const sharedSyllables = new Set(donorNotes.map(note => note.syllables));
-  const ownNotes = getSungNotes(receiver).filter(
+  const sharedSyllables = new Set(sourceNotes.map(note => note.syllables));
+  const ownNotes = getSungNotes(target).filter(
     note => !sharedSyllables.has(note.syllables),
   );
   if (ownNotes.length === 0) {
-    return donorNotes;
+    return sourceNotes;
   }
   const passages: ParsedNote[][] = [[], ...ownNotes.map(() => [])];
   let passageIndex = 0;
-  for (const note of donorNotes) {
+  for (const note of sourceNotes) {
     while (ownNotes[passageIndex]?.startTick <= note.startTick) {
       passageIndex++;
     }
@@ -31,30 +31,43 @@ function findBorrowableNotes(
   }
   return passages.flatMap((passage, index) => {
     const isInsideWord = ownNotes[index - 1]?.syllables?.[0].endsWith('-');
-    return passage.length >= MIN_BORROWED_SYLLABLE_COUNT && !isInsideWord
+    return passage.length >= MIN_SHARED_SYLLABLE_COUNT && !isInsideWord
       ? passage
       : [];
   });
 }
 
-/** Each syllable goes to the receiver's first new note before the next syllable. */
-function copyWords(donor: Line, receiver: Line): void {
-  if (donor === receiver) {
+/** Leaves out tied notes, and the melismas of the target's own syllables. */
+function listFreeAttacks(
+  sourceNotes: ParsedNote[],
+  target: Line,
+): ParsedNote[] {
+  const sharedSyllables = new Set(sourceNotes.map(note => note.syllables));
+  return splitIntoRuns(target.notes, ({ tie, slur }) =>
+    Boolean(tie || slur),
+  ).flatMap(group =>
+    group[0].syllables && !sharedSyllables.has(group[0].syllables)
+      ? group.filter(note => note.syllables)
+      : group.filter((_, index) => !group[index - 1]?.tie),
+  );
+}
+
+/** Each syllable goes to the target's first new note before the next syllable. */
+function copyWords(source: Line, target: Line): void {
+  if (source === target) {
     return;
   }
-  const donorNotes = getSungNotes(donor);
-  const borrowableNotes = new Set(findBorrowableNotes(donorNotes, receiver));
-  const attacks = receiver.notes.filter(
-    (_, index) => !receiver.notes[index - 1]?.tie,
-  );
+  const sourceNotes = getSungNotes(source);
+  const sharedNotes = new Set(findSharedNotes(sourceNotes, target));
+  const attacks = listFreeAttacks(sourceNotes, target);
   let attackIndex = 0;
-  donorNotes.forEach((note, index) => {
+  sourceNotes.forEach((note, index) => {
     while (attacks[attackIndex]?.startTick < note.startTick) {
       attackIndex++;
     }
     const attack = attacks[attackIndex];
-    const nextSyllableTick = donorNotes[index + 1]?.startTick ?? note.endTick;
-    if (attack?.startTick < nextSyllableTick && borrowableNotes.has(note)) {
+    const nextSyllableTick = sourceNotes[index + 1]?.startTick ?? note.endTick;
+    if (attack?.startTick < nextSyllableTick && sharedNotes.has(note)) {
       attack.syllables ??= note.syllables;
       attack.lineEnd ||= note.lineEnd;
     }
@@ -79,10 +92,10 @@ export function shareWords(topLine: Line, linesByTrack: Line[][]): void {
     getSungNotes(line).some(note => !topSyllables.has(note.syllables));
   for (const lines of linesByTrack) {
     const lowerLines = lines.filter(line => line !== topLine);
-    const staffDonor = lowerLines.find(hasOwnWords);
+    const staffSource = lowerLines.find(hasOwnWords);
     for (const line of lowerLines) {
-      if (staffDonor) {
-        copyWords(staffDonor, line);
+      if (staffSource) {
+        copyWords(staffSource, line);
         copyWords(topLine, line);
       } else {
         line.notes.forEach(note => (note.syllables = undefined));

@@ -1,8 +1,9 @@
-import { sumBy } from '../../arithmetic';
 import type { VoiceName } from '../../score';
 import { TICKS_PER_QUARTER } from '../../time';
 import type { ParsedNote, ParsedTrack, ParsedVoice } from '../parsedScore';
 import { voiceChord, type ChordSlot, type Line } from './chordVoicing';
+import { restoreMelodyWords } from './melodyWords';
+import { getMeanPitch } from './trackProfile';
 
 /** A source voice is a line of its own when it has this share of the busiest voice's onsets. */
 const MIN_MAIN_VOICE_SHARE = 0.5;
@@ -30,8 +31,9 @@ class VoiceCursor {
   private restIndex = 0;
 
   constructor({ notes, rests }: ParsedVoice) {
+    // A small note with a syllable is the rhythm of a later verse.
     const sungNotes = notes.filter(
-      note => !note.isCue && note.endTick > note.startTick,
+      note => (!note.isCue || note.syllables) && note.endTick > note.startTick,
     );
     this.voice = { notes: sungNotes, rests };
     this.onsets = new Set(sungNotes.map(note => note.startTick));
@@ -117,11 +119,14 @@ function distributeSlots(
     ({ notes }) => !(notes[notes.length - 1]?.endTick > tick),
   );
   const interruptsHeldNote = newSlots.length > freeLines.length;
-  const receivers = interruptsHeldNote ? lines : freeLines;
-  const voicing = voiceChord(receivers, interruptsHeldNote ? slots : newSlots);
+  const targetLines = interruptsHeldNote ? lines : freeLines;
+  const voicing = voiceChord(
+    targetLines,
+    interruptsHeldNote ? slots : newSlots,
+  );
   voicing.forEach((note, index) => {
     if (note?.startTick === tick) {
-      appendNote(receivers[index], note);
+      appendNote(targetLines[index], note);
     }
   });
   return voicing;
@@ -134,10 +139,6 @@ function closeShortGaps({ notes }: Line): void {
       notes[index].endTick = next.startTick;
     }
   });
-}
-
-function getMeanPitch(notes: ParsedNote[]): number {
-  return sumBy(notes, note => note.midiPitch) / Math.max(notes.length, 1);
 }
 
 /** Separates a track's voices and chords into one monophonic line per entry of `voices`. */
@@ -174,6 +175,7 @@ export function splitTrack(
   const notesByPitch = lines
     .map(line => line.notes)
     .sort((first, second) => getMeanPitch(second) - getMeanPitch(first));
+  restoreMelodyWords(notesByPitch, track.voices);
   return {
     lines: lines.map((line, index) => ({
       ...line,

@@ -1,18 +1,31 @@
+import { splitIntoRuns } from '../../collections';
+import { MIN_REFRAIN_SYLLABLE_COUNT } from '../../lyrics/refrain';
 import { MAX_TEXT_LENGTH } from '../limits';
 import type { ParsedNote } from '../parsedScore';
 
-/** Fewer consecutive syllables in verse 1 alone are extra syllables of that verse, not a refrain. */
-const MIN_REFRAIN_SYLLABLE_COUNT = 3;
+/** Returns -1 unless exactly one verse has a syllable in `row`. */
+function findSoleVerseIndex(row: string[]): number {
+  return row.filter(Boolean).length === 1 ? row.findIndex(Boolean) : -1;
+}
 
-function isInRefrain(hasLaterVerses: boolean[], index: number): boolean {
-  const reach = MIN_REFRAIN_SYLLABLE_COUNT - 1;
-  const isAfterVerses =
-    index < reach ||
-    hasLaterVerses.slice(index - reach, index + 1).includes(true);
-  return (
-    !isAfterVerses ||
-    !hasLaterVerses.slice(index, index + reach + 1).includes(true)
+/** A refrain is printed on the first line of words, or centred on an inner one. */
+function collapseRefrains(rows: string[][]): string[][] {
+  const hasStackedVerses = rows.some(row => row.filter(Boolean).length > 1);
+  const runs = splitIntoRuns(
+    rows,
+    (previous, row) => findSoleVerseIndex(previous) === findSoleVerseIndex(row),
   );
+  return runs.flatMap((run, runIndex) => {
+    const verseIndex = findSoleVerseIndex(run[0]);
+    const isLong = run.length >= MIN_REFRAIN_SYLLABLE_COUNT;
+    const isCentred =
+      hasStackedVerses && verseIndex > 0 && verseIndex < run[0].length - 1;
+    const isRefrain =
+      verseIndex === 0
+        ? isLong || runIndex === runs.length - 1
+        : isLong && isCentred;
+    return isRefrain ? run.map(row => [row[verseIndex]]) : run;
+  });
 }
 
 /**
@@ -32,11 +45,8 @@ export function alignVerses(notesByLine: ParsedNote[][]): void {
         index => note.syllables?.[index]?.slice(0, MAX_TEXT_LENGTH) ?? '',
       ),
     );
-    const hasLaterVerses = rows.map(row => row.slice(1).some(Boolean));
-    sungNotes.forEach((note, index) => {
-      note.syllables = isInRefrain(hasLaterVerses, index)
-        ? rows[index].slice(0, 1)
-        : rows[index];
-    });
+    collapseRefrains(rows).forEach(
+      (row, index) => (sungNotes[index].syllables = row),
+    );
   }
 }

@@ -47,12 +47,16 @@ function orderByPitch(tracks: TrackProfile[]): TrackProfile[] {
       );
 }
 
-/** Takes lines away from the fullest tracks until four remain. */
-function limitLines(tracks: TrackProfile[]): number[][] {
+/** Takes lines away from the fullest tracks until four remain, or adds passage lines up to four. */
+function chooseLines(tracks: TrackProfile[]): number[][] {
   const linePitches = tracks.map(track => [...track.linePitches]);
   while (linePitches.flat().length > MAX_PART_COUNT) {
     findMaximum(linePitches, pitches => pitches.length).pop();
   }
+  tracks.forEach((track, index) => {
+    const freeCount = MAX_PART_COUNT - linePitches.flat().length;
+    linePitches[index].push(...track.passageLinePitches.slice(0, freeCount));
+  });
   return linePitches;
 }
 
@@ -85,7 +89,7 @@ export function assignVoices(tracks: TrackProfile[]): TrackVoices[] {
     return namedAssignments;
   }
   const orderedTracks = orderByPitch(tracks);
-  const linePitches = limitLines(orderedTracks);
+  const linePitches = chooseLines(orderedTracks);
   const voices = findNearestVoices(linePitches.flat());
   return orderedTracks.map((track, index) => ({
     trackIndex: track.index,

@@ -4,6 +4,7 @@ import { VOICE_NAMES, type Key, type Mode, type PartName } from '../../score';
 import { MAX_TEMPO_BPM, MIN_TEMPO_BPM } from '../../time';
 import { parseNoteLetter } from '../noteLetter';
 import { createKey, isValidTimeSig } from '../signatures';
+import type { TextRange } from './problems';
 
 /** What the heading lines of typed solfa can state. */
 export interface Headings {
@@ -27,11 +28,14 @@ const FIELD_PATTERN = /^([a-z]+)\s*:\s*(.+)$/i;
 export const CREDIT_PATTERN =
   /^(?:(?:words|lyrics|text|music|harmony|setting|words and music)(?:\s*:| by )|(?:composer|author|arranger|source)\s*:|(?:composed|arranged|written|translated) by\b|arr\.)/i;
 const KEY_PATTERN =
-  /\b(?:(doh?|lah?)\s*(?:is|=|:(?!.*[:|!]))|key\s*(?:is|of|=|:|-)?)\s*([a-g])(?:[ -]?(b|♭|flat)|[ -]?(#|♯|sharp))?\s*(?:major|maj|(minor|min|m))?(?![a-z])/gi;
+  /\b(?:(do|lah?)\s*(?:is|dia|=|:(?!.*[:|!]))|(?:doh|tonic|key(?: signature)?)\s*(?:is|of|=|:(?!\s*[a-z]\s*[:|!])|-)?)\s*([a-g])(?:[ -]?(b|♭|flat)|[ -]?(#|♯|sharp))?\s*(?:major|maj|(minor|min|m))?(?![a-z])/gi;
 const TIME_PATTERN =
   /(?:\btime(?: signature)?\s*(?:is|=|:|-)?\s*)?\b([1-9]\d?)\s*\/\s*([1-9]\d?)\b(?:\s*time)?/i;
 const TEMPO_PATTERN =
   /(?:\btempo\s*(?:is|=|:|-)?\s*(?:♩\s*=\s*)?|♩\s*=\s*)(\d+)(?:\s*bpm)?/i;
+/** A key, with any time signature after it, that shares its line with a title or a direction. */
+const INLINE_KEY_PATTERN =
+  /\(?\b(?:[Kk]ey|KEY|[Dd]oh|DOH) ?(?:is|of|[=:-])? ?[A-G](?:[b♭#♯]|[ -][Ff]lat|[ -][Ss]harp)?(?:m| [Mm]inor| [Mm]ajor)?(?![A-Za-z-])[.,;]?(?: *\d\d?\/\d\d?)?\)?/;
 /** The start of a line that can only be meant as a key, time or tempo heading. */
 const SIGNATURE_LABEL_PATTERN =
   /^(?:(?:doh|lah) is\b|(?:key|time|tempo)\s*[:=])/i;
@@ -112,4 +116,11 @@ export function readHeading(line: string): Headings | undefined {
 
 export function hasSignatureLabel(line: string): boolean {
   return SIGNATURE_LABEL_PATTERN.test(line);
+}
+
+export function findInlineKey(line: string): TextRange | undefined {
+  const match = INLINE_KEY_PATTERN.exec(line);
+  return match
+    ? { start: match.index, end: match.index + match[0].length }
+    : undefined;
 }

@@ -1,6 +1,13 @@
 /** Decides what each line of typed solfa is: a heading, a row of notes or words. */
+import { readStanzaLabel } from '../../lyrics/stanzas';
 import type { PartName } from '../../score';
-import { hasSignatureLabel, readHeading, type Headings } from './headings';
+import {
+  findInlineKey,
+  hasSignatureLabel,
+  readHeading,
+  type Headings,
+} from './headings';
+import { findLabelPrefixes, readPartLabel } from './partLabels';
 import type { TextRange } from './problems';
 import { readSyllables } from './syllables';
 
@@ -13,23 +20,19 @@ type LineContent =
 /** `text` and the range leave out surrounding spaces and a row's label. */
 export type Line = LineContent & TextRange & { text: string };
 
-const PART_LABELS: [PartName, RegExp][] = [
-  ['S', /^(?:s|sop|soprano|treble)$/i],
-  ['A', /^(?:a|c|alt|alto|contralto)$/i],
-  ['T', /^(?:t|ten|tenor)$/i],
-  ['B', /^(?:b|bas|bass|base)$/i],
-  ['melody', /^(?:melody|solo|unison|air)$/i],
-];
+interface LineContext {
+  labelPrefixes: string[];
+  hasLetterNotes: boolean;
+  isAmongVerses: boolean;
+}
 
-const LABEL_PATTERN = /^([a-z]+)(?:\.?:|[.)]|\s*[=–-]\s|\s|$)\s*/i;
-/** An S or T that cannot be a note, because of what follows it. */
-const CERTAIN_LABEL_PATTERN = /^[ST](?::[\s:|]|[.:]?$|\.\s|\))/;
-const ROW_NUMBER_PATTERN = /^\d+[.)]\s+/;
-export const VERSE_NUMBER_PATTERN =
-  /^(?:(?:verse|stanza|v)\.?\s*([1-9]\d?)[.:)]?|([1-9]\d?)(?:[.:)]|$))\s*/i;
-/** What chat apps add to copied text: sender and time, bold marks, direction marks. */
+const ROW_PREFIX_PATTERN = /^(?:\d+[.)]|(?:verse|chorus|refrain) ?\d?:)\s+/i;
+/** A single-letter note before a pulse mark. */
+const LETTER_NOTE_PATTERN = /(?:^|[\s:|!.])[drmfslt]['’,₁¹]* ?[:|!]/;
+const ITALIC_LINE_PATTERN = /^_([a-z][^_\n]*[^\s_-])_$/gim;
+/** What chat apps add to copied text: sender and time, bold marks, bullets, direction marks. */
 const CHAT_MARKUP_PATTERN =
-  /^\[\d[^\]\n]{4,30}\] [^:\n]{1,40}:|```|[*\u200b-\u200f\u202a-\u202e\u2060\ufeff]/gm;
+  /^\[\d[^\]\n]{4,30}\] [^:\n]{1,40}:|```|[*•\u200b-\u200f\u202a-\u202e\u2060\ufeff]/gm;
 /** Anything that is neither printable nor white space. */
 const CONTROL_CHARACTER_PATTERN = /[^\s -\uffff]/g;
 /** A ruled line, or "Verse" without a number, only divides the text. */
@@ -38,9 +41,13 @@ const DIRECTION_PATTERN = /\([^()]*\)|D\.[CS]\.|\b(?:al )?fine\b|\bsegno\b/gi;
 
 /**
  * A row has mostly note names between its pulse marks. Without marks it must
- * have nothing else, and among verses a single-letter name, because "la la" is words.
+ * have nothing else, and a single-letter name among verses or other such
+ * rows, because "la la" is words.
  */
-function isRow(text: string, isAmongVerses: boolean): boolean {
+function isRow(
+  text: string,
+  { isAmongVerses, hasLetterNotes }: LineContext,
+): boolean {
   const words = text.replace(DIRECTION_PATTERN, '').match(/[a-zà-ỿ]+/gi) ?? [];
   if (words.length === 0) {
     return /[:|!]/.test(text) || (!isAmongVerses && /^[-., ]+$/.test(text));
@@ -56,33 +63,9 @@ function isRow(text: string, isAmongVerses: boolean): boolean {
   if (words.length > 2 && words.every(word => /^[a-z]$/.test(word))) {
     return noteCount > otherCount;
   }
-  const isPlainSolfa = !isAmongVerses || /\b[drmfslt]\b/.test(text);
+  const isPlainSolfa =
+    !(isAmongVerses || hasLetterNotes) || /\b[drmfslt]\b/.test(text);
   return noteCount > 0 && otherCount === 0 && isPlainSolfa;
-}
-
-/** "s:" and "t:" are notes, unless "a:" or "b:" labels a row in the same letter case. */
-function findLabelLetters(text: string): string {
-  const hasUpperCase = /^[ \t]*[AB][:.)]/m.test(text);
-  const hasLowerCase = /^[ \t]*[ab][:.)]/m.test(text);
-  return (hasUpperCase ? 'ST' : '') + (hasLowerCase ? 'st' : '');
-}
-
-function readLabel(
-  text: string,
-  labelLetters: string,
-): { partName: PartName; length: number } | undefined {
-  const [label = '', word = ''] = LABEL_PATTERN.exec(text) ?? [];
-  const partName = PART_LABELS.find(([, pattern]) => pattern.test(word))?.[0];
-  const isNote =
-    /^[st]$/i.test(word) &&
-    !CERTAIN_LABEL_PATTERN.test(text) &&
-    !(labelLetters.includes(word) && /^.[:.)]/.test(text));
-  return partName && !isNote ? { partName, length: label.length } : undefined;
-}
-
-interface LineContext {
-  labelLetters: string;
-  isAmongVerses: boolean;
 }
 
 function readLine(text: string, start: number, context: LineContext): Line {
@@ -97,14 +80,14 @@ function readLine(text: string, start: number, context: LineContext): Line {
   if (hasSignatureLabel(text)) {
     return { ...line, kind: 'unknownHeading' };
   }
-  const label = readLabel(text, context.labelLetters);
+  const label = readPartLabel(text, context.labelPrefixes);
   if (label?.length === text.length) {
     return { ...line, kind: 'label', partName: label.partName };
   }
   const prefixLength =
-    label?.length ?? ROW_NUMBER_PATTERN.exec(text)?.[0].length ?? 0;
+    label?.length ?? ROW_PREFIX_PATTERN.exec(text)?.[0].length ?? 0;
   const rowText = text.slice(prefixLength);
-  if (!isRow(rowText, context.isAmongVerses)) {
+  if (!isRow(rowText, context)) {
     return { ...line, kind: 'words' };
   }
   return {
@@ -116,22 +99,49 @@ function readLine(text: string, start: number, context: LineContext): Line {
   };
 }
 
+/** Reads "Harvest (Key G) Slowly" as three lines. Any other line is returned as it is. */
+function splitAtInlineKey(
+  line: Line,
+  text: string,
+  context: LineContext,
+): Line[] {
+  const lineText = text.slice(line.start, line.end);
+  const key = line.kind === 'words' && findInlineKey(lineText);
+  if (!key) {
+    return [line];
+  }
+  const offsets = [0, key.start, key.end];
+  return offsets.flatMap((offset, index) => {
+    const piece = lineText.slice(offset, offsets[index + 1]);
+    const match = /[^\s,–-](?:.*[^\s,–-])?/.exec(piece);
+    return match
+      ? readLine(match[0], line.start + offset + match.index, context)
+      : [];
+  });
+}
+
 export function readLines(text: string): Line[] {
   // Blanking keeps every other character at its offset.
   const plainText = text
     .replace(CONTROL_CHARACTER_PATTERN, ' ')
+    .replace(ITALIC_LINE_PATTERN, ' $1 ')
     .replace(CHAT_MARKUP_PATTERN, markup => ' '.repeat(markup.length));
   const context: LineContext = {
-    labelLetters: findLabelLetters(plainText),
+    labelPrefixes: findLabelPrefixes(plainText),
+    hasLetterNotes: LETTER_NOTE_PATTERN.test(plainText),
     isAmongVerses: false,
   };
-  return [...plainText.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)].map(match => {
+  let isAboveMusic = true;
+  return [...plainText.matchAll(/([^\r\n]*)(?:\r\n?|\n|$)/g)].flatMap(match => {
     const lineText = match[1].trim();
-    context.isAmongVerses ||= VERSE_NUMBER_PATTERN.test(lineText);
-    return readLine(
+    context.isAmongVerses ||=
+      readStanzaLabel(lineText)?.verseIndex !== undefined;
+    const line = readLine(
       lineText,
       match.index + match[1].indexOf(lineText),
       context,
     );
+    isAboveMusic &&= line.kind !== 'row';
+    return isAboveMusic ? splitAtInlineKey(line, plainText, context) : line;
   });
 }

@@ -5,12 +5,13 @@ import type { Headings } from './headings';
 import { groupRowsByPart, inferRowLayouts, type RowLayout } from './partRows';
 import type { BarLocation, SolfaProblem, WholeTextCode } from './problems';
 import { inferTimeSignatures } from './segments';
+import { setVerses } from './setVerses';
 import {
   findBarProblems,
   listBarLocations,
   type WrittenPart,
 } from './sharedBars';
-import { createScore, exceedsMusicLimits, setVerses } from './typedScore';
+import { createScore, exceedsMusicLimits } from './typedScore';
 import { readBars } from './writtenBars';
 import { readPulses } from './writtenPulses';
 
@@ -64,7 +65,7 @@ function createResult(
   if (exceedsMusicLimits(music)) {
     return createEmptyResult('textTooLong', headings);
   }
-  const score = setVerses(music, document.verses);
+  const score = setVerses(music, document.versesByPart);
   const problems = [
     ...document.problems,
     ...findBarProblems(parts, music.bars),

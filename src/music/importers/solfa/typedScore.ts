@@ -1,9 +1,6 @@
 import { sumBy } from '../../arithmetic';
-import { flowVerses } from '../../lyrics/flow';
-import { getSyllables, getVerseCount } from '../../lyrics/syllables';
-import { splitVerse } from '../../lyrics/verseSyntax';
 import type { TitledScore } from '../../sheet';
-import { IMPORT_LIMITS, MAX_TEXT_LENGTH } from '../limits';
+import { IMPORT_LIMITS } from '../limits';
 import { createHeadings } from '../reduction/headings';
 import type { SolfaDocument } from './document';
 import { createPartNotes, getTypedOctaveShift } from './partNotes';
@@ -12,8 +9,6 @@ import {
   extendEndings,
   type WrittenPart,
 } from './sharedBars';
-
-const MAX_VERSE_COUNT = IMPORT_LIMITS.tooManyVerses.maximum;
 
 /** Returns the music and headings, without the words under the notes. */
 export function createScore(
@@ -49,22 +44,4 @@ export function exceedsMusicLimits({ bars, parts }: TitledScore): boolean {
     bars.length > IMPORT_LIMITS.tooManyBars.maximum ||
     noteCount > IMPORT_LIMITS.tooManyNotes.maximum
   );
-}
-
-/** Returns undefined when the words need more verses than a sheet can hold. */
-export function setVerses(
-  score: TitledScore,
-  texts: string[],
-): TitledScore | undefined {
-  const verses = texts.map(text => splitVerse(text, score.lyricsLang));
-  if (verses.flat(2).length > score.parts[0].notes.length * MAX_VERSE_COUNT) {
-    return undefined;
-  }
-  const flowed = flowVerses(score, verses);
-  const fits =
-    getVerseCount(flowed) <= MAX_VERSE_COUNT &&
-    flowed.parts[0].notes
-      .flatMap(getSyllables)
-      .every(syllable => syllable.length <= MAX_TEXT_LENGTH);
-  return fits ? flowed : undefined;
 }
