@@ -187,3 +187,14 @@ test('only the next second of a long score has nodes', async () => {
   );
   expect(createOscillator).toHaveBeenCalledTimes(4);
 });
+
+test('a rewound player tells its listeners of a new duration', () => {
+  const settings = { score: repeatedNotes, transposeSemitones: 0 };
+  const player = new ScorePlayer({}, settings);
+  const durations = [];
+  player.subscribe(() => durations.push(player.getDurationSec()));
+
+  player.configure({ ...settings, score: { ...repeatedNotes, tempoBpm: 60 } });
+
+  expect(durations).toEqual([8]);
+});

@@ -34,9 +34,8 @@ export interface PlayerState {
   /** Written position of the latest onset in any part; null when rewound. */
   tick: number | null;
   barNumber: number;
-  /** Both are measured at the written tempo. */
+  /** Measured at the written tempo. */
   elapsedSec: number;
-  durationSec: number;
 }
 
 /** Transport for one score. Every setting can change while it plays. */
@@ -67,6 +66,9 @@ export class ScorePlayer {
     return this.state;
   }
 
+  /** Measured at the written tempo. */
+  getDurationSec = (): number => this.getSchedule().durationSec;
+
   configure(settings: PlayerSettings): void {
     const previous = this.settings;
     const { tick } = this.getState();
@@ -79,6 +81,7 @@ export class ScorePlayer {
     ) {
       this.schedule = null;
       this.moveTo(tick === null ? null : this.findSec(tick));
+      this.notifyListeners();
     } else if (settings.transposeSemitones !== previous.transposeSemitones) {
       this.schedule = null;
       this.moveTo(this.getPositionSec());
@@ -184,17 +187,20 @@ export class ScorePlayer {
 
   private computeState(): PlayerState {
     const positionSec = this.getPositionSec();
-    const schedule = this.getSchedule();
-    const step = findStepAtTime(schedule, positionSec ?? 0);
+    const { score, loop } = this.settings;
+    // A rewound player builds no schedule, so that edits stay fast.
+    const step =
+      positionSec === null
+        ? undefined
+        : findStepAtTime(this.getSchedule(), positionSec);
     return {
       isPlaying: this.releaseOutput !== null,
       isCountingIn: this.running?.sequencer.isCountingIn() ?? false,
       hasFailed: this.hasFailed,
-      tick: positionSec === null ? null : step?.tick ?? null,
-      barNumber: step?.barNumber ?? 1,
+      tick: step?.tick ?? null,
+      barNumber: step?.barNumber ?? loop?.firstBar ?? score.bars[0].number,
       elapsedSec:
         Math.floor((positionSec ?? 0) / ELAPSED_STEP_SEC) * ELAPSED_STEP_SEC,
-      durationSec: schedule.durationSec,
     };
   }
 
@@ -202,7 +208,11 @@ export class ScorePlayer {
     const state = this.computeState();
     if (!shallowEqual(state, this.state)) {
       this.state = state;
-      this.listeners.forEach(listener => listener());
+      this.notifyListeners();
     }
+  }
+
+  private notifyListeners(): void {
+    this.listeners.forEach(listener => listener());
   }
 }

@@ -22,6 +22,7 @@ import { EditableSheetLoader } from './EditableSheetLoader';
 import { LanguageSheet, useLanguageName } from './LanguageSheet';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useSheetEditor } from './useSheetEditor';
+import { useWordsDraft } from './useWordsDraft';
 import { VersesField } from './VersesField';
 import { applyWordsDraft, readWordsDraft } from './wordsDraft';
 
@@ -35,7 +36,7 @@ function WordsEditor({ sheet }: { sheet: Sheet }): ReactElement {
   const { applyEdit } = useSheetEditor(sheet.id);
   const dialogs = useDialogs<'language'>();
   const [initialDraft] = useState(() => readWordsDraft(sheet));
-  const [draft, setDraft] = useState(initialDraft);
+  const [draft, setDraft] = useWordsDraft(sheet.id, initialDraft);
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
   const isSaved = useRef(false);
   const languageName = useLanguageName(draft.lang);

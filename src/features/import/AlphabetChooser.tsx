@@ -8,6 +8,7 @@ import { Chip } from '../../ui/Chip';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 const ENCODINGS = [
   'windows-1252',
@@ -38,6 +39,8 @@ export function AlphabetChooser({
   onChoose,
 }: AlphabetChooserProps): ReactElement {
   const { t } = useTranslation();
+  const sample = listNonAsciiWords(score).join(' · ');
+  useAnnouncement(encoding && sample);
   return (
     <>
       <SectionLabel label={t('importing.review.alphabetLabel')} />
@@ -45,8 +48,8 @@ export function AlphabetChooser({
         <Text variant="caption" color="textSecondary">
           {t('importing.review.alphabetMessage')}
         </Text>
-        <Text variant="title" numberOfLines={3} aria-live="polite">
-          {listNonAsciiWords(score).join(' · ')}
+        <Text variant="title" numberOfLines={3}>
+          {sample}
         </Text>
         <View
           role="radiogroup"

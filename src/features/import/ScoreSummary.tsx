@@ -10,9 +10,11 @@ import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { KeyTile } from '../../ui/Tile';
 import { spacing } from '../../ui/tokens';
+import { usePreference } from '../preferences/usePreference';
 
 export function ScoreSummary({ score }: { score: TitledScore }): ReactElement {
   const { t } = useTranslation();
+  const [naming] = usePreference('solfaNaming');
   const facts = [
     t('importing.review.partCount', { count: score.parts.length }),
     t('importing.review.barCount', {
@@ -29,7 +31,7 @@ export function ScoreSummary({ score }: { score: TitledScore }): ReactElement {
         <Text variant="bodyStrong" numberOfLines={3}>
           {score.title}
         </Text>
-        <SolfaLine solfa={formatOpeningSolfa(score)} size={15} />
+        <SolfaLine solfa={formatOpeningSolfa(score, naming)} size={15} />
         <Text variant="caption" color="textSecondary">
           {facts.join(' · ')}
         </Text>

@@ -12,6 +12,7 @@ import { Icon } from '../../ui/Icon';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 
 interface LoopCardProps {
   loop: BarRange;
@@ -27,6 +28,11 @@ export function LoopCard({
 }: LoopCardProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const rangeText = t('practice.loop.range', {
+    first: firstBar === 0 ? t('practice.loop.pickup') : firstBar,
+    last: lastBar,
+  });
+  useAnnouncement(rangeText);
 
   function moveLoop(barCount: number): void {
     haptics.trigger('selection');
@@ -51,17 +57,13 @@ export function LoopCard({
         onPress={() => moveLoop(-1)}
       />
       <Text
-        aria-live="polite"
         variant="bodyStrong"
         size={15}
         maxFontScale={1.4}
         align="center"
         style={styles.range}
       >
-        {t('practice.loop.range', {
-          first: firstBar === 0 ? t('practice.loop.pickup') : firstBar,
-          last: lastBar,
-        })}
+        {rangeText}
       </Text>
       <IconButton
         icon={ChevronRight}

@@ -1,6 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
-import { useState, type ReactElement } from 'react';
+import { useState, useSyncExternalStore, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useTapGesture } from 'react-native-gesture-handler';
@@ -41,9 +41,13 @@ export function PlaybackProgress({
 }: PlaybackProgressProps): ReactElement {
   const { t } = useTranslation();
   const { isNarrow } = useBreakpoints();
-  const { tick, barNumber, elapsedSec, durationSec } = usePlayerState(
+  const { tick, barNumber, elapsedSec } = usePlayerState(
     player,
     state => state,
+  );
+  const durationSec = useSyncExternalStore(
+    player.subscribe,
+    player.getDurationSec,
   );
   const [width, setWidth] = useState(1);
   const tapGesture = useTapGesture({

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { createThemedStyles } from '../../ui/theme';
 import { radii } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
-import { View } from 'react-native';
 
 interface KeypadKeyProps {
   /** Read by screen readers. */

@@ -13,6 +13,11 @@ test.each([
     'Key G, 3/4\nd :r',
     'Doh is D\nTime: 3/4\nd :r',
   ],
+  [
+    'apart from a title on its line',
+    'Harvest (Key G)\nd',
+    'Harvest \nDoh is D\nd',
+  ],
   ['and leaves a later change', 'Key G\nd\nKey F\nr', 'Doh is D\nd\nKey F\nr'],
 ])('writes the key %s', (_, text, expected) => {
   expect(setHeading(createEditorText(text), 'key', D_MAJOR)).toEqual(

@@ -24,6 +24,20 @@ function findHeadingLine(
   );
 }
 
+/** Empty `text` removes the line. A key and a title that shared a line get one each. */
+function replaceLine(
+  current: EditorText,
+  { start, end }: Line,
+  text: string,
+): EditorText {
+  if (text === '') {
+    return replaceRange(current, { start, end: end + '\n'.length }, text);
+  }
+  const prefix = /\w.*$/.test(current.text.slice(0, start)) ? '\n' : '';
+  const suffix = /^.*\w/.test(current.text.slice(end)) ? '\n' : '';
+  return replaceRange(current, { start, end }, prefix + text + suffix);
+}
+
 /** Rewrites the first line that states the heading, or adds one above the music. */
 export function setHeading<Name extends keyof EditableHeadings>(
   current: EditorText,
@@ -35,8 +49,7 @@ export function setHeading<Name extends keyof EditableHeadings>(
   const stated = line?.kind === 'heading' ? line.headings : {};
   const text = formatHeadingLines({ ...stated, [name]: value });
   if (line) {
-    const end = text === '' ? line.end + '\n'.length : line.end;
-    return replaceRange(current, { start: line.start, end }, text);
+    return replaceLine(current, line, text);
   }
   if (text === '') {
     return current;

@@ -26,7 +26,8 @@ export type GetColor = (role: Role) => string;
 /** Large enough that rounding in the font's metrics does not matter. */
 const MEASURING_FONT_SIZE = 100;
 const UNWRAPPED_WIDTH = 1e7;
-const MAX_CACHED_PARAGRAPHS = 1000;
+/** Native Skia reports 1 MB to the garbage collector for each paragraph. */
+const MAX_CACHED_PARAGRAPHS = 250;
 
 interface ShapedText {
   paragraph: SkParagraph;
@@ -139,6 +140,7 @@ export class SkiaRenderer {
     let shapedText = this.shapedTexts.get(key);
     if (!shapedText) {
       if (this.shapedTexts.size >= MAX_CACHED_PARAGRAPHS) {
+        this.shapedTexts.forEach(cached => cached.paragraph.dispose());
         this.shapedTexts.clear();
       }
       const paragraph = this.buildParagraph(text, font, color);
