@@ -7,6 +7,7 @@ export interface Request {
   /** Why the latest run failed, in the user's words. */
   errorMessage?: string;
   run(task: () => Promise<unknown>): Promise<void>;
+  clearError(): void;
 }
 
 /** Tracks an action that takes several calls, as a mutation hook tracks a single one. */
@@ -19,6 +20,7 @@ export function useRequest(): Request {
   return {
     isPending: state.isPending,
     errorMessage: state.errorCode && t(`errors.${state.errorCode}`),
+    clearError: () => setState(({ isPending }) => ({ isPending })),
     async run(task) {
       setState({ isPending: true });
       try {

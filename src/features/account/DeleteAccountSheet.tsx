@@ -50,6 +50,7 @@ export function DeleteAccountSheet({
       error={request.errorMessage}
       onConfirm={() => request.run(deleteAccount)}
       onClose={onClose}
+      onHidden={request.clearError}
     />
   );
 }

@@ -11,12 +11,16 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { usePreference } from '../preferences/usePreference';
 import { formatNamingExample } from './namingExample';
+
+const EN_SPACE = '\u2002';
 
 export function NamingPicker(): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
+  const { isNarrow } = useBreakpoints();
   const [selectedNaming, setNaming] = usePreference('solfaNaming');
   return (
     <Card
@@ -43,9 +47,9 @@ export function NamingPicker(): ReactElement {
                   {t(`account.naming.${naming}.name`)}
                 </Text>
                 <SolfaLine
-                  solfa={formatNamingExample(naming)}
+                  solfa={formatNamingExample(naming).replaceAll(' ', EN_SPACE)}
                   color={isSelected ? 'primary' : 'textPrimary'}
-                  maxFontScale={1.6}
+                  size={isNarrow ? 13.5 : 16}
                   numberOfLines={2}
                 />
                 <Text variant="caption" color="textSecondary">

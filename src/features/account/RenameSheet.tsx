@@ -42,6 +42,7 @@ export function RenameSheet({
   return (
     <BottomSheet
       {...sheetProps}
+      onHidden={request.clearError}
       footer={
         <Button
           label={t('common.save')}

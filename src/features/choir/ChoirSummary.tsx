@@ -1,4 +1,3 @@
-import CalendarX from 'lucide-react-native/icons/calendar-x';
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,24 +15,25 @@ import { InviteCard } from './InviteCard';
 import { SingerCount } from './SingerCount';
 import type { Roster } from './useRoster';
 
-function PlanEndedBanner({ role }: Pick<AccountChoir, 'role'>): ReactElement {
+function PlanEndedCard({ role }: Pick<AccountChoir, 'role'>): ReactElement {
   const { t } = useTranslation();
   const requireSignIn = useRequireSignIn();
   const openPaywall = usePaywall();
   return (
-    <Banner
-      icon={CalendarX}
-      title={t('choir.ended.title')}
-      message={t(`choir.ended.${role}`)}
-    >
+    <Card>
+      <Text role="heading" variant="heading" maxFontScale={1.4}>
+        {t('choir.ended.title')}
+      </Text>
+      <Text color="textSecondary" maxFontScale={1.5}>
+        {t(`choir.ended.${role}`)}
+      </Text>
       {role === 'director' && (
         <Button
-          isCompact
           label={t('choir.ended.renew')}
           onPress={async () => (await requireSignIn()) && openPaywall('choir')}
         />
       )}
-    </Banner>
+    </Card>
   );
 }
 
@@ -49,7 +49,7 @@ export function ChoirSummary({
 }: ChoirSummaryProps): ReactElement | null {
   const { t } = useTranslation();
   if (!active) {
-    return <PlanEndedBanner role={role} />;
+    return <PlanEndedCard role={role} />;
   }
   if (choir?.inviteCode && choir.inviteUrl) {
     return (
@@ -94,6 +94,6 @@ export function ChoirSummary({
 
 /** The heights of the loaded cards, so that the sheets below do not move. */
 const styles = StyleSheet.create({
-  director: { minHeight: 209 },
-  member: { minHeight: 129 },
+  director: { minHeight: 208 },
+  member: { minHeight: 128 },
 });

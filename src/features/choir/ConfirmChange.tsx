@@ -32,6 +32,7 @@ export function ConfirmChange({
       error={request.errorMessage}
       onConfirm={() => request.run(() => onConfirm().then(onClose))}
       onClose={onClose}
+      onHidden={request.clearError}
     />
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -11,21 +11,21 @@ import { Screen } from '../../ui/Screen';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { loadNotices, type LicenceNotice } from './notices';
-
-const SECTIONS = ['hymns', 'fonts', 'libraries'] as const;
+import {
+  listNotices,
+  SECTIONS,
+  type LicenceNotice,
+  type Section,
+} from './notices';
 
 export function LicencesScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [section, setSection] = useState<(typeof SECTIONS)[number]>('hymns');
+  const [section, setSection] = useState<Section>('hymns');
   /** Kept after the text closes, for its exit animation. */
   const [openedNotice, setOpenedNotice] = useState<LicenceNotice>();
   const [isTextVisible, setIsTextVisible] = useState(false);
-  const notices: readonly LicenceNotice[] =
-    section === 'hymns'
-      ? t('account.licences.hymnSources', { returnObjects: true })
-      : loadNotices()[section];
+  const notices = useMemo(() => listNotices(section, t), [section, t]);
 
   function renderNotice({ item }: { item: LicenceNotice }): ReactElement {
     return (

@@ -22,10 +22,8 @@ export function CheckoutButtons({
   onClose,
 }: CheckoutButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { outcome, step } = checkout;
-
-  // Offering to buy again here could charge the user twice.
-  if (outcome === 'pending' || outcome === 'undelivered') {
+  const { isWaiting, step } = checkout;
+  if (isWaiting) {
     return (
       <ButtonPair
         main={{

@@ -1,23 +1,20 @@
 import UsersRound from 'lucide-react-native/icons/users-round';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 import { useDispatch, useSelector } from 'react-redux';
 import type { Account } from '../../api/endpoints.generated';
 import type { Product } from '../../services/billing';
 import { useSession } from '../../sync/session/useSession';
 import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
-import { Text } from '../../ui/Text';
-import { spacing } from '../../ui/tokens';
-import { useBreakpoints } from '../../ui/useBreakpoints';
 import type { DialogProps } from '../sheet/useDialogs';
 import { CheckoutButtons, type Availability } from './CheckoutButtons';
 import { CheckoutNotice } from './CheckoutNotice';
-import { OfferCard } from './OfferCard';
+import { OfferList } from './OfferList';
 import {
+  findProduct,
   listOffers,
-  PRODUCT_IDS,
   type Offer,
   type PaywallReason,
 } from './offers';
@@ -51,6 +48,16 @@ function ChoirHint({ reason, account }: ReasonProps): ReactElement | null {
   ) : null;
 }
 
+function getAvailability(
+  products: Product[] | undefined,
+  offer: Offer,
+): Availability {
+  if (!products) {
+    return 'loading';
+  }
+  return findProduct(products, offer) ? 'available' : 'unavailable';
+}
+
 function OffersSheet({
   reason,
   account,
@@ -58,24 +65,13 @@ function OffersSheet({
   onClose,
 }: ReasonProps & DialogProps): ReactElement {
   const { t } = useTranslation();
-  const { isWide } = useBreakpoints();
+  // With large text, an unbounded notice would push the buttons off the screen.
+  const maxHeight = useWindowDimensions().height / 3;
   const offers = listOffers(reason, account);
   const [selectedOffer, setSelectedOffer] = useState(offers[0]);
   const { products, loadProducts } = useProducts();
   const checkout = useCheckout(account.id, offers);
-
-  function findProduct(offer: Offer): Product | undefined {
-    return products?.find(product => product.id === PRODUCT_IDS[offer]);
-  }
-
-  function getAvailability(): Availability {
-    if (!products) {
-      return 'loading';
-    }
-    return findProduct(selectedOffer) ? 'available' : 'unavailable';
-  }
-
-  const availability = getAvailability();
+  const availability = getAvailability(products, selectedOffer);
   const storeOutcome =
     availability === 'unavailable' ? availability : undefined;
   return (
@@ -86,11 +82,13 @@ function OffersSheet({
       onClose={onClose}
       footer={
         <>
-          {checkout.errorMessage ? (
-            <Banner isError message={checkout.errorMessage} />
-          ) : (
-            <CheckoutNotice outcome={checkout.outcome ?? storeOutcome} />
-          )}
+          <ScrollView style={{ maxHeight }}>
+            {checkout.errorMessage ? (
+              <Banner isError message={checkout.errorMessage} />
+            ) : (
+              <CheckoutNotice outcome={checkout.outcome ?? storeOutcome} />
+            )}
+          </ScrollView>
           <CheckoutButtons
             checkout={checkout}
             offer={selectedOffer}
@@ -101,30 +99,17 @@ function OffersSheet({
         </>
       }
     >
-      <ChoirHint reason={reason} account={account} />
-      <View
-        role="radiogroup"
-        aria-label={t('paywall.offersLabel')}
-        style={[styles.offers, isWide && styles.offerColumns]}
-      >
-        {offers.map(offer => (
-          <OfferCard
-            key={offer}
-            offer={offer}
-            product={findProduct(offer)}
-            isSelected={offer === selectedOffer}
-            onSelect={() => setSelectedOffer(offer)}
+      {!checkout.isWaiting && (
+        <>
+          <ChoirHint reason={reason} account={account} />
+          <OfferList
+            offers={offers}
+            products={products ?? []}
+            selectedOffer={selectedOffer}
+            onSelect={setSelectedOffer}
           />
-        ))}
-      </View>
-      <Text
-        variant="caption"
-        color="textSecondary"
-        align="center"
-        maxFontScale={1.6}
-      >
-        {t(selectedOffer === 'song' ? 'paywall.songTerms' : 'paywall.terms')}
-      </Text>
+        </>
+      )}
     </BottomSheet>
   );
 }
@@ -149,8 +134,3 @@ export function PaywallSheet(): ReactElement | null {
     />
   );
 }
-
-const styles = StyleSheet.create({
-  offers: { gap: spacing.gap },
-  offerColumns: { flexDirection: 'row' },
-});

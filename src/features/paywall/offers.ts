@@ -1,5 +1,5 @@
 import type { Account } from '../../api/endpoints.generated';
-import type { ProductId } from '../../services/billing';
+import type { Product, ProductId } from '../../services/billing';
 
 export const PRODUCT_IDS = {
   pro: 'dohray.pro',
@@ -28,6 +28,13 @@ const OFFERS_BY_REASON: Record<PaywallReason, Offer[]> = {
   upgrade: ['pro', 'choir'],
   song: ['song'],
 };
+
+export function findProduct(
+  products: Product[],
+  offer: Offer,
+): Product | undefined {
+  return products.find(product => product.id === PRODUCT_IDS[offer]);
+}
 
 export function hasSubscription({ plan }: Account): boolean {
   return plan === 'pro' || plan === 'choir_director';

@@ -20,6 +20,8 @@ export interface Checkout {
   step?: CheckoutStep;
   /** How the latest step ended. */
   outcome?: CheckoutOutcome;
+  /** A payment is pending or undelivered, so buying again could charge the user twice. */
+  isWaiting: boolean;
   errorMessage?: string;
   buyOffer(offer: Offer): void;
   /** Looks for a payment that has completed or become deliverable. */
@@ -60,9 +62,11 @@ export function useCheckout(accountId: string, offers: Offer[]): Checkout {
     setOutcome(result === 'undelivered' ? undefined : result);
   }
 
+  const isUndelivered = hasPaid && step !== 'buy';
   return {
     step,
-    outcome: hasPaid && step !== 'buy' ? 'undelivered' : outcome,
+    outcome: isUndelivered ? 'undelivered' : outcome,
+    isWaiting: isUndelivered || outcome === 'pending',
     errorMessage: request.errorMessage,
     buyOffer: offer => runStep('buy', () => buyOffer(offer)),
     checkPayment: () =>

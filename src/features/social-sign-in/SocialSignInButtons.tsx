@@ -89,5 +89,5 @@ export function SocialSignInButtons(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
-  providers: { gap: spacing.gap, paddingHorizontal: 16 },
+  providers: { gap: spacing.gap },
 });

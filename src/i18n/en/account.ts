@@ -73,6 +73,13 @@ export const account = {
     },
     noText:
       'Its authors publish it under the licence named above, and include no text of it.',
+    nativeLibraries: [
+      {
+        name: 'FFmpeg',
+        licence: 'LGPL-2.1-or-later',
+        text: 'Dohray uses shared libraries from the FFmpeg project, through react-native-audio-api, under the GNU Lesser General Public License.\n\nSource code: ffmpeg.org\nLicence: gnu.org/licenses/old-licenses/lgpl-2.1.html',
+      },
+    ],
     hymnSources: [
       {
         name: 'The Open Hymnal Project',

@@ -62,7 +62,8 @@ export const choir = {
   sheets: {
     label: 'Shared sheets',
     emptyTitle: 'Nothing shared yet',
-    emptyMessage: 'Open one of your sheets, tap Share, then Share to choir.',
+    emptyMessage:
+      'The choir’s sheets will appear here. To add one, open it and tap Share.',
     openLibrary: 'Go to Library',
   },
   singers: {
