@@ -98,6 +98,20 @@ export async function startFirstRun(
     .click({ timeout: STARTUP_TIMEOUT_MS });
 }
 
+/** Opens a deep link, which starts the app unless it is running. */
+export async function openDeepLink(page: Page, url: string): Promise<void> {
+  await page.goto(`/#${url}`);
+  await page
+    .getByRole('heading')
+    .first()
+    .waitFor({ timeout: STARTUP_TIMEOUT_MS });
+}
+
+export async function writeClipboard(page: Page, text: string): Promise<void> {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate(value => navigator.clipboard.writeText(value), text);
+}
+
 export async function requestCode(page: Page, email: string): Promise<void> {
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
   await pressButton(page, 'Send my code');

@@ -53,7 +53,7 @@ export function createSession(email = createEmail()): Promise<Session> {
 
 /** Calls a development route for the session's user, and returns a session with the updated account. */
 export function callDevRoute(
-  name: 'grant' | 'use-quota' | 'advance-clock' | 'next-job',
+  name: 'grant' | 'use-quota' | 'advance-clock' | 'next-job' | 'fill-choir',
   { account }: Session,
   fields: object,
 ): Promise<Session> {
