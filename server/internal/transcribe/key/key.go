@@ -16,7 +16,7 @@ const (
 	openingNoteCount = 12
 	// Notes are not independent evidence, so costs are divided by this before they become confidences.
 	// The parts of a choir are not independent either.
-	confidenceTemperature = 2.5
+	confidenceTemperature = 3.5
 )
 
 // Reading is the written form of performed pitches.

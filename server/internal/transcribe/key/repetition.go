@@ -11,7 +11,7 @@ const (
 	matchWeightFactor = 4
 	maxMatchWeight    = 16
 	// Earlier passages predict at most maxRepetitionShare of a note, and half of that at halfShareWeight.
-	maxRepetitionShare = 0.7
+	maxRepetitionShare = 0.5
 	halfShareWeight    = 6
 )
 

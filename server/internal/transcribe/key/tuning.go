@@ -7,10 +7,10 @@ const (
 	// noteErrorSemitones affects one note only.
 	noteErrorSemitones = 0.15
 	// shortNoteErrorSemitoneSec, divided by the note's duration, adds to that error.
-	shortNoteErrorSemitoneSec = 0.04
+	shortNoteErrorSemitoneSec = 0.06
 	// A misjudged interval displaces the next few notes too, and a wide interval more so.
 	intervalErrorSemitones = 0.12
-	intervalErrorRatio     = 0.03
+	intervalErrorRatio     = 0.04
 	// driftSemitones moves doh for good, between two notes of a part.
 	driftSemitones = 0.08
 )

@@ -21,7 +21,8 @@ func (syllable syllable) endsWord() bool {
 var (
 	stanzaSeparator = regexp.MustCompile(`\n\s*\n`)
 	// A syllable has a letter or digit, and takes any punctuation that stands alone after it.
-	syllablePattern = regexp.MustCompile(`[^\s-]*[\pL\pN][^\s-]*(?:-|\s+[^\s\pL\pN-]+(?:\s|$))?`)
+	// The bounds keep it within the length that a sheet may store.
+	syllablePattern = regexp.MustCompile(`[^\s-]{0,9}[\pL\pN][^\s-]{0,60}(?:-|\s[^\s\pL\pN-]{1,9}(?:\s|$))?`)
 )
 
 func parseSyllables(text string) []syllable {

@@ -3,7 +3,6 @@ package lyrics
 import (
 	"math"
 	"slices"
-	"strings"
 
 	"dohray/server/internal/score"
 )
@@ -33,10 +32,10 @@ func (melody Melody) SetTimedWords(words []TimedWord) score.Score {
 		if sounds[index].Syllable != "" && index+1 < len(sounds) && getDistanceSec(index+1) <= maxWordDistanceSec {
 			index++
 		}
-		if getDistanceSec(index) > maxWordDistanceSec {
+		if sounds[index].Syllable != "" || getDistanceSec(index) > maxWordDistanceSec {
 			continue
 		}
-		sounds[index].Syllable = strings.TrimSpace(sounds[index].Syllable + " " + word.Text)
+		sounds[index].Syllable = word.Text
 		if index > 0 {
 			sounds[index-1].Slur = false
 		}

@@ -16,6 +16,7 @@ const (
 	maxRaggedSpreadSec = 0.25
 	raggedProbability  = 0.7
 	// A chord this soon after the previous one may end a scoop or a grace note.
+	// Within one syllable, the time is doubled.
 	maxOrnamentSec      = 0.1
 	ornamentProbability = 0.5
 
@@ -96,7 +97,7 @@ func weighChords(chords []*chord, eventCount int) {
 func markDoubtfulOnset(first, second *chord) {
 	second.SpuriousProbability = max(second.SpuriousProbability, second.members[0].FalseOnsetProbability)
 	distanceSec := second.TimeSec - first.TimeSec
-	if distanceSec < maxOrnamentSec {
+	if distanceSec < maxOrnamentSec*(1+second.members[0].MelismaProbability) {
 		second.SpuriousProbability = ornamentProbability
 	} else if distanceSec < maxRaggedSpreadSec && !slices.ContainsFunc(second.members, first.hasPartOf) {
 		if len(first.members) < len(second.members) {

@@ -12,7 +12,7 @@ const (
 	// A singer releases a note this early to breathe.
 	breathAllowanceSec = 0.3
 	// A shorter silence is never written as a rest.
-	minRestSec = 0.45
+	minRestSec = 0.6
 	// A free note that sounds this many times its written length carries a fermata.
 	minFermataRatio = 1.4
 )

@@ -8,13 +8,16 @@ import (
 // The evidence for a boundary between two segments is a sum of log odds: the network's own,
 // one for the step in pitch, and one against a note that is short for this recording.
 const (
-	// pitchStepWeight applies in full to a step of a semitone or more.
-	pitchStepWeight = 1.5
+	// pitchStepWeight grows from a step of minStepSemitones to its full value at a semitone.
+	pitchStepWeight  = 1.8
+	minStepSemitones = 0.2
 	// shortnessWeight multiplies the logarithm of the shorter segment's share of the usual minimum.
-	shortnessWeight = 3
-	// The usual minimum is shortNoteShare of the length that shortNoteQuantile of the clear notes have.
+	shortnessWeight = 2
+	// The usual minimum is the length at shortNoteQuantile of the clear notes, less shortNoteMargin
+	// frames, times shortNoteShare. The margin lets a quick song keep its ornaments.
 	shortNoteQuantile = 0.3
-	shortNoteShare    = 0.7
+	shortNoteShare    = 0.85
+	shortNoteMargin   = 6
 	minClearOnset     = 0.5
 	// Segments this many frames apart, or fewer, can be one note.
 	maxGapFrameCount = 6
@@ -55,18 +58,20 @@ func measureShortNote(frames []frame, segments []segment) float64 {
 		lengths[len(lengths)-1] += segment.countFrames()
 	}
 	slices.Sort(lengths)
-	return shortNoteShare * float64(lengths[int(shortNoteQuantile*float64(len(lengths)))])
+	return shortNoteShare * float64(max(1, lengths[int(shortNoteQuantile*float64(len(lengths)))]-shortNoteMargin))
 }
 
 func assessBoundary(frames []frame, before, after segment, shortFrameCount float64) float64 {
 	if after.start-before.end > maxGapFrameCount {
 		return 1
 	}
-	onset := float64(frames[after.start].onset)
 	// An octave is no evidence, because a creaking voice jumps by octaves within a note.
 	stepSemitones := math.Abs(math.Remainder(after.midiPitch-before.midiPitch, 12))
+	stepShare := min(1, max(0, stepSemitones-minStepSemitones)/(1-minStepSemitones))
+	// Within one syllable, only a change of pitch makes a new note.
+	onset := float64(frames[after.start].onset) * (1 - float64(frames[after.start].melisma)*(1-stepShare))
 	shorterShare := float64(min(before.countFrames(), after.countFrames())) / shortFrameCount
-	logOdds := math.Log(onset/(1-onset)) + pitchStepWeight*min(1, stepSemitones) + shortnessWeight*math.Log(min(1, shorterShare))
+	logOdds := math.Log(onset/(1-onset)) + pitchStepWeight*stepShare + shortnessWeight*math.Log(min(1, shorterShare))
 	return 1 / (1 + math.Exp(-logOdds))
 }
 

@@ -14,6 +14,9 @@ const (
 	openingTempoErrorRatio = 0.12
 )
 
+// minStepSec keeps the tempo finite whatever the onsets are.
+const minStepSec = 0.01
+
 // clock is a Kalman filter over the performer's pulse: the time of the latest onset and the tempo.
 type clock struct {
 	timeSec, stepSec                       float64
@@ -58,7 +61,7 @@ func (clock clock) correct(onset *Onset) clock {
 	timeGain, stepGain := clock.timeVariance/variance, clock.covariance/variance
 
 	clock.timeSec += timeGain * deviation
-	clock.stepSec += stepGain * deviation
+	clock.stepSec = max(minStepSec, clock.stepSec+stepGain*deviation)
 	clock.stepVariance -= stepGain * clock.covariance
 	clock.covariance *= 1 - timeGain
 	clock.timeVariance *= 1 - timeGain
