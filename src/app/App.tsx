@@ -9,6 +9,7 @@ import { StorageFailureToast } from '../features/library/StorageFailureToast';
 import { PaywallSheet } from '../features/paywall/PaywallSheet';
 import { usePreference } from '../features/preferences/usePreference';
 import { i18n } from '../i18n/i18n';
+import { usePreloadScoreFonts } from '../notation/view/useSkiaRenderer';
 import type { Services } from '../services/services';
 import { ServicesContext } from '../services/ServicesContext';
 import { ToastProvider } from '../ui/Toast';
@@ -40,6 +41,7 @@ export function App({ services }: { services: Services }): ReactElement {
 /** Has its own error boundary, so that a screen's failure leaves sync running. */
 function Screens(): ReactElement {
   const [theme] = usePreference('theme');
+  usePreloadScoreFonts();
   return (
     <ThemedRoot preference={theme}>
       <CrashBoundary>

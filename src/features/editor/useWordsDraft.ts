@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
 import { useServices } from '../../services/ServicesContext';
+import { WORDS_DRAFT_KEY } from '../../sync/storage/libraryStorage';
 import type { WordsDraft } from './wordsDraft';
-
-export const WORDS_DRAFT_KEY = 'wordsDraft';
 
 interface StoredWordsDraft {
   sheetId: string;

@@ -12,7 +12,7 @@ import {
 } from '../library';
 import { loadSheet } from '../sheets/sheetDocuments';
 import { changeDeviceId } from '../sheets/sheetsSlice';
-import { SOLFA_DRAFT_KEY } from '../storage/libraryStorage';
+import { SOLFA_DRAFT_KEY, WORDS_DRAFT_KEY } from '../storage/libraryStorage';
 import { flushLibrary } from '../storage/persistence';
 import { getDraftPath } from '../transcriptions/draft';
 import { forgetClosedJobs } from '../transcriptions/transcriptionsSlice';
@@ -46,6 +46,7 @@ function eraseLibrary(library: Library): AppThunk<Promise<void>> {
     }
     await files.deletePath(files.cacheDirectory);
     await storage.removeItem(SOLFA_DRAFT_KEY);
+    await storage.removeItem(WORDS_DRAFT_KEY);
     await libraryStorage.deleteLibrary(library);
   };
 }

@@ -10,8 +10,9 @@ type Owner = Pick<Library, 'account'>;
 
 const OWNER_KEY = 'owner';
 
-/** The unsaved text of Write solfa. It is erased with the library. */
+/** The unsaved texts of Write solfa and Words. They are erased with the library. */
 export const SOLFA_DRAFT_KEY = 'solfaDraft';
+export const WORDS_DRAFT_KEY = 'wordsDraft';
 
 /** The index is stored by the first digit of the sheet id, so an edit rewrites a sixteenth of it. */
 const SHARD_NAMES = [...'0123456789abcdef'];

@@ -12,6 +12,12 @@ function importParts(body, choices) {
   );
 }
 
+function listTopSyllables(body) {
+  return importAbc(body).score.parts[0].notes.flatMap(
+    note => note.syllable ?? [],
+  );
+}
+
 describe('parts', () => {
   test.each([
     ['an open score', 'V:1\nG2 A2\nV:2\nE2 F2\nV:3\nC2 C2\nV:4\nC,2 F,2'],
@@ -169,13 +175,13 @@ describe('words', () => {
 
   test('stay in the top part where a lower voice has a chord', () => {
     const body = '%%score (1 2)\nV:1\nc E c2\nw: a b c\nV:2\nx [GA] x2';
-    expect(importParts(body).S).toMatch(/=a .*=b .*=c/);
+    expect(listTopSyllables(body)).toEqual(['a', 'b', 'c']);
   });
 
   test("are not copied onto a descant's own melisma", () => {
     const body =
       'V:1\n(cdcd|cdcd|c4)\nw: Ah\nV:2\nEEEE|EEEE|E4\nw: a b c d e f g h i';
-    expect(importParts(body).S.match(/=\w+/g)).toEqual(['=Ah']);
+    expect(listTopSyllables(body)).toEqual(['Ah']);
   });
 
   test('are not repeated as a stanza below the music', () => {
