@@ -51,6 +51,10 @@ test('derives a missing metre from the syllables', () => {
   expect(readScore({ metre: '' }).hymns[0].metre).toBe('8');
 });
 
+test('does not count the syllables of an irregular metre', () => {
+  expect(readScore({ metre: 'Peculiar' }).hymns[0].metre).toBe('Irregular');
+});
+
 test('rejoins a bar that is split at a line end', () => {
   const [hymn] = readScore({ music: 'C D E F | G A B | c |]' }).hymns;
 

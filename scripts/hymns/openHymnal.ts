@@ -2,6 +2,7 @@
 import path from 'node:path';
 import { formatMetre, parseMetre } from '../../src/features/hymns/metre';
 import { foldSearchText } from '../../src/i18n/foldSearchText';
+import type { Verse } from '../../src/music/lyrics/verseSyntax';
 import { getVerseTexts, readVerses } from '../../src/music/lyrics/verseText';
 import type { Hymn, TitledScore } from '../../src/music/sheet';
 import { listFiles } from './collections';
@@ -40,6 +41,20 @@ function normaliseTitle(score: TitledScore): string {
   return title[0].toUpperCase() + title.slice(1);
 }
 
+/** A metre that is stated only in words, such as "Peculiar", has no counts to print. */
+function chooseMetre(
+  statedMetre: string,
+  statedCounts: number[],
+  firstVerse: Verse,
+): string {
+  if (statedCounts.length > 0) {
+    return formatMetre(statedCounts);
+  }
+  return /^[a-z]+$/i.test(statedMetre)
+    ? 'Irregular'
+    : formatMetre(firstVerse.map(line => line.length));
+}
+
 function convertFile(file: SourceFile, index: number): Hymn {
   const [statedMetre = ''] = readFields(file, '%OHMETRICAL');
   const statedCounts = parseMetre(statedMetre.replace(/[a-z]+/gi, ' '));
@@ -60,11 +75,7 @@ function convertFile(file: SourceFile, index: number): Hymn {
       ...score,
       title: normaliseTitle(score),
       tune: tune.replaceAll('`', '’'),
-      metre: formatMetre(
-        statedCounts.length > 0
-          ? statedCounts
-          : firstVerse.map(line => line.length),
-      ),
+      metre: chooseMetre(statedMetre, statedCounts, firstVerse),
       credits: credits.map(line =>
         line.replace(/^copyright/, 'Copyright').replaceAll('`', '’'),
       ),

@@ -4,8 +4,8 @@ const VERSE_LABEL_PATTERN =
   /^(?:[[(]?(?:verse|stanza|v)\.?\s*([1-9]\d?)[.:)\]]*|[[(]?([1-9]\d?)(?:\]?$|[.:)]))\s*/i;
 const REFRAIN_LABEL_PATTERN =
   /^(?:\[(?:chorus|refrain) ?\d?\]:?$|\(?(?:chorus|refrain|ref|cho) ?\d?(?:[.:)]+\s*|$))/i;
-/** "Verse" without a number only divides the text. */
-const UNNUMBERED_LABEL_PATTERN = /^[[(]?(?:verse|stanza)[.:)\]]*$/i;
+/** "Verse" without a number, or a hymn number, only divides the text. */
+const SEPARATOR_LINE_PATTERN = /^[[(]?(?:verse|stanza|\d{3,})[.:)\]]*$/i;
 
 export interface StanzaLabel {
   /** Zero-based. Undefined for a refrain. */
@@ -36,7 +36,7 @@ export function readStanzaLabel(line: string): StanzaLabel | undefined {
 export function readStanzas(text: string): Stanza[] {
   const stanzas: Stanza[] = [{ text: '', isRefrain: false }];
   for (const rawLine of text.split('\n')) {
-    const line = rawLine.trim().replace(UNNUMBERED_LABEL_PATTERN, '');
+    const line = rawLine.trim().replace(SEPARATOR_LINE_PATTERN, '');
     const label = readStanzaLabel(line);
     if (label || line === '') {
       stanzas.push({
