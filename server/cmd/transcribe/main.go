@@ -9,6 +9,7 @@ import (
 	"io"
 	"os"
 	"path/filepath"
+	"runtime/debug"
 	"strings"
 
 	"dohray/server/internal/hymn"
@@ -30,7 +31,13 @@ type hymnMatch struct {
 	Similarity float64 `json:"similarity"`
 }
 
+// The command collects garbage only near this limit, which a solo does not reach.
+const memoryLimitBytes = 80 << 20
+
 func main() {
+	debug.SetGCPercent(-1)
+	debug.SetMemoryLimit(memoryLimitBytes)
+
 	var options transcribe.Options
 	flag.BoolVar(&options.SeparateParts, "separate-parts", false, "write soprano, alto, tenor and bass instead of the melody")
 	flag.StringVar(&options.Words, "words", "", "hyphenated words to set under the melody")

@@ -30,15 +30,17 @@ var (
 
 // Decode returns a window of an audio or video file as mono samples at SampleRate.
 func Decode(ctx context.Context, path string, window Window) ([]float32, error) {
+	// The size limit holds even when the timestamps of the file are false.
+	maxByteCount := int(window.durationSec()*SampleRate) * bytesPerSample
 	var pcm bytes.Buffer
-	pcm.Grow(int(window.durationSec()+1) * SampleRate * bytesPerSample)
+	pcm.Grow(maxByteCount + bytes.MinRead)
 	arguments := append(buildInputArguments(path, window),
-		"-ar", strconv.Itoa(SampleRate), "-f", "s16le", "-flush_packets", "0", "pipe:1")
+		"-ar", strconv.Itoa(SampleRate), "-f", "s16le", "-fs", strconv.Itoa(maxByteCount), "-flush_packets", "0", "pipe:1")
 	if err := runFFmpeg(ctx, arguments, nil, &pcm); err != nil {
 		return nil, classifyDecodeError(err)
 	}
 
-	samples := convertPCM(pcm.Bytes())
+	samples := convertPCM(pcm.Next(maxByteCount))
 	if 20*math.Log10(float64(f32.MaxAbs(samples))) < silencePeakDBFS {
 		return nil, ErrSilent
 	}

@@ -81,12 +81,11 @@ var onsetWeightByLevel = [...]float64{barLevel: 2, beatLevel: 1, eighthLevel: 0.
 const (
 	typicalLengthSteps  = 9
 	lengthSpreadOctaves = 1.3
-	// syncopationWeight applies for each beat that an off-beat note is held across.
-	syncopationWeight = 0.3
 )
 
 // computeGenericWeights weighs each length from a position without reference to any repertoire.
-func (metre metre) computeGenericWeights(position int) []float64 {
+// syncopationWeight applies for each beat that an off-beat note is held across.
+func (metre metre) computeGenericWeights(position int, syncopationWeight float64) []float64 {
 	weights := make([]float64, maxLengthSteps+1)
 	for length := range weights {
 		if metre.isWritable(position, length) {

@@ -9,15 +9,16 @@ import (
 const (
 	// The beam narrows after the opening onsets, by which tempo and bar line have settled.
 	openingBeamWidth = 60
-	laterBeamWidth   = 24
+	laterBeamWidth   = 16
 	wideBeamCount    = 40
 	beamCostMargin   = 11
 	// Hypotheses merge when their tempos agree within about this ratio.
 	tempoMergeRatio = 0.1
-	// No written length is performed in less than this share of its time.
-	minPerformedRatio = 0.4
+	// Neither the written nor the performed length is under this share of the other,
+	// except that a quarter note or more can be held indefinitely.
+	minPerformedRatio = 0.45
 	// spuriousOnsetCost stands in for the costs of length and timing that a skipped onset avoids.
-	spuriousOnsetCost = 1
+	spuriousOnsetCost = 1.5
 
 	// Tempos count quarter notes per minute.
 	minTempoBPM        = 40
@@ -101,14 +102,24 @@ func (search *search) extend(parent *hypothesis, interval *interval) {
 	precedents := findPrecedents(parent, search.style.metre)
 	performedSteps := (interval.end.TimeSec - current.clock.timeSec) / current.clock.stepSec
 
-	for rank, choice := range search.style.choices[current.position][min(current.length, maxContextLengthSteps)] {
-		if rank > 0 && performedSteps < minPerformedRatio*float64(choice.steps) {
-			break
-		}
+	choices := search.style.choices[current.position][min(current.length, maxContextLengthSteps)]
+	for _, choice := range selectPlausibleChoices(choices, performedSteps) {
 		child := hypothesis{State: *current, Parent: parent}
 		child.Cost = baseCost + precedents.computeCost(choice) + child.State.advance(interval, choice.steps, search.style.metre)
 		search.beam.Add(tempoClass<<16|child.State.position<<8|choice.steps, child)
 	}
+}
+
+// selectPlausibleChoices trims both ends of choices, which are sorted by length, and leaves at least one.
+func selectPlausibleChoices(choices []lengthChoice, performedSteps float64) []lengthChoice {
+	for len(choices) > 1 && float64(choices[0].steps) < min(quarterSteps, minPerformedRatio*performedSteps) {
+		choices = choices[1:]
+	}
+	count := 1
+	for count < len(choices) && minPerformedRatio*float64(choices[count].steps) <= performedSteps {
+		count++
+	}
+	return choices[:count]
 }
 
 // advance moves the state over the interval, which is written with length steps, and returns

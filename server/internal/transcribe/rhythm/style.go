@@ -14,9 +14,6 @@ import (
 var countsJSON []byte
 
 const (
-	// The share of lengths that follow computeGenericWeights instead of the hymns.
-	hymnGenericShare   = 0.12
-	chorusGenericShare = 0.6
 	// Previous lengths from this one up share one context.
 	maxContextLengthSteps = 3 * quarterSteps
 	// Each distribution falls back on a less specific one, which counts as this many occurrences.
@@ -25,13 +22,16 @@ const (
 	edgeWeight     = 10
 )
 
-// The probability of each style. Compound time is held under its share of the hymns,
-// because its finer beat also fits uneven singing in simple time.
-const (
-	quadrupleProbability = 0.6
-	tripleProbability    = 0.27
-	compoundProbability  = 0.01
-	chorusProbability    = 0.12
+// idiom says how far a style departs from the hymns.
+type idiom struct {
+	// genericShare of the lengths follow computeGenericWeights instead of the counts.
+	genericShare      float64
+	syncopationWeight float64
+}
+
+var (
+	hymnIdiom   = idiom{genericShare: 0.12, syncopationWeight: 0.3}
+	chorusIdiom = idiom{genericShare: 0.6, syncopationWeight: 0.9}
 )
 
 // style is a metre with the costs of its rhythms.
@@ -50,25 +50,25 @@ type lengthChoice struct {
 	probability float64
 }
 
-// getStyles returns the hymn-like style of each metre, and a chorus style, which admits
-// more syncopation and triplets.
+// getStyles gives compound time less than its share of the hymns, because its finer beat
+// also fits uneven singing in simple time.
 var getStyles = sync.OnceValue(func() []*style {
 	counts := prior.MustParseCounts(countsJSON)
 	return []*style{
-		createStyle(quadruple, counts, quadrupleProbability, hymnGenericShare),
-		createStyle(triple, counts, tripleProbability, hymnGenericShare),
-		createStyle(compound, counts, compoundProbability, hymnGenericShare),
-		createStyle(quadruple, counts, chorusProbability, chorusGenericShare),
+		createStyle(quadruple, hymnIdiom, counts, 0.6),
+		createStyle(triple, hymnIdiom, counts, 0.27),
+		createStyle(compound, hymnIdiom, counts, 0.01),
+		createStyle(quadruple, chorusIdiom, counts, 0.12),
 	}
 })
 
-func createStyle(metre metre, counts prior.Counts, probability, genericShare float64) *style {
+func createStyle(metre metre, idiom idiom, counts prior.Counts, probability float64) *style {
 	choices := make([][maxContextLengthSteps + 1][]lengthChoice, metre.barSteps)
 	onsetWeights := make([]float64, metre.barSteps)
 	for position := range choices {
 		if level := metre.getLevel(position); level != offGrid {
 			onsetWeights[position] = onsetWeightByLevel[level] * onsetWeightByLevel[level]
-			choices[position] = estimateChoices(metre, counts, position, genericShare)
+			choices[position] = estimateChoices(metre, idiom, counts, position)
 		}
 	}
 	return &style{
@@ -80,14 +80,14 @@ func createStyle(metre metre, counts prior.Counts, probability, genericShare flo
 	}
 }
 
-func estimateChoices(metre metre, counts prior.Counts, position int, genericShare float64) (choices [maxContextLengthSteps + 1][]lengthChoice) {
-	generic := prior.Normalise(metre.computeGenericWeights(position))
+func estimateChoices(metre metre, idiom idiom, counts prior.Counts, position int) (choices [maxContextLengthSteps + 1][]lengthChoice) {
+	generic := prior.Normalise(metre.computeGenericWeights(position, idiom.syncopationWeight))
 	atPosition := counts.Estimate(formatPositionContext(metre, position), generic, genericWeight)
-	fallback := listChoices(prior.Blend(atPosition, generic, genericShare))
+	fallback := listChoices(prior.Blend(atPosition, generic, idiom.genericShare))
 	for previousLength := range choices {
 		choices[previousLength] = fallback
 		if context := formatLengthContext(metre, position, previousLength); counts[context] != nil {
-			choices[previousLength] = listChoices(prior.Blend(counts.Estimate(context, atPosition, positionWeight), generic, genericShare))
+			choices[previousLength] = listChoices(prior.Blend(counts.Estimate(context, atPosition, positionWeight), generic, idiom.genericShare))
 		}
 	}
 	return choices
