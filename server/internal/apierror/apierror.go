@@ -9,7 +9,7 @@ import (
 // Code is a value of the ErrorCode schema.
 type Code string
 
-// The codes. docs/api.md explains each one.
+// The codes. docs/api.md gives the status of each.
 const (
 	InvalidRequest  Code = "invalid_request"
 	RequestTooLarge Code = "request_too_large"

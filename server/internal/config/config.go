@@ -78,7 +78,7 @@ type OAuth struct {
 	ClientSecret string `env:"CLIENT_SECRET"`
 }
 
-// AppleKey is a signing key issued by Apple. PEM enables the service that uses it.
+// AppleKey is a signing key issued by Apple.
 type AppleKey struct {
 	// IssuerID is the team id, or the issuer id of an App Store Connect key.
 	IssuerID string `env:"ISSUER_ID"`

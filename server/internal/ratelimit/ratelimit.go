@@ -45,7 +45,7 @@ func (l *Limiter) CountRequest(ctx context.Context, rule Rule, subject string) e
 	return nil
 }
 
-// RefundRequest undoes CountRequest for a request that the server failed to serve.
+// RefundRequest gives back the cost of a request that the server failed to serve.
 func (l *Limiter) RefundRequest(ctx context.Context, rule Rule, subject string) error {
 	_, err := l.addCost(ctx, rule, subject, -1)
 	return err

@@ -7,16 +7,16 @@ import (
 	"dohray/server/internal/score"
 )
 
+const maxTotalBeats = 100_000
+
 // ValidateScore checks the rules of the score model that its schema cannot state,
 // so that no reader receives a score that it cannot lay out.
 func ValidateScore(music score.Score) error {
 	if len(music.Bars) == 0 || len(music.Parts) == 0 {
 		return apierror.New(apierror.InvalidRequest, "a score needs at least one bar and one part")
 	}
-	for index, bar := range music.Bars {
-		if expected := min(music.Bars[0].Number, 1) + index; bar.Number != expected {
-			return apierror.New(apierror.InvalidRequest, "bars[%d] has number %d, expected %d", index, bar.Number, expected)
-		}
+	if err := validateBars(music.Bars); err != nil {
+		return err
 	}
 	if names := listPartNames(music); !arePartNamesValid(names) {
 		return apierror.New(apierror.InvalidRequest, "parts %v are neither one melody nor some of S, A, T and B in order", names)
@@ -25,6 +25,20 @@ func ValidateScore(music score.Score) error {
 		if err := validatePart(part, music.Bars); err != nil {
 			return err
 		}
+	}
+	return nil
+}
+
+func validateBars(bars []score.Bar) error {
+	totalBeats := 0.0
+	for index, bar := range bars {
+		if expected := min(bars[0].Number, 1) + index; bar.Number != expected {
+			return apierror.New(apierror.InvalidRequest, "bars[%d] has number %d, expected %d", index, bar.Number, expected)
+		}
+		totalBeats += bar.DurationBeats
+	}
+	if totalBeats > maxTotalBeats {
+		return apierror.New(apierror.InvalidRequest, "the bars last %.0f quarter notes, expected at most %d", totalBeats, maxTotalBeats)
 	}
 	return nil
 }
