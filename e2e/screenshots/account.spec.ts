@@ -55,7 +55,7 @@ test('a singer’s account', async ({ page, captureScreen }) => {
   await page.getByText('as we last saw it').scrollIntoViewIfNeeded();
   await captureScreen('account-pro-offline');
 
-  await page.getByRole('radio', { name: 'Hymn book' }).scrollIntoViewIfNeeded();
+  await page.getByRole('radio', { name: 'Hymnbook' }).scrollIntoViewIfNeeded();
   await captureScreen('account-settings');
 
   await pressButton(page, 'Delete account and data');

@@ -8,7 +8,7 @@ export interface AudioGraph {
   createPeriodicWave(real: Float32Array, imag: Float32Array): object;
 }
 
-export interface GraphParam {
+interface GraphParam {
   value: number;
   setValueAtTime(value: number, time: number): void;
   linearRampToValueAtTime(value: number, time: number): void;
@@ -35,7 +35,7 @@ export interface DecodedAudio {
   readonly duration: number;
 }
 
-export interface BufferGraphNode extends GraphNode {
+interface BufferGraphNode extends GraphNode {
   buffer: DecodedAudio | null;
   start(time: number, offsetSec: number): void;
   stop(time: number): void;

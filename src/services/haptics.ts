@@ -1,4 +1,4 @@
-export type HapticEffect =
+type HapticEffect =
   | 'selection'
   | 'impactMedium'
   | 'notificationSuccess'

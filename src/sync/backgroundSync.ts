@@ -1,5 +1,4 @@
 import { createAction, isAnyOf, type UnknownAction } from '@reduxjs/toolkit';
-import { selectIsSignedIn } from '../api/credentialsSlice';
 import { api, type ServerEvent } from '../api/endpoints.generated';
 import { readEventStream } from '../api/eventStream';
 import type { AppThunk, DataState } from './dataStore';
@@ -12,6 +11,7 @@ import {
 import { refreshAccount, renewSession } from './session/sessionActions';
 import { queueDeletion, queueEdit } from './sheets/sheetsSlice';
 import { syncSheets } from './sheets/syncSheets';
+import { selectIsConnected } from './statusSlice';
 import { receiveJob, refreshJobs } from './transcriptions/jobActions';
 import { sendQueuedDrafts } from './transcriptions/sendQueuedDrafts';
 import { queueDraft } from './transcriptions/transcriptionsSlice';
@@ -25,18 +25,14 @@ const requestSheets = createAction('sync/requestSheets');
 const requestAccount = createAction('sync/requestAccount');
 const reportStartup = createAction('sync/reportStartup');
 
-function selectCanSync(state: DataState): boolean {
-  return selectIsSignedIn(state) && state.status.isOnline;
-}
-
 /** Identifies the connection that should be open, or is null when none should. */
 function selectStreamKey(state: DataState): number | null {
-  return selectCanSync(state) && state.status.isForeground
+  return selectIsConnected(state) && state.status.isForeground
     ? state.credentials.sessionNumber
     : null;
 }
 
-/** Runs `task` after each trigger. A task that is skipped offline runs on the next refresh. */
+/** Runs `task` after each trigger. A task that is skipped offline runs at its next trigger. */
 function scheduleTask(
   isTrigger: (action: UnknownAction) => boolean,
   task: AppThunk<Promise<unknown>>,
@@ -44,7 +40,7 @@ function scheduleTask(
   const runIfConnected: AppThunk<Promise<unknown>> = async (
     dispatch,
     getState,
-  ) => selectCanSync(getState()) && dispatch(task);
+  ) => selectIsConnected(getState()) && dispatch(task);
   return dispatch => {
     dispatch(
       addDataListener({

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import { changeSession } from '../api/credentialsSlice';
+import { changeSession, selectIsSignedIn } from '../api/credentialsSlice';
 import type { AppErrorCode } from '../api/errors';
+import type { DataState } from './dataStore';
 
 export interface Status {
   isOnline: boolean;
@@ -41,3 +42,8 @@ export const statusSlice = createSlice({
 
 export const { changeStatus } = statusSlice.actions;
 export const { selectIsOnline } = statusSlice.selectors;
+
+/** Holds when a request that needs a session is worth sending. */
+export function selectIsConnected(state: DataState): boolean {
+  return selectIsSignedIn(state) && selectIsOnline(state);
+}

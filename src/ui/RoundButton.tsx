@@ -13,7 +13,6 @@ interface RoundButtonProps {
   /** Uses the accent colour, as the record button does. */
   isAccented?: boolean;
   isFilled?: boolean;
-  disabled?: boolean;
   onPress: () => void;
 }
 
@@ -24,14 +23,14 @@ export function RoundButton({
   size = 60,
   isAccented = false,
   isFilled = true,
-  ...touchableProps
+  onPress,
 }: RoundButtonProps): ReactElement {
   const { colors } = useTheme();
   const backgroundColor = isAccented ? colors.primary : colors.textPrimary;
   return (
     <Touchable
-      {...touchableProps}
       aria-label={label}
+      onPress={onPress}
       style={[styles.button, { width: size, height: size, backgroundColor }]}
     >
       <Icon

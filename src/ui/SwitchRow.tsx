@@ -13,7 +13,7 @@ const THUMB_SIZE = 25;
 const THUMB_TRAVEL = 20;
 
 interface SwitchRowProps
-  extends Pick<ListRowProps, 'title' | 'subtitle' | 'leading' | 'disabled'> {
+  extends Pick<ListRowProps, 'title' | 'subtitle' | 'disabled'> {
   value: boolean;
   onChange: (value: boolean) => void;
 }

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-export interface Breakpoints {
+interface Breakpoints {
   /** A small phone, or large text: stack what would otherwise be a row. */
   isNarrow: boolean;
   /** A tablet or a phone in landscape: two columns fit. */

@@ -9,12 +9,12 @@ import type { Account } from '../../api/endpoints.generated';
 import { useSession } from '../../sync/session/useSession';
 import { Button } from '../../ui/Button';
 import { Card, Divider } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
 import { CheckoutNotice } from '../paywall/CheckoutNotice';
 import { paywallSlice } from '../paywall/paywallSlice';
 import { selectUndeliveredReceipts } from '../paywall/receiptsSlice';
@@ -31,12 +31,10 @@ function GuestCard(): ReactElement {
   const navigation = useNavigation();
   return (
     <Card>
-      <Text role="heading" variant="display" maxFontScale={1.4}>
-        {t('account.guest.title')}
-      </Text>
-      <Text color="textSecondary" maxFontScale={1.5}>
-        {t('account.guest.message')}
-      </Text>
+      <CardHeading
+        title={t('account.guest.title')}
+        message={t('account.guest.message')}
+      />
       <Button
         label={t('auth.signIn')}
         onPress={() => navigation.navigate('SignIn')}

@@ -1,4 +1,4 @@
-import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useFocusEffect } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useCallback, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -8,11 +8,11 @@ import { selectIsOnline } from '../../sync/statusSlice';
 import { useAppSelector } from '../../sync/storeHooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ExpiredSessionBanner } from '../auth/ExpiredSessionBanner';
 
 /** Refreshes the account whenever the tab is focused, and says why if it cannot. */
 export function AccountStatus(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isSignedIn, isExpired } = useSession();
   const isOnline = useAppSelector(selectIsOnline);
   const [fetchAccount, { isError }] = useGetAccountMutation();
@@ -27,15 +27,7 @@ export function AccountStatus(): ReactElement | null {
   );
 
   if (isExpired) {
-    return (
-      <Banner message={t('account.status.expired')}>
-        <Button
-          isCompact
-          label={t('auth.signIn')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
-      </Banner>
-    );
+    return <ExpiredSessionBanner />;
   }
   if (!isOnline) {
     return <Banner icon={CloudOff} message={t('account.status.offline')} />;

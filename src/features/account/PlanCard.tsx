@@ -8,6 +8,7 @@ import { View } from 'react-native';
 import type { Account } from '../../api/endpoints.generated';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { CardLabel } from '../../ui/CardLabel';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SegmentMeter } from '../../ui/SegmentMeter';
@@ -52,9 +53,7 @@ export function PlanCard({ account }: { account: Account }): ReactElement {
     <Card>
       <View>
         <CardLabel label={t('account.plan.label')} />
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t(`account.plan.names.${plan}`)}
-        </Text>
+        <CardHeading title={t(`account.plan.names.${plan}`)} />
         {planExpiresAt !== undefined && (
           <Text variant="caption" color="textSecondary">
             {t('account.plan.paidUntil', {

@@ -6,9 +6,9 @@ import { getErrorCode, type AppErrorCode } from '../../api/errors';
 import { useSession } from '../../sync/session/useSession';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { SocialSignInButtons } from '../social-sign-in/SocialSignInButtons';
 
@@ -45,12 +45,14 @@ export function SignInScreen(): ReactElement {
       header={<Header title={t('auth.signIn')} onBack={navigation.goBack} />}
     >
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t(isReturning ? 'auth.email.expiredTitle' : 'auth.email.title')}
-        </Text>
-        <Text color="textSecondary">
-          {t(isReturning ? 'auth.email.expiredMessage' : 'auth.email.message')}
-        </Text>
+        <CardHeading
+          title={t(
+            isReturning ? 'auth.email.expiredTitle' : 'auth.email.title',
+          )}
+          message={t(
+            isReturning ? 'auth.email.expiredMessage' : 'auth.email.message',
+          )}
+        />
         <TextField
           label={t('auth.email.label')}
           placeholder={t('auth.email.placeholder')}

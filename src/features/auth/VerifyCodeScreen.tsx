@@ -21,6 +21,7 @@ import {
 import { useAppDispatch } from '../../sync/storeHooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -122,9 +123,7 @@ export function VerifyCodeScreen({
       header={<Header title={t('auth.signIn')} onBack={navigation.goBack} />}
     >
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t('auth.code.title')}
-        </Text>
+        <CardHeading title={t('auth.code.title')} />
         <View>
           <Text color="textSecondary">{t('auth.code.message')}</Text>
           <Text variant="bodyStrong">{email}</Text>

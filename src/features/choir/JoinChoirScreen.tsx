@@ -14,10 +14,11 @@ import { useAppDispatch } from '../../sync/storeHooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { Text, useTextStyle } from '../../ui/Text';
+import { useTextStyle } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { usePreference } from '../preferences/usePreference';
@@ -143,12 +144,10 @@ export function JoinChoirScreen({
       }
     >
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t(`choir.join.${textKey}.heading`)}
-        </Text>
-        <Text color="textSecondary" maxFontScale={1.5}>
-          {t(`choir.join.${textKey}.message`)}
-        </Text>
+        <CardHeading
+          title={t(`choir.join.${textKey}.heading`)}
+          message={t(`choir.join.${textKey}.message`)}
+        />
         {code !== undefined && <VoicesPicture />}
         <JoinForm key={code} initialText={code ? formatInviteCode(code) : ''} />
       </Card>

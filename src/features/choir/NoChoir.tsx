@@ -4,10 +4,10 @@ import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
 import { VoicesPicture } from './VoicesPicture';
 
@@ -17,12 +17,10 @@ export function NoChoir(): ReactElement {
   return (
     <Screen header={<Header title={t('common.tabs.Choir')} />}>
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t('choir.none.title')}
-        </Text>
-        <Text color="textSecondary" maxFontScale={1.5}>
-          {t('choir.none.message')}
-        </Text>
+        <CardHeading
+          title={t('choir.none.title')}
+          message={t('choir.none.message')}
+        />
         <VoicesPicture />
       </Card>
       <Card isPadded={false}>

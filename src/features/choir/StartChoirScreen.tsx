@@ -8,10 +8,10 @@ import { useSession } from '../../sync/session/useSession';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { CardLabel } from '../../ui/CardLabel';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
-import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
 import { MAX_NAME_LENGTH, normaliseName } from '../account/names';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
@@ -61,9 +61,7 @@ export function StartChoirScreen(): ReactElement {
       }
     >
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t('choir.start.heading')}
-        </Text>
+        <CardHeading title={t('choir.start.heading')} />
         <TextField
           label={t('choir.nameLabel')}
           placeholder={t('choir.start.placeholder')}

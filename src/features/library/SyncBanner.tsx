@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,12 +5,12 @@ import { useSession } from '../../sync/session/useSession';
 import { useAppSelector } from '../../sync/storeHooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
+import { ExpiredSessionBanner } from '../auth/ExpiredSessionBanner';
 import { useRefresh } from './useRefresh';
 
 /** Says why the library is not being saved or synced. Renders nothing while all is well. */
 export function SyncBanner(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { isSignedIn, isExpired } = useSession();
   const { isRefreshing, refreshLibrary } = useRefresh();
   const { isOnline, hasStorageFailed, syncErrorCode } = useAppSelector(
@@ -26,15 +25,7 @@ export function SyncBanner(): ReactElement | null {
     return <Banner isError message={t('library.status.storageFailed')} />;
   }
   if (isExpired) {
-    return (
-      <Banner message={t('library.status.expired')}>
-        <Button
-          isCompact
-          label={t('auth.signIn')}
-          onPress={() => navigation.navigate('SignIn')}
-        />
-      </Banner>
-    );
+    return <ExpiredSessionBanner />;
   }
   // Before the first sync of an empty library, the list itself shows the failure.
   if (!isSignedIn || !(hasSynced || hasChanges)) {

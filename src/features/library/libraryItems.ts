@@ -6,7 +6,7 @@ import type { SheetEntry } from '../../sync/sheets/sheetEntry';
 export const LIBRARY_FILTERS = ['all', 'mine', 'choir', 'hymns'] as const;
 export type LibraryFilter = (typeof LIBRARY_FILTERS)[number];
 
-export type SectionName = 'thisWeek' | 'earlier';
+type SectionName = 'thisWeek' | 'earlier';
 export type LibraryItem = SectionName | SheetEntry;
 
 export interface LibrarySearch {

@@ -3,7 +3,7 @@ import { syncSheets } from '../../sync/sheets/syncSheets';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { refreshJobs } from '../../sync/transcriptions/jobActions';
 
-export interface Refresh {
+interface Refresh {
   isRefreshing: boolean;
   refreshLibrary: () => Promise<void>;
 }

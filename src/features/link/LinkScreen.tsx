@@ -14,13 +14,14 @@ import { Badge } from '../../ui/Badge';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { CardLabel } from '../../ui/CardLabel';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { ForChoirSwitch } from '../new-sheet/ForChoirSwitch';
 import { extractLink } from './links';
 import { OtherSourcesBanner } from './OtherSourcesBanner';
 import { useLinkReader, type LinkProblem } from './useLinkReader';
@@ -133,12 +134,7 @@ export function LinkScreen(): ReactElement {
     >
       <ProblemBanner problem={reader.problem} />
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t('link.heading')}
-        </Text>
-        <Text color="textSecondary" maxFontScale={1.5}>
-          {t('link.message')}
-        </Text>
+        <CardHeading title={t('link.heading')} message={t('link.message')} />
         <TextField
           label={t('link.label')}
           placeholder={t('link.placeholder')}
@@ -158,14 +154,7 @@ export function LinkScreen(): ReactElement {
       </Card>
       {choir?.active && (
         <Card isPadded={false}>
-          <SwitchRow
-            title={t('newSheet.preview.forChoir')}
-            subtitle={t('newSheet.preview.forChoirMessage', {
-              choir: choir.name,
-            })}
-            value={forChoir}
-            onChange={setForChoir}
-          />
+          <ForChoirSwitch value={forChoir} onChange={setForChoir} />
         </Card>
       )}
       {reader.hosts && <SupportedSites hosts={reader.hosts} />}

@@ -13,7 +13,7 @@ import { extractLink, isLinkSupported } from './links';
 
 export type LinkProblem = AppErrorCode | 'not_a_link' | 'unsupported_host';
 
-export interface LinkReader {
+interface LinkReader {
   /** Undefined until the server has listed them. */
   hosts?: LinkHost[];
   isReading: boolean;

@@ -6,10 +6,10 @@ import type { DraftOptions } from '../../sync/transcriptions/draft';
 import { Card, Divider } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import { SwitchRow } from '../../ui/SwitchRow';
 import { TextField } from '../../ui/TextField';
 import { LanguageSheet, useLanguageName } from '../editor/LanguageSheet';
 import { ChoirPartsSwitch } from './ChoirPartsSwitch';
+import { ForChoirSwitch } from './ForChoirSwitch';
 
 const MAX_TITLE_LENGTH = 200;
 /** Half of the API's limit, which applies after hyphenation. */
@@ -93,12 +93,7 @@ export function DraftForm({ options, onChange }: DraftFormProps): ReactElement {
         {(choir?.active || options.forChoir) && (
           <>
             <Divider />
-            <SwitchRow
-              title={t('newSheet.preview.forChoir')}
-              subtitle={
-                choir &&
-                t('newSheet.preview.forChoirMessage', { choir: choir.name })
-              }
+            <ForChoirSwitch
               value={options.forChoir}
               onChange={forChoir => onChange({ forChoir })}
             />

@@ -12,11 +12,11 @@ import { useSession } from '../../sync/session/useSession';
 import { Badge } from '../../ui/Badge';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
 import { spacing } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
@@ -39,12 +39,10 @@ function RecordCard(): ReactElement {
   return (
     <Card style={styles.recordCard}>
       <View style={styles.texts}>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t('newSheet.heading')}
-        </Text>
-        <Text color="textSecondary" maxFontScale={1.5}>
-          {t('newSheet.message')}
-        </Text>
+        <CardHeading
+          title={t('newSheet.heading')}
+          message={t('newSheet.message')}
+        />
       </View>
       {!isShort && (
         <>

@@ -7,6 +7,7 @@ import { useSession } from '../../sync/session/useSession';
 import { Badge } from '../../ui/Badge';
 import { spacing } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
+import { hasSubscription } from '../paywall/offers';
 
 function getQuotaText(
   account: Account | null,
@@ -16,7 +17,7 @@ function getQuotaText(
   if (!account) {
     return t('newSheet.quota.guest');
   }
-  if (account.plan === 'pro' || account.plan === 'choir_director') {
+  if (hasSubscription(account)) {
     return t('newSheet.quota.pro');
   }
   if (account.allowances.recording.chargedFrom === 'credit') {

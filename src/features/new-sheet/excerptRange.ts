@@ -1,3 +1,4 @@
+import { clamp } from '../../music/arithmetic';
 import {
   MAX_EXCERPT_SEC,
   type DraftOptions,
@@ -9,10 +10,6 @@ export type ExcerptRange = Pick<
   DraftOptions,
   'excerptStartSec' | 'excerptEndSec'
 >;
-
-function clamp(value: number, minimum: number, maximum: number): number {
-  return Math.max(minimum, Math.min(value, maximum));
-}
 
 /** Moves the range, at the same length, so that it is centred on `centreSec`. */
 export function centreRange(
@@ -33,8 +30,9 @@ export function moveStart(
   offsetSec: number,
   durationSec: number,
 ): ExcerptRange {
+  const maxStartSec = Math.max(0, durationSec - MIN_EXCERPT_SEC);
   const excerptStartSec = Math.floor(
-    clamp(range.excerptStartSec + offsetSec, 0, durationSec - MIN_EXCERPT_SEC),
+    clamp(range.excerptStartSec + offsetSec, 0, maxStartSec),
   );
   const excerptEndSec = clamp(
     range.excerptEndSec,
@@ -50,8 +48,9 @@ export function moveEnd(
   offsetSec: number,
   durationSec: number,
 ): ExcerptRange {
+  const maxEndSec = Math.max(MIN_EXCERPT_SEC, durationSec);
   const excerptEndSec = Math.ceil(
-    clamp(range.excerptEndSec + offsetSec, MIN_EXCERPT_SEC, durationSec),
+    clamp(range.excerptEndSec + offsetSec, MIN_EXCERPT_SEC, maxEndSec),
   );
   const excerptStartSec = clamp(
     range.excerptStartSec,

@@ -1,7 +1,7 @@
 import { useEffect, useState } from 'react';
-import { selectIsSignedIn } from '../../api/credentialsSlice';
 import { useRegisterPushTokenMutation } from '../../api/endpoints.generated';
 import { useServices } from '../../services/ServicesContext';
+import { selectIsConnected } from '../../sync/statusSlice';
 import { useAppSelector } from '../../sync/storeHooks';
 
 /** Asks for permission when there is a transcription to wait for, and sends the server the device's token. */
@@ -9,9 +9,7 @@ export function usePushRegistration(): void {
   const { notices } = useServices();
   const [registerPushToken] = useRegisterPushTokenMutation();
   const [isPermitted, setIsPermitted] = useState(false);
-  const isConnected = useAppSelector(
-    state => selectIsSignedIn(state) && state.status.isOnline,
-  );
+  const isConnected = useAppSelector(selectIsConnected);
   const isTranscribing = useAppSelector(state =>
     Object.values(state.transcriptions.drafts).some(
       draft => draft.status !== 'editing',

@@ -5,12 +5,12 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 import { callApi } from '../../api/callApi';
-import { selectIsSignedIn } from '../../api/credentialsSlice';
 import { api } from '../../api/endpoints.generated';
 import { getErrorCode, type AppErrorCode } from '../../api/errors';
 import type { Billing, Receipt } from '../../services/billing';
 import type { DataContext, DataState } from '../../sync/dataStore';
 import { addDataListener, retryTask } from '../../sync/listeners';
+import { selectIsConnected } from '../../sync/statusSlice';
 import { readObject, writeObjects } from '../../sync/storage/jsonStorage';
 import {
   queueReceipt,
@@ -97,8 +97,7 @@ export function deliverReceipts(billing: Billing): PurchaseThunk {
 }
 
 function selectCanDeliver(state: DataState): boolean {
-  const { isOnline, isForeground } = state.status;
-  return selectIsSignedIn(state) && isOnline && isForeground;
+  return selectIsConnected(state) && state.status.isForeground;
 }
 
 /** Restores the stored receipts, and delivers them whenever the server may be reachable. */

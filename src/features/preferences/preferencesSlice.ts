@@ -2,6 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { PartName } from '../../music/score';
 import type { SolfaNaming } from '../../music/solfa/naming';
 import type { Storage } from '../../services/storage';
+import { readObject, writeObjects } from '../../sync/storage/jsonStorage';
 
 const STORAGE_KEY = 'preferences';
 
@@ -46,12 +47,12 @@ export const { changePreferences } = preferencesSlice.actions;
 export async function loadPreferences(
   storage: Storage,
 ): Promise<Partial<Preferences>> {
-  return JSON.parse((await storage.getItem(STORAGE_KEY)) ?? '{}');
+  return (await readObject<Preferences>(storage, STORAGE_KEY)) ?? {};
 }
 
 export function savePreferences(
   storage: Storage,
   preferences: Preferences,
 ): Promise<void> {
-  return storage.setItem(STORAGE_KEY, JSON.stringify(preferences));
+  return writeObjects(storage, { [STORAGE_KEY]: preferences });
 }

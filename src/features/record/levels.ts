@@ -3,7 +3,7 @@ const METER_RANGE_DB = 60;
 const QUIET_DBFS = -36;
 const LOUD_DBFS = -1;
 
-export type LevelVerdict = 'quiet' | 'good' | 'loud';
+type LevelVerdict = 'quiet' | 'good' | 'loud';
 
 function convertDbfsToLevel(dbfs: number): number {
   return Math.max(0, 1 + dbfs / METER_RANGE_DB);

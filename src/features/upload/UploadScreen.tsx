@@ -8,11 +8,11 @@ import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { Banner } from '../../ui/Banner';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { LoadingState } from '../../ui/StateView';
-import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
 import { useBreakpoints } from '../../ui/useBreakpoints';
 import { getIllustrationHeights, Waveform } from '../../ui/Waveform';
@@ -88,12 +88,10 @@ export function UploadScreen(): ReactElement {
         />
       )}
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t('upload.heading')}
-        </Text>
-        <Text color="textSecondary" maxFontScale={1.5}>
-          {t('upload.message')}
-        </Text>
+        <CardHeading
+          title={t('upload.heading')}
+          message={t('upload.message')}
+        />
         {!isShort && (
           <Waveform
             height={66}

@@ -5,7 +5,6 @@ export const account = {
       'Sign in for three free songs a week, your choir’s music, and your sheets on any phone.',
   },
   status: {
-    expired: 'You’ve been signed out. Your sheets are still on this phone.',
     offline: 'You’re offline. This is your account as we last saw it.',
     unreachable: 'We can’t reach Dohray, so this may be out of date.',
   },
@@ -49,7 +48,7 @@ export const account = {
   naming: {
     label: 'Solfa names',
     standard: {
-      name: 'Hymn book',
+      name: 'Hymnbook',
       message: 'With ra and lo on the way down',
     },
     asSpelled: {

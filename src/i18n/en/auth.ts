@@ -17,6 +17,7 @@ export const auth = {
     continueAsGuest: 'Continue without an account',
   },
   signIn: 'Sign in',
+  expired: 'You’ve been signed out. Your sheets are still on this phone.',
   email: {
     title: 'Three free songs a week',
     message:

@@ -44,7 +44,7 @@ export const errors = {
 
   sheet_read_only:
     'This sheet is read-only. Copy it to your library to change it.',
-  sheet_deleted: 'This sheet was deleted on another device.',
+  sheet_deleted: 'This sheet was deleted on another phone.',
   harmony_failed: 'We couldn’t find a harmony for this tune.',
 
   invite_code_invalid:

@@ -55,8 +55,6 @@ export const library = {
     offlineWithChanges:
       'You’re offline. Your changes are saved and will be sent later.',
     syncFailed: 'We couldn’t sync just now. Everything is saved on this phone.',
-    expired:
-      'Sign in again to keep your sheets in sync. Nothing has been lost.',
     storageFailed:
       'Your latest changes aren’t saved yet. Free some space on this phone.',
   },

@@ -1,6 +1,6 @@
 export const notices = {
   channelName: 'Finished sheets',
   done: '“{{title}}” is ready',
-  failed: 'We couldn’t write down “{{title}}”',
+  failed: 'We couldn’t transcribe “{{title}}”',
   open: 'Open',
 } as const;

@@ -19,7 +19,7 @@ import { createNativeSocialSignIn } from './socialSignIn';
 import { createNativeStorage } from './storage';
 import { createNativeTokenStore } from './tokenStore';
 
-export interface NativeSettings {
+interface NativeSettings {
   apiUrl: string;
   /** Crash reports are off without it. */
   sentryDsn?: string;

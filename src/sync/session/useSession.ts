@@ -2,7 +2,7 @@ import { selectIsSignedIn } from '../../api/credentialsSlice';
 import type { Account } from '../../api/endpoints.generated';
 import { useAppSelector } from '../storeHooks';
 
-export interface SessionState {
+interface SessionState {
   isSignedIn: boolean;
   /** The server has refused the token. The account and its library are still on the device. */
   isExpired: boolean;

@@ -73,19 +73,6 @@ export function saveSheet(edited: Sheet): AppThunk {
   };
 }
 
-/** On a read-only sheet, the server keeps the transposition for this user alone. */
-export function transposeSheet(
-  sheetId: string,
-  transposeSemitones: number,
-): AppThunk {
-  return (dispatch, getState) => {
-    const sheet = selectDocument(getState(), sheetId);
-    if (sheet) {
-      dispatch(saveSheet({ ...sheet, transposeSemitones }));
-    }
-  };
-}
-
 export function deleteSheet(sheetId: string): AppThunk {
   return (dispatch, getState) => {
     dispatch(

@@ -13,7 +13,7 @@ import { formatOpeningSolfa } from '../../music/solfa/openingSolfa';
 type OpeningSolfa = { standard: string } & Partial<Record<SolfaNaming, string>>;
 
 /** The part of an index entry that follows from the sheet's content. */
-export interface SheetDescription
+interface SheetDescription
   extends Pick<Sheet, 'id' | 'title' | 'source' | 'updatedAt'> {
   searchText: string;
   /** The opening key, after transposition. */
@@ -23,7 +23,7 @@ export interface SheetDescription
 }
 
 /** The part of an index entry that the server decides. */
-export interface SheetAccess
+interface SheetAccess
   extends Pick<Sheet, 'formatVersion' | 'ownerId' | 'choirId' | 'readOnly'> {
   /** The latest revision on the server, or 0 before the sheet reaches it. */
   revision: number;

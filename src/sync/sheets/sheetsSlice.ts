@@ -9,7 +9,7 @@ import type { Sheet } from '../../music/sheet';
 import { EMPTY_LIBRARY, replaceLibrary } from '../library';
 import { describeSheet, getSheetAccess, type SheetEntry } from './sheetEntry';
 
-export interface PendingChange {
+interface PendingChange {
   field: SheetField;
   sequence: number;
   editedAtMs: number;

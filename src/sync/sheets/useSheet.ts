@@ -1,8 +1,7 @@
 import { useEffect, useState } from 'react';
-import { selectIsSignedIn } from '../../api/credentialsSlice';
 import { getErrorCode, type AppErrorCode } from '../../api/errors';
 import type { Sheet } from '../../music/sheet';
-import { selectIsOnline } from '../statusSlice';
+import { selectIsConnected } from '../statusSlice';
 import { useAppDispatch, useAppSelector } from '../storeHooks';
 import { openSheet } from './openSheet';
 import { isFormatSupported } from './sheetEntry';
@@ -17,9 +16,7 @@ export type SheetResult =
 export function useSheet(sheetId: string): SheetResult {
   const dispatch = useAppDispatch();
   const sheet = useAppSelector(state => selectDocument(state, sheetId));
-  const isConnected = useAppSelector(
-    state => selectIsOnline(state) && selectIsSignedIn(state),
-  );
+  const isConnected = useAppSelector(selectIsConnected);
   const [errorCode, setErrorCode] = useState<AppErrorCode | null>(null);
   const [retryCount, setRetryCount] = useState(0);
   const isReady = sheet !== undefined && isFormatSupported(sheet);

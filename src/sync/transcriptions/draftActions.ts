@@ -11,9 +11,7 @@ import {
 import { selectDraft } from './transcriptionSelectors';
 import { addDraft, removeDraft } from './transcriptionsSlice';
 
-export type NewDraft = DraftMedia &
-  Partial<DraftOptions> &
-  Pick<Draft, 'title'>;
+type NewDraft = DraftMedia & Partial<DraftOptions> & Pick<Draft, 'title'>;
 
 /** Returns the new draft's id. Its file, if it has one, must already exist. */
 export function createDraft(draft: NewDraft): AppThunk<string> {

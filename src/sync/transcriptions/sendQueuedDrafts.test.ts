@@ -9,7 +9,7 @@ import { getDraftPath } from './draft';
 import { createDraft } from './draftActions';
 import { receiveJob, refreshJobs } from './jobActions';
 import { sendQueuedDrafts } from './sendQueuedDrafts';
-import { selectDraft, selectJob } from './transcriptionSelectors';
+import { selectDraft } from './transcriptionSelectors';
 import { changeDraft, queueDraft } from './transcriptionsSlice';
 
 const FIRST_CHUNK = 'PUT /media/job/chunks/0';
@@ -24,6 +24,7 @@ const buildUpload = receivedChunkCount => ({
 let device;
 let draftId;
 const getDraft = () => selectDraft(device.getState(), draftId);
+const getJob = () => device.getState().transcriptions.jobs.job;
 
 async function sendDrafts(handlers = {}) {
   const routes = mockServer({
@@ -153,7 +154,7 @@ describe('after the job is created', () => {
   test('a late update does not reopen a finished job', () => {
     device.dispatch(receiveJob(finishedJob));
     device.dispatch(receiveJob(buildJob({ state: 'analysing', revision: 2 })));
-    expect(selectJob(device.getState(), 'job')).toEqual(finishedJob);
+    expect(getJob()).toEqual(finishedJob);
   });
 
   test('a refresh finds a job that finished while the app was closed', async () => {
@@ -162,6 +163,6 @@ describe('after the job is created', () => {
       'GET /jobs/job': () => finishedJob,
     });
     await device.dispatch(refreshJobs());
-    expect(selectJob(device.getState(), 'job')).toEqual(finishedJob);
+    expect(getJob()).toEqual(finishedJob);
   });
 });

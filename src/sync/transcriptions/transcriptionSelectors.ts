@@ -18,10 +18,6 @@ export function selectDraftOfJob(
   );
 }
 
-export function selectJob(library: Library, jobId: string): Job | undefined {
-  return library.transcriptions.jobs[jobId];
-}
-
 export function selectJobWithHymnOffer(
   library: Library,
   sheetId: string,

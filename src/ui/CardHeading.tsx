@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Text } from './Text';
+
+interface CardHeadingProps {
+  title: string;
+  message?: string;
+}
+
+/** The large title that opens a card. Its parent spaces the two texts. */
+export function CardHeading({
+  title,
+  message,
+}: CardHeadingProps): ReactElement {
+  return (
+    <>
+      <Text role="heading" variant="display" maxFontScale={1.4}>
+        {title}
+      </Text>
+      {message !== undefined && (
+        <Text color="textSecondary" maxFontScale={1.5}>
+          {message}
+        </Text>
+      )}
+    </>
+  );
+}
