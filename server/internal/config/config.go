@@ -61,7 +61,7 @@ type SMTP struct {
 // Whisper configures the recognition of sung words, which ModelPath enables.
 type Whisper struct {
 	Executable string `env:"EXECUTABLE" envDefault:"whisper-cli"`
-	ModelPath  string `env:"MODEL_FILE"`
+	ModelPath  string `env:"MODEL"`
 	ModelSize  string `env:"MODEL_SIZE" envDefault:"small"`
 }
 

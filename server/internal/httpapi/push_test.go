@@ -49,6 +49,15 @@ func TestNoticeOfAFailedJobNamesOnlyTheJob(t *testing.T) {
 	assert.Equal(t, map[string]string{"jobId": finished.ID.String()}, sender.notices[0].Data)
 }
 
+func TestNoticeOfAJobWithAHymnOfferNamesOnlyTheJob(t *testing.T) {
+	stepped, sender := queueJobWithPush(t)
+
+	finished := stepped.runAttempt(offerHymn)
+
+	require.Len(t, sender.notices, 1)
+	assert.Equal(t, map[string]string{"jobId": finished.ID.String()}, sender.notices[0].Data)
+}
+
 func TestDeviceReceivesOnlyItsLatestUsersNotices(t *testing.T) {
 	stepped, sender := queueJobWithPush(t)
 	stepped.signUp().Require("PUT /account/push-token", devicePushToken)

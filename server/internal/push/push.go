@@ -29,7 +29,7 @@ var ErrUnregistered = errors.New("the device token is no longer registered")
 type Notice struct {
 	Title string
 	Body  string
-	// Data tells the app what to open: jobId, and sheetId if the job is done.
+	// Data tells the app what to open: sheetId if it is present, and otherwise jobId.
 	Data map[string]string
 }
 
@@ -97,9 +97,14 @@ func composeNotice(finished job.Job) Notice {
 			Data:  map[string]string{"jobId": finished.ID.String()},
 		}
 	}
-	return Notice{
+	notice := Notice{
 		Title: "Your sheet is ready",
 		Body:  fmt.Sprintf("Tap to read “%s”.", finished.Request.Title),
-		Data:  map[string]string{"jobId": finished.ID.String(), "sheetId": finished.SheetID.String()},
+		Data:  map[string]string{"jobId": finished.ID.String()},
 	}
+	// Opening the sheet would forfeit the refund for accepting the hymn.
+	if finished.HymnOffer == nil {
+		notice.Data["sheetId"] = finished.SheetID.String()
+	}
+	return notice
 }
