@@ -107,3 +107,12 @@ test('undo brings back a cleared draft', async ({ page }) => {
 
   await expect(getSolfaField(page)).toHaveValue('d:r:m');
 });
+
+test('a key is 44 points wide on the smallest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const key = page.getByRole('button', { name: 'doh', exact: true });
+
+  await expect
+    .poll(async () => (await key.boundingBox())?.width)
+    .toBeGreaterThanOrEqual(44);
+});

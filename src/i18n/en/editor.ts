@@ -68,8 +68,6 @@ export const editor = {
     title: 'Sheet details',
     description: 'Title, time, bar lines and speed',
     titleLabel: 'Title',
-    titleRequired: 'Give the sheet a title.',
-    credits: 'Composer and author',
     timeSignature: 'Time signature',
     pickup: 'Where bar one starts',
     noPickup: 'At the start',
