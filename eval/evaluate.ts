@@ -47,9 +47,20 @@ function reportSynthesisedSet(
   return reportAccuracy(title, directory, fs.readdirSync(directory));
 }
 
+/** Matches HELD_OUT_NAMES in server/training/solo. */
+function isHeldOutSinger({ labels }: TranscribedClip): boolean {
+  return (
+    labels.source === 'vocadito' && Number(labels.singer?.slice(1)) % 3 === 1
+  );
+}
+
 const REPORTS: Record<string, (audioDirectory: string) => void> = {
   solo(audioDirectory) {
     const clips = reportAccuracy('One voice', audioDirectory, SOLO_GROUPS);
+    const heldOut = clips.filter(isHeldOutSinger);
+    printTable('Singers that the onset network was not trained on', {
+      words: { clips: heldOut.length, ...measureAccuracy(heldOut) },
+    });
     printTable('Key confidence on those clips', measureCalibration(clips));
   },
   ensemble(audioDirectory) {

@@ -27,6 +27,8 @@ export interface Labels {
   notes?: NoteEvent[];
   parts?: Record<string, NoteEvent[]>;
   labelledBy?: string;
+  source?: string;
+  singer?: string | null;
   score?: WrittenMelody;
   partScores?: Record<string, WrittenMelody>;
   /** Asks for separate parts even when `parts` has only one. */

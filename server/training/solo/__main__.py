@@ -12,6 +12,8 @@ from solo.optimise import load_rows, train_network
 
 SERVER_DIRECTORY = Path(__file__).resolve().parents[2]
 WEIGHTS_PATH = SERVER_DIRECTORY / "internal/transcribe/notes/weights.f32"
+# Every third singer is left out of training, so that accuracy can be measured on them.
+HELD_OUT_NAMES = [f"singer-S{number}" for number in range(1, 29, 3)]
 
 
 def parse_arguments() -> argparse.Namespace:
@@ -19,8 +21,7 @@ def parse_arguments() -> argparse.Namespace:
     parser.add_argument("recordings", type=Path, help="directory of vocadito clips and labels")
     parser.add_argument("sound_font", type=Path, help="FluidR3_GM.sf2")
     parser.add_argument("--seed", type=int, default=1)
-    parser.add_argument("--step-count", type=int, default=12000)
-    parser.add_argument("--held-out-singers", nargs="*", default=[], help="for example S1 S4")
+    parser.add_argument("--step-count", type=int, default=6000)
     return parser.parse_args()
 
 
@@ -37,8 +38,7 @@ def main() -> None:
         subprocess.run(command, cwd=SERVER_DIRECTORY, check=True)
         synthetic = load_rows([Path(directory, "synthetic.f32")])
         singer_paths = sorted(Path(directory).glob("singer-*.f32"))
-        held_out_names = [f"singer-{singer}" for singer in arguments.held_out_singers]
-        recorded = load_rows([path for path in singer_paths if path.stem not in held_out_names])
+        recorded = load_rows([path for path in singer_paths if path.stem not in HELD_OUT_NAMES])
     train_network(synthetic, recorded, arguments.step_count).write_weights(WEIGHTS_PATH)
 
 

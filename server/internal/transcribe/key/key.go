@@ -73,8 +73,8 @@ func listObservations(parts []performance.Part, roles []role) []observation {
 	return observations
 }
 
-// listCandidates returns the doh under which the first hypothesis's notes would read as each
-// hypothesis reads them. The hypotheses are sorted by ascending cost.
+// listCandidates turns the cheapest hypothesis of each doh into a key. hypotheses is sorted by
+// ascending cost, and the first is written with writtenDoh.
 func listCandidates(hypotheses []*hypothesis, writtenDoh int, temperature float64) []score.KeyCandidate {
 	var candidates []score.KeyCandidate
 	var isListed [degreeCount]bool

@@ -95,9 +95,12 @@ func weighChords(chords []*chord, eventCount int) {
 
 // markDoubtfulOnset lets the rhythm decoder decide whether two consecutive chords are really one.
 func markDoubtfulOnset(first, second *chord) {
-	second.SpuriousProbability = max(second.SpuriousProbability, second.members[0].FalseOnsetProbability)
+	clearest := slices.MinFunc(second.members, func(left, right partEvent) int {
+		return cmp.Compare(left.FalseOnsetProbability, right.FalseOnsetProbability)
+	})
+	second.SpuriousProbability = max(second.SpuriousProbability, clearest.FalseOnsetProbability)
 	distanceSec := second.TimeSec - first.TimeSec
-	if distanceSec < maxOrnamentSec*(1+second.members[0].MelismaProbability) {
+	if distanceSec < maxOrnamentSec*(1+clearest.MelismaProbability) {
 		second.SpuriousProbability = ornamentProbability
 	} else if distanceSec < maxRaggedSpreadSec && !slices.ContainsFunc(second.members, first.hasPartOf) {
 		if len(first.members) < len(second.members) {

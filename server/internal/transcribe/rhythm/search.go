@@ -18,7 +18,7 @@ const (
 	// except that a quarter note or more can be held indefinitely.
 	minPerformedRatio = 0.45
 	// spuriousOnsetCost stands in for the costs of length and timing that a skipped onset avoids.
-	spuriousOnsetCost = 1.5
+	spuriousOnsetCost = 1
 
 	// Tempos count quarter notes per minute.
 	minTempoBPM        = 40
@@ -32,16 +32,6 @@ const (
 	// would halve the note values of a long tune.
 	tempoCostPerNote = 0.15
 )
-
-// state is the reading of one onset.
-type state struct {
-	onsetIndex int
-	clock      clock
-	midiPitch  float64
-	// These count steps from the bar line, the previous onset and the start of the phrase.
-	position, length, phraseSteps int
-	followsFreeNote               bool
-}
 
 type hypothesis = beam.Hypothesis[state]
 
@@ -120,40 +110,6 @@ func selectPlausibleChoices(choices []lengthChoice, performedSteps float64) []le
 		count++
 	}
 	return choices[:count]
-}
-
-// advance moves the state over the interval, which is written with length steps, and returns
-// the cost of the interval's timing and phrasing.
-func (state *state) advance(interval *interval, length int, metre metre) float64 {
-	cost := state.advanceClock(interval, length)
-	state.phraseSteps += length
-	if interval.endsPhrase {
-		cost += computeCadenceCost(state.position, length, state.phraseSteps, metre)
-		state.phraseSteps = 0
-	}
-	state.onsetIndex, state.midiPitch = interval.endIndex, interval.end.MIDIPitch
-	state.position, state.length = (state.position+length)%metre.barSteps, length
-	if state.position%metre.beatSteps != 0 {
-		cost += interval.end.Accent
-	}
-	return cost
-}
-
-// advanceClock reads the note as steady or as free, whichever costs less, and returns that cost.
-func (state *state) advanceClock(interval *interval, length int) float64 {
-	predicted := state.clock.predict(float64(length))
-	steadyCost := interval.steadyCost + predicted.computeOnsetCost(&interval.end)
-	freeCost := interval.freeCost + computeFreeCost(interval.end.TimeSec-predicted.timeSec, predicted.timeSec-state.clock.timeSec)
-	if length < quarterSteps {
-		freeCost += shortFreeNoteCost
-	}
-	state.followsFreeNote = freeCost < steadyCost
-	if state.followsFreeNote {
-		state.clock = predicted.restart(interval.end.TimeSec)
-		return freeCost
-	}
-	state.clock = predicted.correct(&interval.end)
-	return steadyCost
 }
 
 // finish returns the best hypothesis and its cost, with the cost of the last onset's position.
