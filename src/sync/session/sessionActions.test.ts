@@ -5,6 +5,7 @@ import { openSheet } from '../sheets/openSheet';
 import { createSheet } from '../sheets/sheetActions';
 import { selectDocument, selectSortedEntries } from '../sheets/sheetSelectors';
 import { pullSheets } from '../sheets/syncSheets';
+import { SOLFA_DRAFT_KEY } from '../storage/libraryStorage';
 import { flushLibrary } from '../storage/persistence';
 import {
   buildFailure,
@@ -105,7 +106,13 @@ describe('when the token expires', () => {
     expect(selectUnsyncedCount(device.getState())).toBe(0);
   });
 
-  test('it is still there after another user has signed in and out', async () => {
+  test('another user who signs in does not inherit typed solfa', async () => {
+    await device.storage.setItem(SOLFA_DRAFT_KEY, '{"text":"d r m"}');
+    await device.dispatch(startSession(buildSession('bola')));
+    expect(await device.storage.getItem(SOLFA_DRAFT_KEY)).toBeNull();
+  });
+
+  test('unsynced work is still there after another user has signed in and out', async () => {
     await device.dispatch(startSession(buildSession('bola')));
     await device.dispatch(signOut());
     await device.dispatch(startSession(buildSession('ada')));
@@ -136,6 +143,14 @@ describe('signing out', () => {
       storage: { owner: '{"account":null}' },
       files: [],
     });
+  });
+
+  test('erases typed solfa', async () => {
+    const device = await startSignedInDevice();
+    await device.storage.setItem(SOLFA_DRAFT_KEY, '{"text":"d r m"}');
+    mockServer({});
+    await device.dispatch(signOut());
+    expect(await device.storage.getItem(SOLFA_DRAFT_KEY)).toBeNull();
   });
 
   test('discards a response that arrives afterwards', async () => {

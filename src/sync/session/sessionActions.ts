@@ -36,17 +36,20 @@ export function restoreSession(): AppThunk<Promise<void>> {
   };
 }
 
+function eraseTypedTexts(): AppThunk<Promise<void>> {
+  return (_dispatch, _getState, { storage }) =>
+    storage.removeMany([SOLFA_DRAFT_KEY, WORDS_DRAFT_KEY]);
+}
+
 /** Deletes a library that is no longer the current one, with its files. */
 function eraseLibrary(library: Library): AppThunk<Promise<void>> {
-  return async (_dispatch, _getState, { files, libraryStorage, storage }) => {
+  return async (_dispatch, _getState, { files, libraryStorage }) => {
     for (const { fileName } of Object.values(library.transcriptions.drafts)) {
       if (fileName) {
         await files.deletePath(getDraftPath(files, fileName));
       }
     }
     await files.deletePath(files.cacheDirectory);
-    await storage.removeItem(SOLFA_DRAFT_KEY);
-    await storage.removeItem(WORDS_DRAFT_KEY);
     await libraryStorage.deleteLibrary(library);
   };
 }
@@ -68,6 +71,7 @@ function switchLibrary(account: Account): AppThunk<Promise<void>> {
   return async (dispatch, getState, { libraryStorage }) => {
     const library = await libraryStorage.readLibrary({ account });
     await dispatch(flushLibrary());
+    await dispatch(eraseTypedTexts());
     const previousLibrary = getState();
     dispatch(replaceLibrary(library));
     await dispatch(flushLibrary());
@@ -111,6 +115,7 @@ export function clearSession(): AppThunk<Promise<void>> {
     dispatch(replaceLibrary(EMPTY_LIBRARY));
     dispatch(api.util.resetApiState());
     await dispatch(flushLibrary());
+    await dispatch(eraseTypedTexts());
     await dispatch(eraseLibrary(library));
   };
 }

@@ -10,7 +10,7 @@ type Owner = Pick<Library, 'account'>;
 
 const OWNER_KEY = 'owner';
 
-/** The unsaved texts of Write solfa and Words. They are erased with the library. */
+/** The unsaved texts of Write solfa and Words. They are erased when their user leaves the device. */
 export const SOLFA_DRAFT_KEY = 'solfaDraft';
 export const WORDS_DRAFT_KEY = 'wordsDraft';
 

@@ -114,6 +114,24 @@ describe('sending', () => {
     expect(routes.at(-1)).toBe('DELETE /jobs/job');
   });
 
+  test('a draft that is queued during an upload is sent under its latest job id', async () => {
+    const id = device.dispatch(
+      createDraft({
+        source: 'mic',
+        fileName: 'take.wav',
+        title: 'Second',
+        durationSec: 2,
+      }),
+    );
+    const routes = await sendDrafts({
+      [LAST_CHUNK]: () => {
+        device.dispatch(changeDraft({ id, jobId: 'retry', status: 'queued' }));
+        return buildUpload(2);
+      },
+    });
+    expect(routes).toContain('PUT /media/retry/chunks/0');
+  });
+
   test('typed words are sent hyphenated', async () => {
     device.dispatch(changeDraft({ id: draftId, words: 'Holy Lord' }));
     let newJob;

@@ -126,8 +126,10 @@ function handleFailure({ id }: Draft, error: unknown): AppThunk {
 export function sendQueuedDrafts(): AppThunk<Promise<void>> {
   return (dispatch, getState, { uploadMutex }) =>
     uploadMutex.runExclusive(async () => {
-      for (const draft of Object.values(getState().transcriptions.drafts)) {
-        if (selectIsQueued(getState(), draft.id)) {
+      for (const draftId of Object.keys(getState().transcriptions.drafts)) {
+        // A draft can get a new job id while an earlier one uploads.
+        const draft = selectDraft(getState(), draftId);
+        if (draft?.status === 'queued') {
           await dispatch(sendDraft(draft)).catch(error =>
             dispatch(handleFailure(draft, error)),
           );
