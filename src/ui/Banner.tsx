@@ -25,7 +25,8 @@ export function Banner({
   icon = isError ? TriangleAlert : Info,
   children,
 }: BannerProps): ReactElement {
-  useAnnouncement(isError ? message : undefined);
+  const fullText = title ? `${title}. ${message}` : message;
+  useAnnouncement(isError ? fullText : undefined);
   return (
     <Card
       role={isError ? 'alert' : 'status'}

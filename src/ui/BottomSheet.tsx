@@ -96,7 +96,7 @@ export function BottomSheet({
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={spacing.margin - safeArea.paddingBottom}
-        style={styles.overlay}
+        style={[styles.overlay, !isVisible && styles.closingOverlay]}
       >
         <View onAccessibilityEscape={onClose} style={[styles.sheet, safeArea]}>
           <View style={styles.titleRow}>
@@ -137,6 +137,8 @@ const useStyles = createThemedStyles(colors => ({
   modal: { margin: 0 },
   backdrop: { flex: 1, backgroundColor: colors.backdrop },
   overlay: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  // Absorbs the second tap of a double tap during the exit animation.
+  closingOverlay: { pointerEvents: 'box-only' },
   sheet: {
     flexShrink: 1,
     width: '100%',

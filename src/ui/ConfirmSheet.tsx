@@ -9,6 +9,7 @@ interface ConfirmSheetProps
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The action has started, so it can no longer be cancelled. */
   isBusy?: boolean;
   /** Why the last attempt failed. */
   error?: string;
@@ -39,6 +40,7 @@ export function ConfirmSheet({
           <Button
             variant="secondary"
             label={cancelLabel ?? t('common.cancel')}
+            disabled={isBusy}
             onPress={sheetProps.onClose}
           />
         </>

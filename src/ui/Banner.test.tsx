@@ -1,0 +1,10 @@
+import { render } from '@testing-library/react-native';
+import { AccessibilityInfo } from 'react-native';
+import { Banner } from './Banner';
+
+test('the screen reader speaks the title and message of an error', () => {
+  render(<Banner isError title="Choir is full" message="Ask your director." />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Choir is full. Ask your director.',
+  );
+});
