@@ -7,6 +7,11 @@ interface RootLayoutProps {
   children: ReactNode;
 }
 
+function getOpenJobId({ routes, index }: NavigationState): string | undefined {
+  const { params } = routes[index];
+  return params && 'jobId' in params ? String(params.jobId) : undefined;
+}
+
 /** Holds what navigates from outside any screen. */
 export function renderRootLayout({
   state,
@@ -15,7 +20,7 @@ export function renderRootLayout({
   return (
     <>
       {children}
-      <JobNotices isJobScreenOpen={state.routes[state.index].name === 'Job'} />
+      <JobNotices openJobId={getOpenJobId(state)} />
     </>
   );
 }

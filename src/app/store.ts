@@ -15,7 +15,7 @@ import { startBackgroundSync } from '../sync/backgroundSync';
 import { dataReducers, openDataStore } from '../sync/dataStore';
 import { changeStatus } from '../sync/statusSlice';
 
-const reducer = combineReducers({
+export const rootReducer = combineReducers({
   ...dataReducers,
   editHistory: editHistorySlice.reducer,
   paywall: paywallSlice.reducer,
@@ -23,12 +23,12 @@ const reducer = combineReducers({
   receipts: receiptsSlice.reducer,
 });
 
-type RootState = ReturnType<typeof reducer>;
+type RootState = ReturnType<typeof rootReducer>;
 
 /** Creates the store, restores what the first screen needs and starts syncing. */
 export async function openStore(services: Services): Promise<Store<RootState>> {
   const [store, preferences] = await Promise.all([
-    openDataStore<RootState>(reducer, services),
+    openDataStore<RootState>(rootReducer, services),
     loadPreferences(services.storage),
   ]);
   await store.dispatch(startReceiptDelivery(services.billing));

@@ -8,6 +8,7 @@ import { useDispatch } from 'react-redux';
 import type { Account } from '../../api/endpoints.generated';
 import { getErrorCode } from '../../api/errors';
 import { useServices } from '../../services/ServicesContext';
+import { useAppStore } from '../../sync/storeHooks';
 import { Card, Divider } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
@@ -64,9 +65,18 @@ export function PurchasesCard({ account }: { account: Account }): ReactElement {
   const showToast = useShowToast();
   const requireSignIn = useRequireSignIn();
   const openPaywall = usePaywall();
+  const store = useAppStore();
+  const getSongCredits = (): number =>
+    store.getState().account?.songCredits ?? 0;
 
   async function buySong(): Promise<void> {
-    if ((await requireSignIn()) && (await openPaywall('song'))) {
+    if (!(await requireSignIn())) {
+      return;
+    }
+    const previousCredits = getSongCredits();
+    await openPaywall('song');
+    // A restore also closes the paywall, and may add nothing.
+    if (getSongCredits() > previousCredits) {
       showToast({ message: t('account.purchases.songAdded') });
     }
   }

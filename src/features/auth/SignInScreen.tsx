@@ -1,5 +1,5 @@
-import { useNavigation } from '@react-navigation/native';
-import { useState, type ReactElement } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequestSignInCodeMutation } from '../../api/endpoints.generated';
 import { getErrorCode, type AppErrorCode } from '../../api/errors';
@@ -24,6 +24,15 @@ export function SignInScreen(): ReactElement {
   const [emailText, setEmailText] = useState(session.account?.email ?? '');
   const [errorCode, setErrorCode] = useState<AppErrorCode>();
   const [requestSignInCode, { isLoading }] = useRequestSignInCodeMutation();
+
+  // The session comes from a provider, or from a code that was still being checked when the user went back.
+  useFocusEffect(
+    useCallback(() => {
+      if (session.isSignedIn) {
+        navigation.goBack();
+      }
+    }, [navigation, session.isSignedIn]),
+  );
 
   async function sendCode(): Promise<void> {
     const email = emailText.trim();

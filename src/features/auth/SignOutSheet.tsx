@@ -32,6 +32,7 @@ export function SignOutSheet({
       error={request.errorMessage}
       onConfirm={() => request.run(() => dispatch(signOut()).then(onClose))}
       onClose={onClose}
+      onHidden={request.clearError}
     />
   );
 }

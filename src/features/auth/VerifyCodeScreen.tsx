@@ -26,6 +26,7 @@ import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { useShowToast } from '../../ui/Toast';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { CodeField } from './CodeField';
 import { CODE_LENGTH, extractCode } from './signInCode';
 import { useCountdown } from './useCountdown';
@@ -61,6 +62,8 @@ export function VerifyCodeScreen({
     () => Date.now() + resendAfterSec * 1000,
   );
   const secondsUntilResend = useCountdown(resendAtMs);
+  const errorMessage = errorCode && t(`errors.${errorCode}`);
+  useAnnouncement(errorMessage);
 
   async function verifyCode(completeCode: string): Promise<void> {
     setIsVerifying(true);
@@ -133,14 +136,9 @@ export function VerifyCodeScreen({
           isInvalid={errorCode !== undefined}
           onChange={enterCode}
         />
-        {errorCode && (
-          <Text
-            role="alert"
-            aria-live="polite"
-            variant="caption"
-            color="danger"
-          >
-            {t(`errors.${errorCode}`)}
+        {errorMessage && (
+          <Text role="alert" variant="caption" color="danger">
+            {errorMessage}
           </Text>
         )}
         {code.length === CODE_LENGTH ? (

@@ -10,7 +10,8 @@ export function useRequireSignIn(): () => Promise<boolean> {
   const navigation = useNavigation();
   const store = useAppStore();
   return async () => {
-    if (!selectIsSignedIn(store.getState())) {
+    // The screen is unfocused at a second tap, and once the user has left it.
+    if (!selectIsSignedIn(store.getState()) && navigation.isFocused()) {
       await new Promise<void>(resolve => {
         const unsubscribe = navigation.addListener('focus', () => {
           unsubscribe();

@@ -18,7 +18,7 @@ export function ChoirScreen(): ReactElement {
     />
   );
   return (
-    <Screen isScrollable={false} header={header}>
+    <Screen key={account.id} isScrollable={false} header={header}>
       <ChoirHome membership={account.choir} />
     </Screen>
   );

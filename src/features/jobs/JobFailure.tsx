@@ -28,21 +28,18 @@ export function JobFailure({ job, draft }: JobFailureProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const restart = useRequest();
-  const retry = useRequest();
+  const dismissal = useRequest();
   const { error = 'analysis_failed' } = job;
   const reason = t(`jobs.failures.${error}.message`);
-  const errorMessage = restart.errorMessage ?? retry.errorMessage;
   const isWorthRetrying = draft !== undefined && error === 'analysis_failed';
 
-  async function replaceSource(): Promise<void> {
+  function replaceSource(): void {
     if (draft) {
       dispatch(discardDraft(draft.id));
     }
-    await dispatch(dismissJob(job.id));
-    if (navigation.isFocused()) {
-      navigation.dispatch(StackActions.replace(SOURCE_ROUTES[job.source]));
-    }
+    // Recording needs no connection. If this fails, the job stays in Library to be closed later.
+    void Promise.allSettled([dispatch(dismissJob(job.id))]);
+    navigation.dispatch(StackActions.replace(SOURCE_ROUTES[job.source]));
   }
 
   async function closeJob(): Promise<void> {
@@ -59,25 +56,26 @@ export function JobFailure({ job, draft }: JobFailureProps): ReactElement {
       title={t(`jobs.failures.${error}.title`)}
       message={job.refunded ? `${reason} ${t('jobs.refunded')}` : reason}
     >
-      {errorMessage !== undefined && <Banner isError message={errorMessage} />}
+      {dismissal.errorMessage !== undefined && (
+        <Banner isError message={dismissal.errorMessage} />
+      )}
       {isWorthRetrying ? (
         <Button
           label={t('common.retry')}
-          isBusy={retry.isPending}
-          onPress={() => retry.run(closeJob)}
+          isBusy={dismissal.isPending}
+          onPress={() => dismissal.run(closeJob)}
         />
       ) : (
         <>
           <Button
             label={t(`jobs.replaceSource.${job.source}`)}
-            isBusy={restart.isPending}
-            onPress={() => restart.run(replaceSource)}
+            onPress={replaceSource}
           />
           <Button
             variant="secondary"
             label={t(draft ? 'jobs.keepDraft' : 'common.done')}
-            isBusy={retry.isPending}
-            onPress={() => retry.run(closeJob)}
+            isBusy={dismissal.isPending}
+            onPress={() => dismissal.run(closeJob)}
           />
         </>
       )}

@@ -1,10 +1,15 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { selectIsOnline } from '../../sync/statusSlice';
+import { useAppSelector } from '../../sync/storeHooks';
+import { Banner } from '../../ui/Banner';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { useBreakpoints } from '../../ui/useBreakpoints';
 import { JobSteps } from './JobSteps';
 import { MovingWaveform } from './MovingWaveform';
@@ -31,8 +36,15 @@ export function JobProgress({
   const { t } = useTranslation();
   const { isNarrow, isShort } = useBreakpoints();
   const { stage, fraction, draft, job } = transcription;
+  const isOnline = useAppSelector(selectIsOnline);
+  const heading = t(`jobs.stages.${stage}`);
+  useAnnouncement(heading);
+
   return (
     <>
+      {isRunning(stage) && !isOnline && (
+        <Banner icon={CloudOff} message={t('jobs.offline')} />
+      )}
       <View style={styles.status}>
         {isRunning(stage) ? (
           <MovingWaveform height={isNarrow || isShort ? 56 : 120} />
@@ -43,12 +55,11 @@ export function JobProgress({
         )}
         <Text
           role="heading"
-          aria-live="polite"
           variant="heading"
           maxFontScale={1.4}
           align="center"
         >
-          {t(`jobs.stages.${stage}`)}
+          {heading}
         </Text>
         {isRunning(stage) && (
           <ProgressBar

@@ -1,15 +1,11 @@
 import {
-  StackActions,
-  useFocusEffect,
   useNavigation,
   type StaticScreenProps,
 } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useServices } from '../../services/ServicesContext';
 import { selectEntry } from '../../sync/sheets/sheetSelectors';
 import { useAppSelector } from '../../sync/storeHooks';
-import { selectDraft } from '../../sync/transcriptions/transcriptionSelectors';
 import { Button } from '../../ui/Button';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
@@ -18,58 +14,14 @@ import { HymnOfferBanner } from './HymnOfferBanner';
 import { JobActions } from './JobActions';
 import { JobFailure } from './JobFailure';
 import { JobProgress } from './JobProgress';
-import {
-  selectTranscriptions,
-  type Transcription,
-} from './transcriptionProgress';
+import { selectTranscriptions } from './transcriptionProgress';
+import { useNextScreen } from './useNextScreen';
 
-/** Opens the sheet when it is ready, and Preview when the draft is returned to the user. */
-function useNextScreen(
-  transcription: Transcription | undefined,
-  isAcceptingHymn: boolean,
-): void {
-  const navigation = useNavigation();
-  const { haptics } = useServices();
-  // A returned draft gets a new job id, so it is followed by its own.
-  const [draftId] = useState(transcription?.draft?.id);
-  const isDraftReturned = useAppSelector(
-    state =>
-      draftId !== undefined &&
-      selectDraft(state, draftId)?.status === 'editing',
-  );
-  const job = transcription?.job;
-  const sheetId =
-    job?.state === 'done' && !job.hymnOffer ? job.sheetId : undefined;
-
-  useFocusEffect(
-    useCallback(() => {
-      if (isAcceptingHymn) {
-        return;
-      }
-      if (sheetId) {
-        haptics.trigger('notificationSuccess');
-        navigation.dispatch(StackActions.replace('Sheet', { sheetId }));
-      } else if (isDraftReturned) {
-        navigation.dispatch(StackActions.replace('Preview', { draftId }));
-      }
-    }, [
-      draftId,
-      haptics,
-      isAcceptingHymn,
-      isDraftReturned,
-      navigation,
-      sheetId,
-    ]),
-  );
-}
-
-export function JobScreen({
-  route,
-}: StaticScreenProps<{ jobId: string }>): ReactElement {
+function JobDetails({ jobId }: { jobId: string }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const transcription = useAppSelector(selectTranscriptions).find(
-    ({ jobId }) => jobId === route.params.jobId,
+    candidate => candidate.jobId === jobId,
   );
   const job = transcription?.job;
   const isSheetOpened = useAppSelector(
@@ -124,4 +76,11 @@ export function JobScreen({
       )}
     </Screen>
   );
+}
+
+export function JobScreen({
+  route,
+}: StaticScreenProps<{ jobId: string }>): ReactElement {
+  // A notice can replace the route's job while the screen is open.
+  return <JobDetails key={route.params.jobId} jobId={route.params.jobId} />;
 }

@@ -19,7 +19,13 @@ import {
   type Transcription,
 } from './transcriptionProgress';
 
-function getStatusText({ stage, job }: Transcription, t: TFunction): string {
+function getStatusText(
+  { stage, draft, job }: Transcription,
+  t: TFunction,
+): string {
+  if (draft?.refusal) {
+    return t('jobs.refused');
+  }
   if (job?.error) {
     return t(`jobs.failures.${job.error}.title`);
   }
@@ -59,7 +65,9 @@ function TranscriptionCard({
         </Text>
         <Text
           variant="caption"
-          color={stage === 'failed' ? 'danger' : 'textSecondary'}
+          color={
+            stage === 'failed' || draft?.refusal ? 'danger' : 'textSecondary'
+          }
           maxFontScale={1.5}
         >
           {getStatusText(transcription, t)}

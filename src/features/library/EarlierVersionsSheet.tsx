@@ -121,6 +121,7 @@ export function EarlierVersionsSheet({
           error={restoration.errorMessage}
           onConfirm={() => restoration.run(() => applyVersion(chosenVersion))}
           onClose={() => setIsConfirming(false)}
+          onHidden={restoration.clearError}
         />
       )}
     </>

@@ -2,6 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useSession } from '../../sync/session/useSession';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
@@ -12,7 +13,7 @@ import { LIBRARY_FILTERS, type LibraryFilter } from './libraryItems';
 import { LibraryList } from './LibraryList';
 import { useLibraryEntries } from './useLibraryEntries';
 
-export function LibraryScreen(): ReactElement {
+function UserLibrary(): ReactElement {
   const { t } = useTranslation();
   const entries = useLibraryEntries();
   /** Null while the search field is closed. */
@@ -68,4 +69,9 @@ export function LibraryScreen(): ReactElement {
       />
     </Screen>
   );
+}
+
+export function LibraryScreen(): ReactElement {
+  // An unfocused list does not follow the store, so the key drops the previous user's sheets.
+  return <UserLibrary key={useSession().account?.id} />;
 }

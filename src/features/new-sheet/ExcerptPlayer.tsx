@@ -11,6 +11,7 @@ import { ProgressBar } from '../../ui/ProgressBar';
 import { RoundButton } from '../../ui/RoundButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useAnnouncement } from '../../ui/useAnnouncement';
 import { Waveform } from '../../ui/Waveform';
 import { getBarHeight, resampleLevels } from '../record/levels';
 import type { ExcerptRange } from './excerptRange';
@@ -36,6 +37,9 @@ export function ExcerptPlayer({
   const [playedSec, setPlayedSec] = useState(startSec);
   const stopPlaying = useCallback(() => setStatus('stopped'), []);
   useFocusEffect(useCallback(() => stopPlaying, [stopPlaying]));
+  const failureMessage =
+    status === 'failed' ? t('newSheet.preview.playbackFailed') : undefined;
+  useAnnouncement(failureMessage);
 
   const isPlaying = status === 'playing';
   const positionSec = isPlaying ? playedSec : startSec;
@@ -80,14 +84,14 @@ export function ExcerptPlayer({
           </View>
         </View>
       </View>
-      {status === 'failed' && (
+      {failureMessage && (
         <Text
           role="alert"
           variant="caption"
           color="textSecondary"
           style={styles.failure}
         >
-          {t('newSheet.preview.playbackFailed')}
+          {failureMessage}
         </Text>
       )}
       {isPlaying && (

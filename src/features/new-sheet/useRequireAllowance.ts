@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { Refusal } from '../../api/endpoints.generated';
 import { refreshAccount } from '../../sync/session/sessionActions';
 import { selectIsOnline } from '../../sync/statusSlice';
@@ -19,6 +20,7 @@ const PAYWALL_REASONS: Partial<Record<Refusal, PaywallReason>> = {
  * allowance again before it uploads, and reports the refusals that no purchase lifts.
  */
 export function useRequireAllowance(): (kind: JobKind) => Promise<boolean> {
+  const navigation = useNavigation();
   const store = useAppStore();
   const requireSignIn = useRequireSignIn();
   const openPaywall = usePaywall();
@@ -38,6 +40,9 @@ export function useRequireAllowance(): (kind: JobKind) => Promise<boolean> {
     }
     // The stored account may date from before Monday's reset.
     await Promise.allSettled([store.dispatch(refreshAccount())]);
+    if (!navigation.isFocused()) {
+      return false;
+    }
     const reason = getPaywallReason(kind);
     return reason ? openPaywall(reason) : true;
   };

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useCallback, useEffect, useRef } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobNotice } from '../../services/notices';
 import { useServices } from '../../services/ServicesContext';
@@ -8,12 +8,13 @@ import { useShowToast } from '../../ui/Toast';
 import { findNewlyFinishedJob } from './finishedJobs';
 import { usePushRegistration } from './usePushRegistration';
 
+interface JobNoticesProps {
+  /** The job whose screen is open. That screen shows the result itself. */
+  openJobId?: string;
+}
+
 /** Announces finished jobs, by push in the background and by a toast in the foreground. */
-export function JobNotices({
-  isJobScreenOpen,
-}: {
-  isJobScreenOpen: boolean;
-}): null {
+export function JobNotices({ openJobId }: JobNoticesProps): null {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { notices } = useServices();
@@ -30,15 +31,20 @@ export function JobNotices({
     [navigation],
   );
 
+  const handleNoticePress = useEffectEvent((notice: JobNotice) => {
+    if (notice.jobId !== openJobId) {
+      openNotice(notice);
+    }
+  });
   useEffect(
-    () => notices.watchOpenedNotices(openNotice),
-    [notices, openNotice],
+    () => notices.watchOpenedNotices(notice => handleNoticePress(notice)),
+    [notices],
   );
 
   useEffect(() => {
     const job = findNewlyFinishedJob(previousJobs.current, jobs);
     previousJobs.current = jobs;
-    if (job && !isJobScreenOpen) {
+    if (job && job.id !== openJobId) {
       const isDone = job.state === 'done';
       showToast({
         message: t(isDone ? 'notices.done' : 'notices.failed', {
@@ -54,7 +60,7 @@ export function JobNotices({
         },
       });
     }
-  }, [isJobScreenOpen, jobs, openNotice, showToast, t]);
+  }, [jobs, openJobId, openNotice, showToast, t]);
 
   return null;
 }

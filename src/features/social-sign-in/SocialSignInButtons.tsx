@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,10 +22,9 @@ import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { ProviderButton } from './ProviderButton';
 
-/** A button for each provider that the server offers. Success closes the screen. */
+/** A button for each provider that the server offers. */
 export function SocialSignInButtons(): ReactElement | null {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { haptics, socialSignIn } = useServices();
   const isOnline = useAppSelector(selectIsOnline);
@@ -52,9 +50,6 @@ export function SocialSignInButtons(): ReactElement | null {
     );
     await dispatch(startSession(session));
     haptics.trigger('notificationSuccess');
-    if (navigation.isFocused()) {
-      navigation.goBack();
-    }
   }
 
   if (!data?.providers.length) {

@@ -32,6 +32,8 @@ export const jobs = {
       'You can use the rest of the app. If you close it, sending carries on when you come back.',
     running: 'You can leave this screen. We’ll tell you when it’s ready.',
   },
+  offline:
+    'You’re offline. We’re still working on it, and will show it when you’re connected again.',
   failures: {
     no_notes: {
       title: 'We couldn’t hear any notes',
@@ -58,6 +60,7 @@ export const jobs = {
       message: 'No sheet was made.',
     },
   },
+  refused: 'Couldn’t be sent. Tap to see why',
   refunded: 'It didn’t use up one of your songs.',
   replaceSource: {
     mic: 'Record again',

@@ -1,0 +1,36 @@
+import { act, screen } from '@testing-library/react-native';
+import { buildSheet } from '../../music/testing/buildScore';
+import { clearSession } from '../../sync/session/sessionActions';
+import { createSheet } from '../../sync/sheets/sheetActions';
+import { startSignedInDevice } from '../../sync/testing/mockServer';
+import { createDraft } from '../../sync/transcriptions/draftActions';
+import { changeDraft } from '../../sync/transcriptions/transcriptionsSlice';
+import { EmptyScreen, renderScreens } from '../testing/renderScreens';
+import { LibraryScreen } from './LibraryScreen';
+
+jest.useFakeTimers();
+
+const screens = { Library: LibraryScreen, Account: EmptyScreen };
+
+test('signing out on another screen removes the rows at once', async () => {
+  const device = await startSignedInDevice();
+  device.dispatch(
+    createSheet(buildSheet('C4*4', { title: 'Vesper' }), 'import'),
+  );
+  const routes = [{ name: 'Library' }, { name: 'Account' }];
+  const { store } = await renderScreens({ device, screens, routes });
+  const row = screen.getByText('Vesper', { includeHiddenElements: true });
+
+  await act(() => store.dispatch(clearSession()));
+  expect(row).not.toBeOnTheScreen();
+});
+
+test('a recording that the queue refused says so', async () => {
+  const device = await startSignedInDevice();
+  const id = device.dispatch(
+    createDraft({ source: 'mic', title: 'Take', durationSec: 2 }),
+  );
+  device.dispatch(changeDraft({ id, refusal: 'weekly_quota_exhausted' }));
+  await renderScreens({ device, screens, routes: [{ name: 'Library' }] });
+  expect(screen.getByText(/Couldn’t be sent/)).toBeOnTheScreen();
+});
