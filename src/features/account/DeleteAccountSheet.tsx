@@ -8,8 +8,8 @@ import { clearSession } from '../../sync/session/sessionActions';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { useShowToast } from '../../ui/Toast';
+import type { DialogProps } from '../../ui/useDialogs';
 import { hasSubscription } from '../paywall/offers';
-import type { DialogProps } from '../sheet/useDialogs';
 
 function describeDeletion(account: Account, t: TFunction): string {
   const { email, choir, songCredits } = account;

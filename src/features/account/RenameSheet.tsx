@@ -4,7 +4,7 @@ import { useRequest } from '../../api/useRequest';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { TextField } from '../../ui/TextField';
-import type { DialogProps } from '../sheet/useDialogs';
+import type { DialogProps } from '../../ui/useDialogs';
 import { MAX_NAME_LENGTH, normaliseName } from './names';
 
 interface RenameSheetProps extends DialogProps {

@@ -6,9 +6,9 @@ import type { Account } from '../../api/endpoints.generated';
 import { Card, Divider } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
+import { useDialogs } from '../../ui/useDialogs';
 import { SignOutSheet } from '../auth/SignOutSheet';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
-import { useDialogs } from '../sheet/useDialogs';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 /** Signing out and deleting the account, each with its confirmation. */

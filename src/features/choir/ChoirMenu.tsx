@@ -9,8 +9,8 @@ import type { AccountChoir } from '../../api/endpoints.generated';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { IconButton } from '../../ui/IconButton';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
+import { useDialogs } from '../../ui/useDialogs';
 import { RenameSheet } from '../account/RenameSheet';
-import { useDialogs } from '../sheet/useDialogs';
 import {
   closeChoir,
   leaveChoir,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequest } from '../../api/useRequest';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-import type { DialogProps } from '../sheet/useDialogs';
+import type { DialogProps } from '../../ui/useDialogs';
 
 interface ConfirmChangeProps extends DialogProps {
   change: 'replaceCode' | 'remove' | 'leave' | 'close';

@@ -2,6 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../sync/session/useSession';
+import { MAX_TITLE_LENGTH } from '../../sync/sheets/sheetFields';
 import type { DraftOptions } from '../../sync/transcriptions/draft';
 import { Card, Divider } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
@@ -11,7 +12,6 @@ import { LanguageSheet, useLanguageName } from '../editor/LanguageSheet';
 import { ChoirPartsSwitch } from './ChoirPartsSwitch';
 import { ForChoirSwitch } from './ForChoirSwitch';
 
-const MAX_TITLE_LENGTH = 200;
 /** Half of the API's limit, which applies after hyphenation. */
 const MAX_WORDS_LENGTH = 5000;
 

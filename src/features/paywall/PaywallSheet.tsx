@@ -8,7 +8,7 @@ import type { Product } from '../../services/billing';
 import { useSession } from '../../sync/session/useSession';
 import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
-import type { DialogProps } from '../sheet/useDialogs';
+import type { DialogProps } from '../../ui/useDialogs';
 import { CheckoutButtons, type Availability } from './CheckoutButtons';
 import { CheckoutNotice } from './CheckoutNotice';
 import { OfferList } from './OfferList';

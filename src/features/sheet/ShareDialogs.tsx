@@ -3,10 +3,10 @@ import FileText from 'lucide-react-native/icons/file-text';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
+import type { Dialogs } from '../../ui/useDialogs';
 import { ExportSheet } from '../export/ExportSheet';
 import { PdfExportSheet } from '../pdf/PdfExportSheet';
 import { usePreference } from '../preferences/usePreference';
-import type { Dialogs } from './useDialogs';
 import type { ScoreSession } from './useScoreSession';
 
 interface ShareDialogsProps {

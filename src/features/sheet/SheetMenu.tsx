@@ -17,10 +17,10 @@ import { selectEntry } from '../../sync/sheets/sheetSelectors';
 import { useAppDispatch, useAppSelector } from '../../sync/storeHooks';
 import { MenuSheet, type MenuItem } from '../../ui/MenuSheet';
 import { useShowToast } from '../../ui/Toast';
+import type { Dialogs } from '../../ui/useDialogs';
 import { useSheetEditor } from '../editor/useSheetEditor';
 import { DeleteSheetDialog } from '../library/DeleteSheetDialog';
 import { EarlierVersionsSheet } from '../library/EarlierVersionsSheet';
-import type { Dialogs } from './useDialogs';
 import { useOpenCopy } from './useOpenCopy';
 
 interface SheetMenuProps {

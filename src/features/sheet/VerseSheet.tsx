@@ -7,7 +7,7 @@ import { BottomSheet } from '../../ui/BottomSheet';
 import { Card } from '../../ui/Card';
 import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
-import type { DialogProps } from './useDialogs';
+import type { DialogProps } from '../../ui/useDialogs';
 
 interface VerseListProps {
   score: Score;

@@ -19,7 +19,7 @@ import { InputBox } from '../../ui/InputBox';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/tokens';
-import type { DialogProps } from '../sheet/useDialogs';
+import type { DialogProps } from '../../ui/useDialogs';
 import { setHeading, type EditableHeadings } from './headingEdits';
 import type { SolfaEditor } from './useSolfaEditor';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import type { DialogProps } from '../sheet/useDialogs';
+import type { DialogProps } from '../../ui/useDialogs';
 
 const TOPICS = [
   ['beats', '|d :r !m :f'],

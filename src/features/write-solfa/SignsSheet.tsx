@@ -6,7 +6,7 @@ import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { spacing } from '../../ui/tokens';
-import type { DialogProps } from '../sheet/useDialogs';
+import type { DialogProps } from '../../ui/useDialogs';
 import type { TextEdit } from './editorText';
 import { insertMark, startPartRow } from './keypadEdits';
 import type { ApplyEdit } from './useSolfaEditor';

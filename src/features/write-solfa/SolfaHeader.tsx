@@ -11,7 +11,7 @@ import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { MenuSheet } from '../../ui/MenuSheet';
 import { radii } from '../../ui/tokens';
-import { useDialogs } from '../sheet/useDialogs';
+import { useDialogs } from '../../ui/useDialogs';
 import { createEditorText } from './editorText';
 import { HelpSheet } from './HelpSheet';
 import { useSaveSolfa } from './useSaveSolfa';

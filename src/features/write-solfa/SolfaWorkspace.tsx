@@ -4,7 +4,7 @@ import type { SolfaProblem } from '../../music/importers/solfa/problems';
 import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
-import { useDialogs } from '../sheet/useDialogs';
+import { useDialogs } from '../../ui/useDialogs';
 import { HeadingsSheet } from './HeadingsSheet';
 import { isUnfinished } from './problemNotice';
 import { SignsSheet } from './SignsSheet';

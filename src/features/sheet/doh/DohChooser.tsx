@@ -8,7 +8,7 @@ import { formatKeyHeading } from '../../../notation/labels';
 import { useServices } from '../../../services/ServicesContext';
 import { BottomSheet } from '../../../ui/BottomSheet';
 import { Button } from '../../../ui/Button';
-import type { DialogProps } from '../useDialogs';
+import type { DialogProps } from '../../../ui/useDialogs';
 import { DohOption } from './DohOption';
 import {
   createKeyPreview,
