@@ -43,7 +43,15 @@ const layerOverrides = Object.entries(FORBIDDEN_IMPORTS).map(
 module.exports = {
   root: true,
   extends: '@react-native',
-  ignorePatterns: ['build/', 'generated/', '*.generated.*', 'server/'],
+  ignorePatterns: [
+    'android/',
+    'ios/',
+    'vendor/',
+    'build/',
+    'generated/',
+    '*.generated.*',
+    'server/',
+  ],
   rules: {
     // Binary file formats and PCM conversion need bitwise operators.
     'no-bitwise': 'off',
