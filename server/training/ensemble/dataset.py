@@ -13,6 +13,7 @@ from ensemble.network import BIN_COUNT, WINDOW_COUNT
 FRAME_COUNT = 256
 FEATURE_SCALE = 36
 EQUALISER_BAND_COUNT = 12
+LEVEL_KNOT_COUNT = 3
 
 
 class Batch(NamedTuple):
@@ -43,15 +44,21 @@ class Dataset:
             pitch.append(example["lines"]["pitch"].T[frames])
             is_onset.append(example["lines"]["is_onset"].T[frames])
         return Batch(
-            equalise_randomly(torch.from_numpy(np.stack(features)) / FEATURE_SCALE),
+            apply_random_gains(torch.from_numpy(np.stack(features)) / FEATURE_SCALE),
             torch.from_numpy(np.stack(pitch)),
             torch.from_numpy(np.stack(is_onset)).float(),
         )
 
 
-def equalise_randomly(features: torch.Tensor) -> torch.Tensor:
-    """Apply a smooth gain curve to features [example, frame, window, bin], and flatten frames."""
-    count = len(features)
-    log_gains = 0.3 * torch.randn(count, 1, EQUALISER_BAND_COUNT) + 0.3 * torch.randn(count, 1, 1)
-    gains = functional.interpolate(log_gains - 0.1, BIN_COUNT, mode="linear").exp()
-    return ((features.exp() - 1) * gains[:, None] + 1).log().flatten(2)
+def apply_random_gains(features: torch.Tensor) -> torch.Tensor:
+    """Equalise features [example, frame, window, bin], vary their level, and flatten the frames."""
+    example_count, frame_count = features.shape[:2]
+    by_bin = 0.3 * torch.randn(example_count, 1, EQUALISER_BAND_COUNT)
+    # Mostly small, but a quiet entry can follow a loud phrase that sets the reference level.
+    attenuation = 0.4 * torch.empty(example_count, 1, 1).exponential_()
+    by_frame = 0.35 * torch.randn(example_count, 1, LEVEL_KNOT_COUNT) + 0.15 - attenuation
+    gains = (
+        functional.interpolate(by_bin, BIN_COUNT, mode="linear").exp()
+        * functional.interpolate(by_frame, frame_count, mode="linear").exp().mT
+    )
+    return ((features.exp() - 1) * gains[:, :, None] + 1).log().flatten(2)

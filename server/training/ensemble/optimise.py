@@ -13,12 +13,12 @@ from ensemble.network import EnsembleNetwork
 
 BATCH_EXAMPLE_COUNT = 8
 BATCH_FRAME_COUNT = 64
-LEARNING_RATE = 6e-3
+LEARNING_RATE = 5e-3
 WEIGHT_DECAY = 0.05
 MAX_GRADIENT_NORM = 2.0
 WARM_UP_STEP_COUNT = 50
 # The learning rate falls to 0 over this final share of the steps.
-DECAY_FRACTION = 0.7
+DECAY_FRACTION = 0.6
 CHECKPOINT_STEP_COUNT = 250
 
 logger = logging.getLogger(__name__)

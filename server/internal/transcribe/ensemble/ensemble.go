@@ -11,8 +11,6 @@ import (
 	"dohray/server/internal/transcribe/performance"
 )
 
-var voiceNames = [...]score.PartName{score.Soprano, score.Alto, score.Tenor, score.Bass}
-
 // The sung melody is chosen when it lasts this share of the played one. Introductions and
 // interludes then stay out of the sheet.
 const minSungShare = 0.3
@@ -24,17 +22,21 @@ func DetectParts(ctx context.Context, samples []float32) ([]performance.Part, er
 	if err != nil {
 		return nil, err
 	}
-	voices := findVoices(lines)
-	var parts []performance.Part
-	for index, line := range reduceLines(lines, voices) {
-		if events := line.decodeEvents(); len(events) > 0 {
-			parts = append(parts, performance.Part{Name: voiceNames[voices[index]], Events: events})
-		}
+	chords := listChords(lines)
+	switch countDistinct(chords, getPitchClass) {
+	case 0:
+		return nil, nil
+	case 1:
+		return nameParts([][]performance.NoteEvent{decodeUnison(lines, chords)}), nil
 	}
-	if len(parts) == 1 {
-		parts[0].Name = score.Melody
+	partCount := countDistinct(chords, func(state int) int { return state })
+	lines = removeDoublings(reduceLines(lines, partCount))
+	discountUnisons(lines)
+	var eventsByPart [][]performance.NoteEvent
+	for _, line := range lines {
+		eventsByPart = append(eventsByPart, line.decodeEvents())
 	}
-	return parts, nil
+	return nameParts(eventsByPart), nil
 }
 
 // DetectMelody returns the sung melody of samples, or the top line where nobody sings.

@@ -8,9 +8,11 @@ import (
 )
 
 const (
-	// A held pitch is split into repeated notes at onsets of at least this probability.
-	minRepeatProbability = 0.45
-	minRepeatFrameCount  = 4
+	// A held pitch is split into repeated notes at onsets of at least this probability. It is low
+	// because the rhythm decoder joins a doubtful repeat again if it is off the beat.
+	minRepeatProbability = 0.15
+	minRepeatFrameCount  = 5
+	minNoteFrameCount    = 3
 )
 
 // segment is the frames from start up to end, which have one state.
@@ -20,15 +22,31 @@ type segment struct {
 
 func (line line) decodeEvents() []performance.NoteEvent {
 	var events []performance.NoteEvent
-	for _, held := range listSegments(line.decodePath()) {
+	for _, held := range listSegments(line.absorbScoops(line.decodePath())) {
 		if held.state == line.getRestState() {
 			continue
 		}
-		for _, note := range line.splitAtOnsets(held) {
-			events = append(events, line.createEvent(note))
+		for index, note := range line.splitAtOnsets(held) {
+			event := line.createEvent(note)
+			if index > 0 {
+				event.FalseOnsetProbability = 1 - line.getOnsetProbability(note.start, note.state)
+			}
+			events = append(events, event)
 		}
 	}
 	return events
+}
+
+// absorbScoops gives the frames of each note that is too short to the state that follows it.
+func (line line) absorbScoops(path []int) []int {
+	for _, note := range slices.Backward(listSegments(path)) {
+		if note.state != line.getRestState() && note.end-note.start < minNoteFrameCount && note.end < len(path) {
+			for frame := note.start; frame < note.end; frame++ {
+				path[frame] = path[note.end]
+			}
+		}
+	}
+	return path
 }
 
 func listSegments(path []int) []segment {
@@ -46,8 +64,7 @@ func listSegments(path []int) []segment {
 func (line line) splitAtOnsets(held segment) []segment {
 	bestFrame, bestProbability := 0, 0.0
 	for frame := held.start + minRepeatFrameCount; frame <= held.end-minRepeatFrameCount; frame++ {
-		probability := float64(line.estimates[frame].Onset[held.state]+line.estimates[frame+1].Onset[held.state]) / 2
-		if probability > bestProbability {
+		if probability := line.getOnsetProbability(frame, held.state); probability > bestProbability {
 			bestFrame, bestProbability = frame, probability
 		}
 	}
@@ -55,6 +72,11 @@ func (line line) splitAtOnsets(held segment) []segment {
 		return []segment{held}
 	}
 	return append(line.splitAtOnsets(segment{held.start, bestFrame, held.state}), line.splitAtOnsets(segment{bestFrame, held.end, held.state})...)
+}
+
+// getOnsetProbability averages the two frames that the network marks at an onset.
+func (line line) getOnsetProbability(frame, state int) float64 {
+	return float64(line.estimates[frame].Onset[state]+line.estimates[frame+1].Onset[state]) / 2
 }
 
 func (line line) createEvent(note segment) performance.NoteEvent {

@@ -10,11 +10,10 @@ import (
 
 // Costs are negative log probabilities.
 const (
-	noteStartCost = 2.0
+	noteStartCost = 1.5
 	// onsetWeight scales the additional cost of starting a note where no onset is heard.
-	onsetWeight   = 1.0
+	onsetWeight   = 2.0
 	restStartCost = 2.0
-	restFrameCost = 0.0
 	// Adjacent pitches whose deviations point this close together describe the same note.
 	sameNoteSemitones = 0.5
 )
@@ -43,7 +42,7 @@ func (line line) decodePath() []int {
 		bestState := floats.MinIdx(costs)
 		bestCost := costs[bestState]
 		for state := range costs {
-			startCost, frameCost := restStartCost, restFrameCost+computeCost(estimate.Pitch[restState])
+			startCost, frameCost := restStartCost, computeCost(estimate.Pitch[restState])
 			if state != restState {
 				probability, _ := measureNote(estimate, state)
 				startCost, frameCost = noteStartCost+onsetWeight*computeCost(estimate.Onset[state]), computeCost(probability)

@@ -3,44 +3,126 @@ package ensemble
 import (
 	"slices"
 
-	"gonum.org/v1/gonum/floats"
+	"github.com/tphakala/simd/f32"
 
 	"dohray/server/internal/transcribe/ensemble/network"
 )
 
 const (
-	// A line that is in unison or octaves with another for this share of its frames doubles it.
-	minDoublingShare = 0.7
-	// Of two lines that double each other, this favours the higher.
-	activityPenaltyPerVoice = 0.08
 	// A recording has N parts if this share of its sounding frames has N different pitches.
-	minChordShare = 0.25
-	// A line that is no part replaces one that is only where it is this much likelier to sound.
-	replacementMargin = 0.2
+	minChordShare = 0.35
+	// A line that is in unison or octaves with another for this share of its frames doubles it.
+	minDoublingShare = 0.6
+	// An omitted line that is certain of a pitch multiplies its odds by about this factor.
+	reinforcementGain = 10.0
+	// A line loses this share of its probability at a pitch of which another line is certain.
+	unisonDiscount = 0.75
 )
 
-// findVoices returns the indices of the lines that are separate parts, in ascending order.
-func findVoices(lines []line) []int {
-	restState := lines[0].getRestState()
-	paths, activity := make([][]int, len(lines)), make([]float64, len(lines))
-	for voice, line := range lines {
-		paths[voice] = line.decodePath()
-		for frame := range line.estimates {
-			activity[voice] += line.getActivity(frame) * (1 - activityPenaltyPerVoice*float64(voice))
+// listChords returns the pitch states of each frame in which a line sounds.
+func listChords(lines []line) [][]int {
+	chords := make([][]int, len(lines[0].estimates))
+	for _, line := range lines {
+		for frame, state := range line.decodePath() {
+			if state != line.getRestState() {
+				chords[frame] = append(chords[frame], state)
+			}
 		}
 	}
-	var voices []int
-	var independentPaths [][]int
-	for _, voice := range rankByActivity(activity) {
-		if !slices.ContainsFunc(independentPaths, func(path []int) bool { return isDoubling(paths[voice], path, restState) }) {
-			voices, independentPaths = append(voices, voice), append(independentPaths, paths[voice])
-		}
-	}
-	return slices.Sorted(slices.Values(voices[:countParts(independentPaths, restState)]))
+	return slices.DeleteFunc(chords, func(chord []int) bool { return len(chord) == 0 })
 }
 
-// isDoubling reports whether path moves with otherPath in unison or octaves.
-func isDoubling(path, otherPath []int, restState int) bool {
+// countDistinct returns the number of different keys that minChordShare of chords reach.
+func countDistinct(chords [][]int, getKey func(state int) int) int {
+	if len(chords) == 0 {
+		return 0
+	}
+	counts := make([]int, len(chords))
+	for index, chord := range chords {
+		keys := map[int]bool{}
+		for _, state := range chord {
+			keys[getKey(state)] = true
+		}
+		counts[index] = len(keys)
+	}
+	slices.Sort(counts)
+	return counts[int((1-minChordShare)*float64(len(counts)))]
+}
+
+func getPitchClass(state int) int {
+	return state % semitonesPerOctave
+}
+
+// reduceLines returns partCount lines. With fewer than four parts, the network may call one of
+// them alto in one phrase and tenor in the next, so the lines are selected frame by frame.
+func reduceLines(lines []line, partCount int) []line {
+	reduced := slices.Clone(lines[:partCount])
+	for index := range reduced {
+		reduced[index].estimates = make([]network.Estimate, len(lines[0].estimates))
+	}
+	for frame := range lines[0].estimates {
+		selected := selectVoices(lines, frame, partCount)
+		for index, voice := range selected {
+			estimate := lines[voice].estimates[frame]
+			for otherVoice, other := range lines {
+				if !slices.Contains(selected, otherVoice) {
+					estimate = reinforceEstimate(estimate, other.estimates[frame])
+				}
+			}
+			reduced[index].estimates[frame] = estimate
+		}
+	}
+	return reduced
+}
+
+// selectVoices greedily picks the lines that cover the most pitch probability, in ascending order.
+func selectVoices(lines []line, frame, count int) []int {
+	var selected []int
+	covered := make([]float32, lines[0].getRestState())
+	for range count {
+		bestVoice, bestGain := 0, float32(-1)
+		for voice, line := range lines {
+			var gain float32
+			for state, probability := range covered {
+				gain += max(0, line.estimates[frame].Pitch[state]-probability)
+			}
+			if gain > bestGain && !slices.Contains(selected, voice) {
+				bestVoice, bestGain = voice, gain
+			}
+		}
+		selected = append(selected, bestVoice)
+		f32.Add(covered, covered, lines[bestVoice].estimates[frame].Pitch[:len(covered)])
+	}
+	slices.Sort(selected)
+	return selected
+}
+
+// reinforceEstimate favours the pitches of estimate that an omitted line has too. A note that
+// the network shares between two lines would otherwise lose to the rest in both.
+func reinforceEstimate(estimate, omitted network.Estimate) network.Estimate {
+	estimate.Pitch = slices.Clone(estimate.Pitch)
+	for state := range estimate.Deviation {
+		estimate.Pitch[state] *= float32(1 + reinforcementGain*float64(omitted.Pitch[state]))
+	}
+	normaliseSum(estimate.Pitch)
+	return estimate
+}
+
+// removeDoublings drops each line that doubles a higher one.
+func removeDoublings(lines []line) []line {
+	var independent []line
+	var higherPaths [][]int
+	for _, line := range lines {
+		path := line.decodePath()
+		if !slices.ContainsFunc(higherPaths, func(higher []int) bool { return isDoubling(path, higher, line.getRestState()) }) {
+			independent, higherPaths = append(independent, line), append(higherPaths, path)
+		}
+	}
+	return independent
+}
+
+// isDoubling reports whether path moves with higherPath. One shared pitch is only a chord.
+func isDoubling(path, higherPath []int, restState int) bool {
 	var soundingCount, doublingCount float64
 	doubledStates := map[int]bool{}
 	for frame, state := range path {
@@ -48,7 +130,7 @@ func isDoubling(path, otherPath []int, restState int) bool {
 			continue
 		}
 		soundingCount++
-		if otherPath[frame] != restState && (otherPath[frame]-state)%12 == 0 {
+		if higherPath[frame] != restState && getPitchClass(higherPath[frame]) == getPitchClass(state) {
 			doublingCount++
 			doubledStates[state] = true
 		}
@@ -56,58 +138,27 @@ func isDoubling(path, otherPath []int, restState int) bool {
 	return doublingCount > minDoublingShare*soundingCount && len(doubledStates) > 1
 }
 
-func countParts(paths [][]int, restState int) int {
-	var chordSizes []int
-	for frame := range paths[0] {
-		var chord []int
-		for _, path := range paths {
-			if path[frame] != restState && !slices.Contains(chord, path[frame]) {
-				chord = append(chord, path[frame])
-			}
-		}
-		if len(chord) > 0 {
-			chordSizes = append(chordSizes, len(chord))
-		}
-	}
-	if len(chordSizes) == 0 {
-		return 0
-	}
-	slices.Sort(chordSizes)
-	return chordSizes[int((1-minChordShare)*float64(len(chordSizes)))]
-}
-
-// reduceLines returns one line for each of voices. With fewer than four parts, the network may
-// call one of them alto in one phrase and tenor in the next, so each frame contributes the lines
-// that sound in it, from the top down.
-func reduceLines(lines []line, voices []int) []line {
-	reduced := make([]line, len(voices))
-	for index, voice := range voices {
-		reduced[index] = lines[voice]
-		reduced[index].estimates = make([]network.Estimate, len(lines[voice].estimates))
-	}
-	activity := make([]float64, len(lines))
+// discountUnisons lowers, in place, each line's probability at the pitches that another line
+// claims more strongly. The network otherwise writes a faint voice in unison with a loud one.
+func discountUnisons(lines []line) {
 	for frame := range lines[0].estimates {
-		for voice, line := range lines {
-			activity[voice] = line.getActivity(frame)
-			if slices.Contains(voices, voice) {
-				activity[voice] += replacementMargin
+		for state := range lines[0].getRestState() {
+			var strongest float32
+			for _, line := range lines {
+				strongest = max(strongest, line.estimates[frame].Pitch[state])
+			}
+			for _, line := range lines {
+				if pitch := line.estimates[frame].Pitch; pitch[state] < strongest {
+					pitch[state] *= 1 - float32(unisonDiscount)*strongest
+				}
 			}
 		}
-		for index, voice := range slices.Sorted(slices.Values(rankByActivity(activity)[:len(voices)])) {
-			reduced[index].estimates[frame] = lines[voice].estimates[frame]
+		for _, line := range lines {
+			normaliseSum(line.estimates[frame].Pitch)
 		}
 	}
-	return reduced
 }
 
-// getActivity returns the probability that the line sounds in frame.
-func (line line) getActivity(frame int) float64 {
-	return 1 - float64(line.estimates[frame].Pitch[line.getRestState()])
-}
-
-// rankByActivity returns the indices of activity, from the largest value to the smallest.
-func rankByActivity(activity []float64) []int {
-	indices := make([]int, len(activity))
-	floats.ArgsortStable(floats.ScaleTo(make([]float64, len(activity)), -1, activity), indices)
-	return indices
+func normaliseSum(probabilities []float32) {
+	f32.Scale(probabilities, probabilities, 1/f32.Sum(probabilities))
 }
