@@ -5,10 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { useServices } from '../services/ServicesContext';
 import { IconButton } from './IconButton';
 import { radii, sizes, spacing } from './tokens';
+import { useChangeAnnouncement } from './useAnnouncement';
 
 interface StepperProps {
   decrementLabel: string;
   incrementLabel: string;
+  /** What the screen reader speaks when the value changes. */
+  valueText: string;
   canDecrement?: boolean;
   canIncrement?: boolean;
   onStep: (direction: -1 | 1) => void;
@@ -19,12 +22,14 @@ interface StepperProps {
 export function Stepper({
   decrementLabel,
   incrementLabel,
+  valueText,
   canDecrement = true,
   canIncrement = true,
   onStep,
   children,
 }: StepperProps): ReactElement {
   const { haptics } = useServices();
+  useChangeAnnouncement(valueText);
   function handleStep(direction: -1 | 1): void {
     haptics.trigger('selection');
     onStep(direction);
@@ -39,9 +44,7 @@ export function Stepper({
         onPress={() => handleStep(-1)}
         style={styles.button}
       />
-      <View aria-live="polite" style={styles.value}>
-        {children}
-      </View>
+      <View style={styles.value}>{children}</View>
       <IconButton
         isOutlined
         icon={Plus}

@@ -1,4 +1,4 @@
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
 /**
@@ -8,6 +8,17 @@ import { AccessibilityInfo } from 'react-native';
 export function useAnnouncement(message: string | undefined): void {
   useEffect(() => {
     if (message) {
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+  }, [message]);
+}
+
+/** Has the screen reader speak `message` when it changes, but not on mount. */
+export function useChangeAnnouncement(message: string): void {
+  const previousMessage = useRef(message);
+  useEffect(() => {
+    if (message !== previousMessage.current) {
+      previousMessage.current = message;
       AccessibilityInfo.announceForAccessibility(message);
     }
   }, [message]);

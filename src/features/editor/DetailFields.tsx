@@ -9,12 +9,12 @@ import {
   MAX_TEMPO_BPM,
   MIN_TEMPO_BPM,
 } from '../../music/time';
+import { MAX_TITLE_LENGTH } from '../../sync/sheets/sheetFields';
 import { InputBox } from '../../ui/InputBox';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
 import { useSheetEditor } from './useSheetEditor';
 
-const MAX_TITLE_LENGTH = 200;
 const TEMPO_STEP = 4;
 
 export function TitleField({ sheet }: { sheet: Sheet }): ReactElement {
@@ -67,6 +67,7 @@ export function TempoField({ sheet }: { sheet: Sheet }): ReactElement {
       <Stepper
         decrementLabel={t('editor.details.slower')}
         incrementLabel={t('editor.details.faster')}
+        valueText={String(tempo)}
         canDecrement={tempo > min}
         canIncrement={tempo < max}
         onStep={direction => saveTempo(tempo + direction * TEMPO_STEP)}

@@ -66,10 +66,18 @@ function PickupStepper({ sheet }: { sheet: Sheet }): ReactElement {
   const pickupTicks = getPickupTicks(sheet);
   const stepCount = Math.round(pickupTicks / PICKUP_STEP_TICKS);
   const pulses = pickupTicks / getPulseTicks(sheet.timeSig);
+  const valueText =
+    pulses === 0
+      ? t('editor.details.noPickup')
+      : t('editor.details.pickupBeats', {
+          count: Math.ceil(pulses),
+          beats: formatBeats(pulses),
+        });
   return (
     <Stepper
       decrementLabel={t('editor.details.earlier')}
       incrementLabel={t('editor.details.later')}
+      valueText={valueText}
       canDecrement={pickupTicks > 0}
       canIncrement={
         pickupTicks + PICKUP_STEP_TICKS < getFullBarTicks(sheet.timeSig)
@@ -88,12 +96,7 @@ function PickupStepper({ sheet }: { sheet: Sheet }): ReactElement {
         align="center"
         maxFontScale={FIXED_BAR_FONT_SCALE}
       >
-        {pulses === 0
-          ? t('editor.details.noPickup')
-          : t('editor.details.pickupBeats', {
-              count: Math.ceil(pulses),
-              beats: formatBeats(pulses),
-            })}
+        {valueText}
       </Text>
     </Stepper>
   );

@@ -9,7 +9,6 @@ import { DockRow } from '../../ui/Dock';
 import { IconButton } from '../../ui/IconButton';
 import { Stepper } from '../../ui/Stepper';
 import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
-import { useAnnouncement } from '../../ui/useAnnouncement';
 import type { NoteEditor } from './useNoteEditor';
 
 interface PitchRowProps {
@@ -43,9 +42,6 @@ function NeighbourButton({
 export function PitchRow({ editor, interval }: PitchRowProps): ReactElement {
   const { t } = useTranslation();
   const { pitch } = editor.selection;
-  useAnnouncement(
-    pitch ? `${pitch.syllable}, ${pitch.name}` : t('editor.rest'),
-  );
 
   function stepPitch(direction: -1 | 1): void {
     const edited = editor.editNote((sheet, position) =>
@@ -63,6 +59,9 @@ export function PitchRow({ editor, interval }: PitchRowProps): ReactElement {
         <Stepper
           decrementLabel={t(`editor.lower.${interval}`)}
           incrementLabel={t(`editor.raise.${interval}`)}
+          valueText={
+            pitch ? `${pitch.syllable}, ${pitch.name}` : t('editor.rest')
+          }
           canDecrement={pitch !== null}
           canIncrement={pitch !== null}
           onStep={stepPitch}

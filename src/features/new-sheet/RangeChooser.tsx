@@ -46,6 +46,7 @@ export function RangeChooser({
         />
       )}
       {EDGES.map(({ name, property, moveEdge }) => {
+        const label = t(`newSheet.preview.range.${name}`);
         const stepEdge = (direction: number): ExcerptRange =>
           moveEdge(range, direction * STEP_SEC, durationSec ?? Infinity);
         return (
@@ -53,12 +54,13 @@ export function RangeChooser({
             key={name}
             decrementLabel={t(`newSheet.preview.range.${name}Earlier`)}
             incrementLabel={t(`newSheet.preview.range.${name}Later`)}
+            valueText={`${label}, ${formatDuration(range[property])}`}
             canDecrement={stepEdge(-1)[property] < range[property]}
             canIncrement={stepEdge(1)[property] > range[property]}
             onStep={direction => onChange(stepEdge(direction))}
           >
             <Text variant="caption" color="textSecondary" maxFontScale={1.5}>
-              {t(`newSheet.preview.range.${name}`)}
+              {label}
             </Text>
             <Text variant="heading" maxFontScale={1.5}>
               {formatDuration(shownRange[property])}
