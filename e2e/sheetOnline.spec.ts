@@ -109,6 +109,13 @@ test.describe('Harmonise', () => {
     await expect(findInScore(page, 'Melody, from')).toBeVisible();
   });
 
+  test('the confirmation’s Undo removes the parts', async ({ page }) => {
+    await showSheet(page, buildMelody(), await createSession());
+    await harmonise(page);
+    await pressButton(page, 'Undo');
+    await expect(findInScore(page, 'Melody, from')).toBeVisible();
+  });
+
   test('a second use by a free user opens the paywall', async ({ page }) => {
     await showSheet(page, buildMelody(), await createSession());
     await harmonise(page);

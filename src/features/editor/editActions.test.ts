@@ -10,7 +10,7 @@ import { selectDocument } from '../../sync/sheets/sheetSelectors';
 import { queueEdit } from '../../sync/sheets/sheetsSlice';
 import { MOCK_API_URL } from '../../sync/testing/mockServer';
 import { startDevice } from '../../sync/testing/testDevice';
-import { editSheet, stepHistory } from './editActions';
+import { editSheet, revertEdit, stepHistory } from './editActions';
 import { editHistorySlice } from './editHistorySlice';
 
 const raise = sheet => movePitch(sheet, createPosition(0), 'step', 1);
@@ -32,6 +32,7 @@ async function openEditor() {
     getSheet,
     edit: (edit, mergeKey) => dispatch(editSheet(sheet.id, edit, mergeKey)),
     editElsewhere: edit => dispatch(saveSheet(edit(getSheet()))),
+    revert: edited => dispatch(revertEdit(edited)),
     undo: () => dispatch(stepHistory(sheet.id, 'undo')),
     redo: () => dispatch(stepHistory(sheet.id, 'redo')),
   };
@@ -95,4 +96,15 @@ test('undo does not overwrite a correction made elsewhere to the same part', asy
   editElsewhere(raise);
   undo();
   expect(formatPart(getSheet())).toBe('E4*4');
+});
+
+test('reverting an edit keeps a later transposition', async () => {
+  const { edit, revert, getSheet } = await openEditor();
+  const raised = edit(raise);
+  edit(sheet => ({ ...sheet, transposeSemitones: 2 }));
+  revert(raised);
+  expect([getSheet().transposeSemitones, formatPart(getSheet())]).toEqual([
+    2,
+    'C4*4',
+  ]);
 });

@@ -46,6 +46,19 @@ export function editSheet(
   };
 }
 
+/** Returns null when `current` has a later change to a field of `edit`. */
+function replayEdit(
+  current: Sheet,
+  { before, after, fields }: RecordedEdit,
+  direction: HistoryDirection,
+): Sheet | null {
+  const [from, to] = direction === 'undo' ? [after, before] : [before, after];
+  const expected = copyFields(current, from, fields);
+  return getChangedFields(current, expected).length === 0
+    ? copyFields(current, to, fields)
+    : null;
+}
+
 /**
  * Returns the sheet as undo or redo would leave it. Returns null when there is
  * no such step, or when it would overwrite a correction that arrived by sync.
@@ -56,20 +69,13 @@ export function selectHistoryTarget(
   direction: HistoryDirection,
 ): Sheet | null {
   const { edits, appliedCount } = state.editHistory;
-  const isUndo = direction === 'undo';
   const edit: RecordedEdit | undefined =
-    edits[isUndo ? appliedCount - 1 : appliedCount];
+    edits[direction === 'undo' ? appliedCount - 1 : appliedCount];
   const current = selectDocument(state, sheetId);
   if (!current || edit?.before.id !== sheetId) {
     return null;
   }
-  const [from, to] = isUndo
-    ? [edit.after, edit.before]
-    : [edit.before, edit.after];
-  const expected = copyFields(current, from, edit.fields);
-  return getChangedFields(current, expected).length === 0
-    ? copyFields(current, to, edit.fields)
-    : null;
+  return replayEdit(current, edit, direction);
 }
 
 export function stepHistory(
@@ -81,6 +87,22 @@ export function stepHistory(
     if (target) {
       dispatch(saveSheet(target));
       dispatch(moveInHistory(direction === 'undo' ? -1 : 1));
+    }
+  };
+}
+
+/** Reverses the edit for which `editSheet` returned `edited`, and keeps the edits made since. */
+export function revertEdit(edited: Sheet): EditorThunk<void> {
+  return (dispatch, getState) => {
+    const { edits } = getState().editHistory;
+    const edit = edits.find(({ after }) => after === edited);
+    if (edit) {
+      dispatch(
+        editSheet(
+          edited.id,
+          current => replayEdit(current, edit, 'undo') ?? current,
+        ),
+      );
     }
   };
 }

@@ -4,6 +4,7 @@ import type { Sheet } from '../../music/sheet';
 import type { DataContext } from '../../sync/dataStore';
 import {
   editSheet,
+  revertEdit,
   selectHistoryTarget,
   stepHistory,
   type EditorState,
@@ -14,6 +15,8 @@ import {
 export interface SheetEditor {
   /** Saves the edit at once. Returns the edited sheet, or null when nothing changed. */
   applyEdit(edit: SheetEdit, mergeKey?: string): Sheet | null;
+  /** Reverses the edit for which `applyEdit` returned `edited`, even if it is not the latest. */
+  revertEdit(edited: Sheet): void;
   undo(): void;
   redo(): void;
   canUndo: boolean;
@@ -33,6 +36,7 @@ export function useSheetEditor(sheetId: string): SheetEditor {
     useDispatch<ThunkDispatch<EditorState, DataContext, UnknownAction>>();
   return {
     applyEdit: (edit, mergeKey) => dispatch(editSheet(sheetId, edit, mergeKey)),
+    revertEdit: edited => dispatch(revertEdit(edited)),
     undo: () => dispatch(stepHistory(sheetId, 'undo')),
     redo: () => dispatch(stepHistory(sheetId, 'redo')),
     canUndo: useCanStep(sheetId, 'undo'),

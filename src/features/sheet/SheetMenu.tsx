@@ -41,11 +41,16 @@ function useMenuItems({ sheet, dialogs }: SheetMenuProps): MenuItem[] {
   const canEdit = !sheet.readOnly;
 
   function removeParts(): void {
-    editor.applyEdit(removeGeneratedParts);
-    showToast({
-      message: t('sheet.generatedPartsRemoved'),
-      action: { label: t('common.undo'), onPress: editor.undo },
-    });
+    const edited = editor.applyEdit(removeGeneratedParts);
+    if (edited) {
+      showToast({
+        message: t('sheet.generatedPartsRemoved'),
+        action: {
+          label: t('common.undo'),
+          onPress: () => editor.revertEdit(edited),
+        },
+      });
+    }
   }
 
   return [

@@ -47,7 +47,7 @@ export function useHarmonise(sheet: Sheet): Harmoniser {
   const openPaywall = usePaywall();
   const openCopy = useOpenCopy();
   const { isSignedIn, account } = useSession();
-  const { applyEdit, undo } = useSheetEditor(sheet.id);
+  const { applyEdit, revertEdit } = useSheetEditor(sheet.id);
   const [harmoniseScore, { isLoading }] = useHarmoniseScoreMutation();
   const [isOpen, setIsOpen] = useState(false);
   const [error, setError] = useState<string>();
@@ -55,13 +55,13 @@ export function useHarmonise(sheet: Sheet): Harmoniser {
 
   function applyParts(parts: Part[]): void {
     setIsOpen(false);
-    if (
+    const edited =
       !sheet.readOnly &&
-      applyEdit(current => applyGeneratedParts(current, sheet, parts))
-    ) {
+      applyEdit(current => applyGeneratedParts(current, sheet, parts));
+    if (edited) {
       showToast({
         message: t('sheet.harmonise.done'),
-        action: { label: t('common.undo'), onPress: undo },
+        action: { label: t('common.undo'), onPress: () => revertEdit(edited) },
       });
     } else if (isEqual(parts, sheet.parts)) {
       showToast({ message: t('sheet.harmonise.unchanged') });
