@@ -45,7 +45,7 @@ func computeMotionCost(from, to *voicing, changesRoot bool) float64 {
 func computeResolutionCost(from, to *voicing, voice int) float64 {
 	const augmentedSecond = 3
 	switch interval := to.tones[voice].pitch - from.tones[voice].pitch; {
-	case from.tones[voice].member == chord.Seventh && (interval > 0 || interval < -2):
+	case from.tones[voice].member == chord.Seventh && (interval >= 0 || interval < -2):
 		return unresolvedSeventhCost
 	case from.tones[voice].isLeadingNote && interval == -augmentedSecond, to.tones[voice].isLeadingNote && interval == augmentedSecond:
 		return unsingableLeapCost

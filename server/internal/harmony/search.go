@@ -15,8 +15,10 @@ const (
 	voiceLeadingWeight = 0.6
 	// offBeatRevoicingCost is charged for rearranging an unchanged chord off the beat.
 	offBeatRevoicingCost = 2
-	weakCadenceCost      = 2
-	nonTonicEndingCost   = 10
+	// staticBassCost is charged for a third bass note on one degree, unless it is off the beat.
+	staticBassCost     = 1.3
+	weakCadenceCost    = 2
+	nonTonicEndingCost = 10
 	// beamMargin is how far behind the best hypothesis another may be and still be extended.
 	beamMargin = 6
 )
@@ -118,6 +120,9 @@ func (next *hypothesis) connect(model *progression.Model, beam []hypothesis, cho
 	for beamIndex, cost := range chordCosts {
 		from := &beam[beamIndex]
 		cost += voiceLeadingWeight * getVoicingCost(from, next, accent)
+		if accent != progression.OffBeat && next.hasBassOf(from) && from.hasBassOf(from.previous) {
+			cost += voiceLeadingWeight * staticBassCost
+		}
 		if cost < next.cost && from.chordIndex != progression.NoChord {
 			changesRoot := model.Chords[from.chordIndex].RootDegree != model.Chords[next.chordIndex].RootDegree
 			cost += voiceLeadingWeight * computeMotionCost(&from.voicing, &next.voicing, changesRoot)
@@ -126,6 +131,10 @@ func (next *hypothesis) connect(model *progression.Model, beam []hypothesis, cho
 			next.previous, next.cost = from, cost
 		}
 	}
+}
+
+func (next *hypothesis) hasBassOf(other *hypothesis) bool {
+	return other.chordIndex != progression.NoChord && (next.voicing.tones[bass].pitch-other.voicing.tones[bass].pitch)%octave == 0
 }
 
 func getVoicingCost(from, to *hypothesis, accent progression.Accent) float64 {
