@@ -3,7 +3,7 @@ import { openApp, openSheet, restartApp } from './support/app';
 import { expect, openTab, pressButton, test } from './support/fixtures';
 import { openPractice, toggleSingAlong } from './support/practice';
 import { buildHymnSheet } from './support/sampleSheets';
-import { chooseOption, findInScore } from './support/score';
+import { chooseOption, findInScore, showSheet } from './support/score';
 import {
   microphoneOptions,
   setAppVisible,
@@ -43,6 +43,22 @@ test('the singer’s part is remembered', async ({ page }) => {
   await openSheet(page, sheet.title);
   await pressButton(page, 'Practice');
   await expect(page.getByRole('radio', { name: 'Tenor 100%' })).toBeChecked();
+});
+
+test('the part chosen on the sheet is practised', async ({ page }) => {
+  await showSheet(page, buildHymnSheet());
+  await chooseOption(page, 'Alto');
+  await pressButton(page, 'Practice');
+  await expect(page.getByRole('radio', { name: 'Alto 100%' })).toBeChecked();
+});
+
+test('the verse chosen on the sheet is practised', async ({ page }) => {
+  await showSheet(page, buildHymnSheet());
+  await pressButton(page, 'Verse 1');
+  await chooseOption(page, /^Verse 2/);
+  await pressButton(page, 'Practice');
+  await page.getByRole('heading', { name: 'Practice' }).waitFor();
+  await expect(findInScore(page, 'Words: Know that the Lord')).toBeVisible();
 });
 
 test('a hymn can be practised without an account', async ({ page }) => {

@@ -34,6 +34,7 @@ export function PracticeScore({
       <ScoreCard
         score={score}
         transposeSemitones={practice.transposeSemitones}
+        verseIndex={practice.verseIndex}
         partNames={showsOnePart ? [partName] : undefined}
         showsHeadings={false}
         cursorTick={practice.cursorTick}

@@ -4,9 +4,10 @@ import { HymnLoader } from '../sheet/HymnLoader';
 import { SheetLoader } from '../sheet/SheetLoader';
 import { PracticeView } from './PracticeView';
 
-type PracticeParams =
+type PracticeParams = { verseIndex: number } & (
   | { sheetId: string }
-  | { hymnId: string; transposeSemitones: number };
+  | { hymnId: string; transposeSemitones: number }
+);
 
 export function PracticeScreen({
   route: { params },
@@ -18,6 +19,7 @@ export function PracticeScreen({
           <PracticeView
             score={sheet}
             transposeSemitones={sheet.transposeSemitones}
+            verseIndex={params.verseIndex}
           />
         )}
       </SheetLoader>
@@ -29,6 +31,7 @@ export function PracticeScreen({
         <PracticeView
           score={hymn}
           transposeSemitones={params.transposeSemitones}
+          verseIndex={params.verseIndex}
         />
       )}
     </HymnLoader>

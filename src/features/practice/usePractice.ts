@@ -17,6 +17,7 @@ export const NO_LOOP = 0;
 export interface PracticeSong {
   score: TitledScore;
   transposeSemitones: number;
+  verseIndex: number;
 }
 
 export interface Practice extends PracticeSong, Playback {
@@ -39,6 +40,7 @@ export interface Practice extends PracticeSong, Playback {
 export function usePractice({
   score,
   transposeSemitones,
+  verseIndex,
 }: PracticeSong): Practice {
   const [rememberedPart, choosePart] = usePreference('practicePart');
   const [speed, setSpeed] = useState(1);
@@ -88,6 +90,7 @@ export function usePractice({
   return {
     score,
     transposeSemitones,
+    verseIndex,
     player,
     cursorTick,
     partName,

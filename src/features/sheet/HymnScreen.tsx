@@ -36,7 +36,11 @@ function HymnScore({ hymn }: { hymn: Hymn }): ReactElement {
       }
       onTranspose={setTransposeSemitones}
       onPractice={() =>
-        navigation.navigate('Practice', { hymnId: hymn.id, transposeSemitones })
+        navigation.navigate('Practice', {
+          hymnId: hymn.id,
+          transposeSemitones,
+          verseIndex: session.verseIndex,
+        })
       }
     />
   );

@@ -18,6 +18,7 @@ import { Screen } from '../../ui/Screen';
 import { spacing } from '../../ui/tokens';
 import { useDialogs } from '../../ui/useDialogs';
 import { useKeepAwake } from '../../ui/useKeepAwake';
+import { usePreference } from '../preferences/usePreference';
 import { Collapsible } from './Collapsible';
 import { PlayerDock } from './PlayerDock';
 import { ScoreCard } from './ScoreCard';
@@ -62,9 +63,17 @@ export function ScoreScreen({
     'transpose' | 'verses' | 'share' | 'pdf' | 'export'
   >();
   const isPlaying = usePlayerState(player, state => state.isPlaying);
+  const [, setPracticePart] = usePreference('practicePart');
   const [isCollapsed, setIsCollapsed] = useState(false);
   useEffect(() => setIsCollapsed(isPlaying), [isPlaying]);
   useKeepAwake(isPlaying);
+
+  function openPractice(): void {
+    if (session.partChoice !== 'all') {
+      setPracticePart(partNames[0]);
+    }
+    onPractice();
+  }
 
   const header = (
     <Header
@@ -104,7 +113,7 @@ export function ScoreScreen({
       onClose={transposeDialog.onClose}
     />
   ) : (
-    <PlayerDock score={score} player={player} onPractice={onPractice}>
+    <PlayerDock score={score} player={player} onPractice={openPractice}>
       <DockButton
         icon={ArrowUpDown}
         label={t('sheet.tools.transpose')}

@@ -93,7 +93,10 @@ function LibrarySheet({ sheet }: { sheet: Sheet }): ReactElement {
           applyEdit(current => ({ ...current, transposeSemitones }))
         }
         onPractice={() =>
-          navigation.navigate('Practice', { sheetId: sheet.id })
+          navigation.navigate('Practice', {
+            sheetId: sheet.id,
+            verseIndex: session.verseIndex,
+          })
         }
       />
       <SheetMenu sheet={sheet} dialogs={dialogs} />
