@@ -1,12 +1,15 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { radii, spacing } from './tokens';
 import { useAnnouncement } from './useAnnouncement';
+
+/** At normal text size. The buttons wrap below a message that would be narrower. */
+const MIN_NOTICE_WIDTH = 190;
 
 interface BannerProps {
   title?: string;
@@ -25,6 +28,7 @@ export function Banner({
   icon = isError ? TriangleAlert : Info,
   children,
 }: BannerProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
   const fullText = title ? `${title}. ${message}` : message;
   useAnnouncement(isError ? fullText : undefined);
   return (
@@ -34,7 +38,9 @@ export function Banner({
       isPadded={false}
       style={styles.banner}
     >
-      <View style={styles.notice}>
+      <View
+        style={[styles.notice, { flexBasis: MIN_NOTICE_WIDTH * fontScale }]}
+      >
         <Icon icon={icon} color={isError ? 'danger' : 'primary'} size={20} />
         <View style={styles.texts}>
           {title ? (
@@ -66,7 +72,7 @@ const styles = StyleSheet.create({
   },
   notice: {
     flexGrow: 1,
-    flexBasis: 190,
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: 10,

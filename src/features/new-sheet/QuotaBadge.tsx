@@ -18,7 +18,7 @@ function getQuotaText(
     return t('newSheet.quota.guest');
   }
   if (hasSubscription(account)) {
-    return t('newSheet.quota.pro');
+    return t(`account.plan.names.${account.plan}`);
   }
   if (account.allowances.recording.chargedFrom === 'credit') {
     return t('newSheet.quota.credits', { count: account.songCredits });

@@ -47,9 +47,10 @@ export function PlayerDock({
 }
 
 const styles = StyleSheet.create({
-  oneRow: { flexDirection: 'row', gap: spacing.lg },
+  oneRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   short: { paddingVertical: spacing.xs },
   transport: { gap: spacing.gap },
-  tools: { marginHorizontal: -spacing.sm },
+  // Icons stay level when a label wraps.
+  tools: { alignItems: 'flex-start', marginHorizontal: -spacing.sm },
   fill: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import type { SheetField } from '../../api/endpoints.generated';
 import type { PartName } from '../../music/score';
 import type { Sheet } from '../../music/sheet';
 
-/** The API's limit for the title of a sheet. */
+/** The longest title that a user can type. */
 export const MAX_TITLE_LENGTH = 200;
 
 /** The units of merging other than the music, each with the properties that it covers. */
