@@ -56,6 +56,13 @@ test('buying the choir plan resumes starting the choir', async ({ page }) => {
   await expect(page.getByText('0 of 25 singers')).toBeVisible();
 });
 
+test('a failed first sync is not shown as an empty choir', async ({ page }) => {
+  await page.route(`${API_URL}/**`, route => route.abort());
+  await openAppOnTab(page, 'Choir', (await createChoir()).member);
+  await page.getByRole('radio', { name: 'Shared sheets' }).waitFor();
+  await expect(findHeading(page, 'Nothing shared yet')).toBeHidden();
+});
+
 test.describe('joining', () => {
   async function openJoinScreen(page: Page) {
     await openAppOnTab(page, 'Choir', await createSession());
@@ -244,6 +251,16 @@ test.describe('a member', () => {
     await callDevRoute('advance-clock', director, { days: 31 });
     await page.getByText('The choir plan has ended').waitFor();
     await expect(findDownloadedAnthem(page)).toBeVisible();
+  });
+
+  test('replaces their default name in the list of singers', async ({
+    page,
+  }) => {
+    await pressButton(page, 'Add my name');
+    await page.getByRole('textbox', { name: 'Your name' }).fill('Abena Owusu');
+    await pressButton(page, 'Save');
+    await chooseOption(page, 'Singers');
+    await expect(page.getByText('Abena Owusu')).toBeVisible();
   });
 
   test('leaves the choir', async ({ page }) => {

@@ -20,6 +20,10 @@ async function createBusyChoir() {
     session: director,
     body: { displayName: 'Ngozi Nwosu' },
   });
+  await callServer('PATCH /account', {
+    session: member,
+    body: { displayName: 'Tolú Adéyẹmí' },
+  });
   await callDevRoute('fill-choir', director, { count: 12 });
   await shareNewSheet(director, buildTranscribedSheet({ keyConfirmed: true }));
   await shareNewSheet(director);

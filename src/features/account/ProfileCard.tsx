@@ -2,22 +2,18 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import {
-  useUpdateAccountMutation,
-  type Account,
-} from '../../api/endpoints.generated';
+import type { Account } from '../../api/endpoints.generated';
 import { Avatar } from '../../ui/Avatar';
 import { Card } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { Text } from '../../ui/Text';
 import { sizes, spacing } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
-import { RenameSheet } from './RenameSheet';
+import { RenameAccountSheet } from './RenameAccountSheet';
 
 export function ProfileCard({ account }: { account: Account }): ReactElement {
   const { t } = useTranslation();
   const { isNarrow } = useBreakpoints();
-  const [updateAccount] = useUpdateAccountMutation();
   const [isRenaming, setIsRenaming] = useState(false);
   return (
     <>
@@ -38,13 +34,9 @@ export function ProfileCard({ account }: { account: Account }): ReactElement {
           onPress={() => setIsRenaming(true)}
         />
       </Card>
-      <RenameSheet
+      <RenameAccountSheet
         isVisible={isRenaming}
-        title={t('account.rename.title')}
-        label={t('account.rename.label')}
-        hint={t('account.rename.hint')}
         currentName={account.displayName}
-        onSave={displayName => updateAccount({ displayName }).unwrap()}
         onClose={() => setIsRenaming(false)}
       />
     </>

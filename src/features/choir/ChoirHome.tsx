@@ -6,15 +6,19 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { AccountChoir } from '../../api/endpoints.generated';
 import type { SheetEntry } from '../../sync/sheets/sheetEntry';
+import { selectIsAwaitingFirstSync } from '../../sync/sheets/sheetSelectors';
+import { useAppSelector } from '../../sync/storeHooks';
 import { Button } from '../../ui/Button';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { StateView } from '../../ui/StateView';
 import { spacing } from '../../ui/tokens';
+import { FirstSync } from '../library/FirstSync';
 import { SheetRow } from '../library/SheetRow';
 import { SyncBanner } from '../library/SyncBanner';
 import { useLibraryEntries } from '../library/useLibraryEntries';
 import { useRefreshControl } from '../library/useRefreshControl';
 import { ChoirSummary } from './ChoirSummary';
+import { NamePrompt } from './NamePrompt';
 import { SingerList } from './SingerList';
 import { useRoster } from './useRoster';
 
@@ -35,6 +39,10 @@ function getSheetKey(entry: SheetEntry): string {
 function NoSharedSheets(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isAwaitingSync = useAppSelector(selectIsAwaitingFirstSync);
+  if (isAwaitingSync) {
+    return <FirstSync />;
+  }
   return (
     <StateView
       icon={ListMusic}
@@ -70,6 +78,7 @@ export function ChoirHome({
     <View style={styles.block}>
       <SyncBanner />
       <ChoirSummary membership={membership} roster={roster} />
+      <NamePrompt />
       <SegmentedControl
         label={t('choir.sectionLabel')}
         options={SECTIONS.map(value => ({

@@ -1,50 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import BookOpen from 'lucide-react-native/icons/book-open';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileMusic from 'lucide-react-native/icons/file-music';
 import Mic from 'lucide-react-native/icons/mic';
 import SearchX from 'lucide-react-native/icons/search-x';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { selectIsSignedIn } from '../../api/credentialsSlice';
+import { selectIsAwaitingFirstSync } from '../../sync/sheets/sheetSelectors';
 import { useAppSelector } from '../../sync/storeHooks';
 import { Button } from '../../ui/Button';
-import { ErrorState, LoadingState, StateView } from '../../ui/StateView';
+import { StateView } from '../../ui/StateView';
+import { FirstSync } from './FirstSync';
 import type { LibrarySearch } from './libraryItems';
-import { useRefresh } from './useRefresh';
 
 const EMPTY_FILTERS = {
   choir: { textKey: 'noChoirSheets', icon: UsersRound, tab: 'Choir' },
   hymns: { textKey: 'noHymns', icon: BookOpen, tab: 'Hymns' },
 } as const;
 
-function FirstSync(): ReactElement {
-  const { t } = useTranslation();
-  const { isRefreshing, refreshLibrary } = useRefresh();
-  const errorCode = useAppSelector(({ status }) =>
-    status.isOnline ? status.syncErrorCode : 'offline',
-  );
-  if (isRefreshing || !errorCode) {
-    return <LoadingState message={t('library.loading')} />;
-  }
-  return (
-    <ErrorState
-      icon={CloudOff}
-      title={t('library.loadFailed')}
-      message={t(`errors.${errorCode}`)}
-      onRetry={refreshLibrary}
-    />
-  );
-}
-
 /** Explains why the list has no sheets, and offers the next step. */
 export function EmptyLibrary({ query, filter }: LibrarySearch): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const isAwaitingSync = useAppSelector(
-    state => selectIsSignedIn(state) && state.sheets.sync.cursor === null,
-  );
+  const isAwaitingSync = useAppSelector(selectIsAwaitingFirstSync);
 
   if (query.trim() !== '') {
     return (

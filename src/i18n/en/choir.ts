@@ -40,6 +40,10 @@ export const choir = {
   menu: 'Choir options',
   loading: 'Fetching your choir…',
   directedBy: 'Directed by',
+  namePrompt: {
+    message: 'Your choir sees you as “{{name}}”.',
+    action: 'Add my name',
+  },
   invite: {
     label: 'Invite code',
     copy: 'Copy the invite code',

@@ -1,5 +1,7 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { selectIsSignedIn } from '../../api/credentialsSlice';
 import type { Sheet } from '../../music/sheet';
+import type { DataState } from '../dataStore';
 import type { Library } from '../library';
 import type { SheetEntry } from './sheetEntry';
 import type { OutboxEntry } from './sheetsSlice';
@@ -34,3 +36,7 @@ export const selectSortedEntries = createSelector(
       .filter(entry => outbox[entry.id]?.deletedAtMs === undefined)
       .sort((first, second) => (first.updatedAt < second.updatedAt ? 1 : -1)),
 );
+
+export function selectIsAwaitingFirstSync(state: DataState): boolean {
+  return selectIsSignedIn(state) && state.sheets.sync.cursor === null;
+}
