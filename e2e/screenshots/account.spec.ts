@@ -1,4 +1,5 @@
 import { setAirplaneMode } from '../support/app';
+import { API_URL } from '../support/environment';
 import { pressButton, test } from '../support/fixtures';
 import { openAppOnTab } from '../support/plans';
 import { buildHymnSheet } from '../support/sampleSheets';
@@ -63,6 +64,13 @@ test('a singer’s account', async ({ page, captureScreen }) => {
   await pressButton(page, 'Keep my account');
   await pressButton(page, 'Sign out');
   await captureScreen('account-sign-out');
+});
+
+test('an unreachable server', async ({ page, captureScreen }) => {
+  await page.route(`${API_URL}/**`, route => route.abort());
+  await openAppOnTab(page, 'Account', await createSession());
+  await page.getByText('this may be out of date').waitFor();
+  await captureScreen('account-unreachable');
 });
 
 test('an expired session', async ({ page, captureScreen }) => {

@@ -79,6 +79,13 @@ test('a member’s link', async ({ page, captureScreen }) => {
   await captureScreen('paywall-link');
 });
 
+test('a link without a connection', async ({ page, captureScreen }) => {
+  await openLinkScreen(page, await createBuyerSession('dohray.pro'));
+  await setAirplaneMode(page, true);
+  await page.getByText('Reading a link needs a connection').waitFor();
+  await captureScreen('link-offline');
+});
+
 test('a subscriber’s link', async ({ page, captureScreen }) => {
   const session = await createBuyerSession('dohray.pro');
   await openLinkScreen(page, session);
