@@ -2,6 +2,7 @@ package httpapi_test
 
 import (
 	"context"
+	"fmt"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -56,6 +57,15 @@ func TestNoticeOfAJobWithAHymnOfferNamesOnlyTheJob(t *testing.T) {
 
 	require.Len(t, sender.notices, 1)
 	assert.Equal(t, map[string]string{"jobId": finished.ID.String()}, sender.notices[0].Data)
+}
+
+func TestNoticeDoesNotContainTheTitle(t *testing.T) {
+	stepped, sender := queueJobWithPush(t)
+
+	finished := stepped.runAttempt(succeed)
+
+	require.Len(t, sender.notices, 1)
+	assert.NotContains(t, fmt.Sprint(sender.notices), finished.Title)
 }
 
 func TestDeviceReceivesOnlyItsLatestUsersNotices(t *testing.T) {

@@ -89,17 +89,19 @@ func (s *Service) sendNotice(ctx context.Context, token pushToken, notice Notice
 	return err
 }
 
+// composeNotice includes none of the user's text, because a phone that signed out
+// offline still receives the account's notices.
 func composeNotice(finished job.Job) Notice {
 	if finished.State == job.Failed {
 		return Notice{
 			Title: "We couldn't write that one down",
-			Body:  fmt.Sprintf("“%s” didn't use one of your songs. Tap to see why.", finished.Request.Title),
+			Body:  "It didn't use one of your songs. Tap to see why.",
 			Data:  map[string]string{"jobId": finished.ID.String()},
 		}
 	}
 	notice := Notice{
 		Title: "Your sheet is ready",
-		Body:  fmt.Sprintf("Tap to read “%s”.", finished.Request.Title),
+		Body:  "Tap to read it.",
 		Data:  map[string]string{"jobId": finished.ID.String()},
 	}
 	// Opening the sheet would forfeit the refund for accepting the hymn.
