@@ -57,5 +57,6 @@ const useStyles = createThemedStyles(colors => ({
     backgroundColor: colors.surface,
   },
   row: { flexDirection: 'row', alignItems: 'center' },
-  button: { flex: 1, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  // Top-aligned, so that icons stay level when some labels wrap.
+  button: { flex: 1, alignItems: 'center', gap: 2, paddingTop: 3 },
 }));

@@ -80,6 +80,5 @@ export function PracticeButtons({
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.xs, alignItems: 'stretch' },
-  // Icons stay level when some labels wrap.
-  button: { justifyContent: 'flex-start', paddingTop: spacing.gap },
+  button: { paddingTop: spacing.gap },
 });

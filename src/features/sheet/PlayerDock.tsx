@@ -50,7 +50,6 @@ const styles = StyleSheet.create({
   oneRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.lg },
   short: { paddingVertical: spacing.xs },
   transport: { gap: spacing.gap },
-  // Icons stay level when a label wraps.
   tools: { alignItems: 'flex-start', marginHorizontal: -spacing.sm },
   fill: { flex: 1 },
 });
