@@ -59,6 +59,16 @@ func (s *Service) GetOverview(ctx context.Context, userID uuid.UUID) (Overview, 
 	return Overview{User: profile, Quota: status, StorageUsedBytes: mediaBytes + sheetBytes}, err
 }
 
+// UpdateProfile changes the profile, and announces a new name to the user's devices
+// and choir.
+func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, profile user.Profile) error {
+	if err := s.Users.UpdateProfile(ctx, userID, profile); err != nil || profile.DisplayName == "" {
+		return err
+	}
+	s.Events.Publish(ctx, event.Event{Type: event.Account}, userID)
+	return s.Choirs.NotifyChoirOfUser(ctx, userID)
+}
+
 // RequestDeletion ends the user's sessions at once, frees their email address and
 // queues Purge.
 func (s *Service) RequestDeletion(ctx context.Context, userID uuid.UUID) error {

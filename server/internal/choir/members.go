@@ -88,6 +88,15 @@ func (s *Service) RemoveUser(ctx context.Context, userID uuid.UUID) error {
 	}
 }
 
+// NotifyChoirOfUser tells the user's choir, if they have one, that its roster changed.
+func (s *Service) NotifyChoirOfUser(ctx context.Context, userID uuid.UUID) error {
+	current, err := membership.Find(ctx, s.DB, userID)
+	if err != nil || !current.Exists() {
+		return err
+	}
+	return s.notifyMembers(ctx, current.ChoirID)
+}
+
 func (s *Service) addMember(ctx context.Context, choirID, userID uuid.UUID) error {
 	err := s.DB.Query(ctx).Create(&choirMember{UserID: userID, ChoirID: choirID, JoinedAt: s.Now()}).Error
 	if errors.Is(err, gorm.ErrDuplicatedKey) {

@@ -18,7 +18,7 @@ func (s *Server) GetAccount(ctx context.Context, _ GetAccountRequestObject) (Get
 
 // UpdateAccount implements PATCH /account.
 func (s *Server) UpdateAccount(ctx context.Context, request UpdateAccountRequestObject) (UpdateAccountResponseObject, error) {
-	if err := s.Users.UpdateProfile(ctx, getUserID(ctx), user.Profile(*request.Body)); err != nil {
+	if err := s.Accounts.UpdateProfile(ctx, getUserID(ctx), user.Profile(*request.Body)); err != nil {
 		return nil, err
 	}
 	account, err := s.buildAccount(ctx, getUserID(ctx))

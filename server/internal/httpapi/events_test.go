@@ -38,6 +38,16 @@ func TestRemovedMemberIsToldThatTheirChoirChanged(t *testing.T) {
 	assert.Equal(t, event.Choir, stream.WaitForEvent(event.Choir).Type)
 }
 
+func TestNewDisplayNameIsAnnouncedToTheChoir(t *testing.T) {
+	choir := startChoir(t)
+	stream := choir.director.OpenStream()
+
+	choir.member.Require("PATCH /account", httpapi.AccountUpdate{DisplayName: "Ada"})
+	stream.WaitForEvent(event.Choir)
+
+	assert.Equal(t, "Ada", getCurrentChoir(choir.director).Members[0].DisplayName)
+}
+
 func TestStreamCarriesNoOtherUsersJobs(t *testing.T) {
 	server := startServer(t)
 	client := server.signUp()
