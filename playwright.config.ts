@@ -30,7 +30,12 @@ export default defineConfig<DeviceOptions>({
     screenshot: 'only-on-failure',
   },
   projects: [
-    { name: 'flows', testDir: 'e2e', testIgnore: 'screenshots/**' },
+    {
+      name: 'flows',
+      testDir: 'e2e',
+      testIgnore: ['benchmarks/**', 'screenshots/**'],
+    },
+    { name: 'benchmarks', testDir: 'e2e/benchmarks' },
     ...Object.entries(DEVICES).map(([deviceName, use]) => ({
       name: `screenshots-${deviceName}`,
       testDir: 'e2e/screenshots',
