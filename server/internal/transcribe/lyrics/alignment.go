@@ -94,6 +94,7 @@ func findAlignmentEnd(cells [][]alignmentCell, syllables []syllable, cues []cue)
 	return noteCount, sungCount
 }
 
+// computeStopCost is infinite inside a word, because the remaining text becomes another verse.
 func computeStopCost(syllables []syllable, sungCount int) float64 {
 	switch last := syllables[sungCount-1]; {
 	case sungCount == len(syllables):
@@ -102,8 +103,10 @@ func computeStopCost(syllables []syllable, sungCount int) float64 {
 		return stopAfterStanzaCost
 	case last.endsLine:
 		return stopAfterLineCost
-	default:
+	case last.endsWord():
 		return stopInLineCost
+	default:
+		return math.Inf(1)
 	}
 }
 

@@ -60,6 +60,18 @@ func TestUnsungStanzasAreKept(t *testing.T) {
 	assert.Equal(t, []string{"Evermore\nAmen", "Glory be"}, written.ExtraVerses)
 }
 
+func TestWordIsNotSplitBetweenVerses(t *testing.T) {
+	tests := map[string]struct{ melody, text, expectedVerse string }{
+		"notes end inside a word": {"C4 D4 E4*2", "Sing of a-maz-ing grace to-day", "amazing grace today"},
+		"first word does not fit": {"C4*4", "A-maz-ing grace", "Amazing grace"},
+	}
+	for name, test := range tests {
+		t.Run(name, func(t *testing.T) {
+			assert.Equal(t, []string{test.expectedVerse}, createMelody(test.melody).SetText(test.text).ExtraVerses)
+		})
+	}
+}
+
 func TestMarkSlursJoinsAMelisma(t *testing.T) {
 	assert.Equal(t, "_|_~|_|_", formatUnderlay(createMelody("C4 D4~ E4 C4").MarkSlurs()))
 }
