@@ -12,9 +12,8 @@ import (
 const (
 	// A note joins a chord when it starts within this time of the chord's mean onset.
 	maxChordSpreadSec = 0.12
-	// Two chords this close, of different parts, may be one ragged chord.
-	maxRaggedSpreadSec = 0.25
-	raggedProbability  = 0.7
+	// Two chords of different parts are one ragged chord within this multiple of the time resolution.
+	raggedSpreadRatio = 1.2
 	// A chord this soon after the previous one may end a scoop or a grace note.
 	// Within one syllable, the time is doubled.
 	maxOrnamentSec      = 0.1
@@ -28,6 +27,11 @@ const (
 	// An onset of one part alone is spurious with this probability, plus a share of its detector's doubt.
 	loneOnsetProbability = 0.2
 	loneDoubtShare       = 0.5
+	// An onset right beside another is spurious with this probability, times strayFactorPerPart for
+	// each further part. It falls with the distance, whose scale is a multiple of the time resolution.
+	strayOnsetProbability = 0.9
+	strayFactorPerPart    = 0.8
+	straySpreadRatio      = 1.2
 )
 
 // chord holds the notes that start together. In a solo, every note is its own chord.
@@ -36,47 +40,58 @@ type chord struct {
 	members []partEvent
 }
 
-type partEvent struct {
-	performance.NoteEvent
-	partIndex int
-}
-
 func (chord *chord) hasPartOf(event partEvent) bool {
 	return slices.ContainsFunc(chord.members, func(member partEvent) bool { return member.partIndex == event.partIndex })
 }
 
 func (chord *chord) add(event partEvent) {
 	chord.members = append(chord.members, event)
-	chord.TimeSec += (event.OnsetSec - chord.TimeSec) / float64(len(chord.members))
+	chord.TimeSec += (event.entrySec - chord.TimeSec) / float64(len(chord.members))
 	chord.MIDIPitch = max(chord.MIDIPitch, event.MIDIPitch)
 	chord.ReleaseSec = max(chord.ReleaseSec, event.OffsetSec)
 }
 
 func groupChords(parts []performance.Part) []*chord {
-	var events []partEvent
-	for partIndex, part := range parts {
-		for _, event := range part.Events {
-			events = append(events, partEvent{event, partIndex})
-		}
-	}
-	slices.SortStableFunc(events, func(left, right partEvent) int { return cmp.Compare(left.OnsetSec, right.OnsetSec) })
-
+	resolutionSec := estimateResolutionSec(parts)
+	events := listEntries(parts, resolutionSec)
 	latest := &chord{}
 	chords := []*chord{latest}
 	for index, event := range events {
-		if index > 0 && (latest.hasPartOf(event) || event.OnsetSec-latest.TimeSec > maxChordSpreadSec) {
+		if index > 0 && (latest.hasPartOf(event) || event.entrySec-latest.TimeSec > maxChordSpreadSec) {
 			latest = &chord{Onset: rhythm.Onset{ReleaseSec: latest.ReleaseSec}}
 			chords = append(chords, latest)
 		}
 		latest.add(event)
 	}
 	if len(parts) > 1 {
+		chords = mergeRaggedChords(chords, raggedSpreadRatio*resolutionSec)
 		weighChords(chords, len(events))
+		markStrayOnsets(chords, len(parts), straySpreadRatio*resolutionSec)
 	}
 	for index := 1; index < len(chords); index++ {
 		markDoubtfulOnset(chords[index-1], chords[index])
 	}
 	return chords
+}
+
+// mergeRaggedChords joins consecutive chords that have no part in common, the closest pair first.
+func mergeRaggedChords(chords []*chord, maxDistanceSec float64) []*chord {
+	for {
+		closestIndex, closestSec := 0, maxDistanceSec
+		for index := 1; index < len(chords); index++ {
+			first, second := chords[index-1], chords[index]
+			if distanceSec := second.TimeSec - first.TimeSec; distanceSec < closestSec && !slices.ContainsFunc(second.members, first.hasPartOf) {
+				closestIndex, closestSec = index, distanceSec
+			}
+		}
+		if closestIndex == 0 {
+			return chords
+		}
+		for _, member := range chords[closestIndex].members {
+			chords[closestIndex-1].add(member)
+		}
+		chords = slices.Delete(chords, closestIndex, closestIndex+1)
+	}
 }
 
 // weighChords trusts an onset of several parts more than an onset of one, and expects it on a beat.
@@ -93,20 +108,31 @@ func weighChords(chords []*chord, eventCount int) {
 	}
 }
 
+// markStrayOnsets doubts each chord that is within about spreadSec of its nearest neighbour,
+// unless every part sings both.
+func markStrayOnsets(chords []*chord, partCount int, spreadSec float64) {
+	for index := 1; index < len(chords); index++ {
+		chord, nearest := chords[index], chords[index-1]
+		if index+1 < len(chords) && chords[index+1].TimeSec-chord.TimeSec < chord.TimeSec-nearest.TimeSec {
+			nearest = chords[index+1]
+		}
+		if len(chord.members) == partCount && len(nearest.members) == partCount {
+			continue
+		}
+		relativeDistance := (nearest.TimeSec - chord.TimeSec) / spreadSec
+		closeness := math.Exp(-relativeDistance * relativeDistance / 2)
+		probability := strayOnsetProbability * math.Pow(strayFactorPerPart, float64(len(chord.members)-1)) * closeness
+		chord.SpuriousProbability += (1 - chord.SpuriousProbability) * probability
+	}
+}
+
 // markDoubtfulOnset lets the rhythm decoder decide whether two consecutive chords are really one.
 func markDoubtfulOnset(first, second *chord) {
 	clearest := slices.MinFunc(second.members, func(left, right partEvent) int {
 		return cmp.Compare(left.FalseOnsetProbability, right.FalseOnsetProbability)
 	})
 	second.SpuriousProbability = max(second.SpuriousProbability, clearest.FalseOnsetProbability)
-	distanceSec := second.TimeSec - first.TimeSec
-	if distanceSec < maxOrnamentSec*(1+clearest.MelismaProbability) {
+	if second.TimeSec-first.TimeSec < maxOrnamentSec*(1+clearest.MelismaProbability) {
 		second.SpuriousProbability = ornamentProbability
-	} else if distanceSec < maxRaggedSpreadSec && !slices.ContainsFunc(second.members, first.hasPartOf) {
-		if len(first.members) < len(second.members) {
-			first.SpuriousProbability = raggedProbability
-		} else {
-			second.SpuriousProbability = raggedProbability
-		}
 	}
 }

@@ -35,7 +35,7 @@ func decodeTiming(parts []performance.Part) timing {
 	for index, chord := range chords {
 		onsets[index] = chord.Onset
 	}
-	return timing{rhythm.Decode(onsets), chords}
+	return timing{rhythm.Decode(onsets, len(parts)), chords}
 }
 
 func (timing timing) getChord(positionIndex int) *chord {
@@ -67,7 +67,7 @@ func (timing timing) belongsToNextChord(event partEvent, positionIndex int) bool
 		return false
 	}
 	previous, next := timing.getChord(positionIndex), timing.getChord(positionIndex+1)
-	return !next.hasPartOf(event) && next.TimeSec-event.OnsetSec < event.OnsetSec-previous.TimeSec
+	return !next.hasPartOf(event) && next.TimeSec-event.entrySec < event.entrySec-previous.TimeSec
 }
 
 // appendOrMerge joins two events at one position into one, which has the pitch of the longer.

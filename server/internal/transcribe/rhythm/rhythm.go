@@ -45,12 +45,13 @@ type Rhythm struct {
 	Positions []Position
 }
 
-// Decode returns the most probable rhythm of at least one onset. Times must strictly increase.
-func Decode(onsets []Onset) Rhythm {
+// Decode returns the most probable rhythm of at least one onset, merged from partCount parts.
+// Times must strictly increase.
+func Decode(onsets []Onset, partCount int) Rhythm {
 	medianIntervalSec := findMedianIntervalSec(onsets)
 	var searches []*search
 	for _, style := range getStyles() {
-		searches = append(searches, startSearch(style, onsets[0], estimateTempo(medianIntervalSec)))
+		searches = append(searches, startSearch(style, onsets[0], estimateTempo(medianIntervalSec), partCount))
 	}
 	for _, interval := range listIntervals(onsets, medianIntervalSec) {
 		lowestCost := math.Inf(1)

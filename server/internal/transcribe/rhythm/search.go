@@ -31,6 +31,9 @@ const (
 	// Every note repeats this share of the tempo's cost. Otherwise the rewards for repetition
 	// would halve the note values of a long tune.
 	tempoCostPerNote = 0.15
+	// Every chord of several parts costs this much in 3/4 and 6/8. Their merged onsets are so dense
+	// that shorter bars earn more of the rewards for repetition by chance.
+	shortBarCostPerChord = 0.1
 )
 
 type hypothesis = beam.Hypothesis[state]
@@ -41,10 +44,14 @@ type search struct {
 	beam             *beam.Search[state]
 	hypotheses       []*hypothesis
 	expectedTempoBPM float64
+	costPerOnset     float64
 }
 
-func startSearch(style *style, first Onset, expectedTempoBPM float64) *search {
+func startSearch(style *style, first Onset, expectedTempoBPM float64, partCount int) *search {
 	search := &search{style: style, expectedTempoBPM: expectedTempoBPM, beam: beam.NewSearch[state](openingBeamWidth, beamCostMargin)}
+	if partCount > 1 && style.metre != quadruple {
+		search.costPerOnset = shortBarCostPerChord
+	}
 	for tempo := float64(minTempoBPM); tempo <= maxTempoBPM; tempo *= openingTempoStep {
 		cost := style.cost + computeTempoCost(math.Log(tempo/expectedTempoBPM))
 		for position, positionCost := range style.firstCosts {
@@ -88,7 +95,7 @@ func (search *search) extend(parent *hypothesis, interval *interval) {
 	current := &parent.State
 	logRelativeTempo := math.Log(60 / (current.clock.stepSec * quarterSteps) / search.expectedTempoBPM)
 	tempoClass := int(math.Floor(logRelativeTempo / tempoMergeRatio))
-	baseCost := parent.Cost + tempoCostPerNote*computeTempoCost(logRelativeTempo)
+	baseCost := parent.Cost + search.costPerOnset + tempoCostPerNote*computeTempoCost(logRelativeTempo)
 	precedents := findPrecedents(parent, search.style.metre)
 	performedSteps := (interval.end.TimeSec - current.clock.timeSec) / current.clock.stepSec
 
