@@ -1,11 +1,13 @@
 import type { Page } from '@playwright/test';
 import { execFileSync } from 'node:child_process';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { mkdirSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
 import { chromiumOptions } from './environment';
 import { expect, openTab, pressButton, test } from './fixtures';
 
-const MICROPHONE_PATH = join(tmpdir(), `dohray-microphone-${process.pid}.wav`);
+const MICROPHONE_PATH = resolve(
+  `build/test-results/microphone-${process.pid}.wav`,
+);
 
 /** Pass this to `test.use`, so that the microphone hears `singIntoMicrophone`. */
 export const microphoneOptions = {
@@ -35,6 +37,7 @@ function synthesiseSinging(melody: string, outputPath: string): void {
 
 /** The melody, such as "C4 D4 E4*2", is sung from its start whenever a recording begins. */
 export function singIntoMicrophone(melody: string): void {
+  mkdirSync(dirname(MICROPHONE_PATH), { recursive: true });
   synthesiseSinging(melody, MICROPHONE_PATH);
 }
 
