@@ -24,6 +24,8 @@ const (
 	maxDownloadBytes = 200 << 20
 	maxProcessCount  = 16
 	processWaitDelay = time.Second
+	// usageExitCode means that this version of yt-dlp lacks one of the arguments.
+	usageExitCode = 2
 	// botCheckMessage is in YouTube's refusal of a data centre's address.
 	botCheckMessage = "not a bot"
 )
@@ -120,7 +122,7 @@ func (y *YtDlp) runProcess(ctx context.Context, arguments []string) ([]byte, err
 		return output, nil
 	}
 	exit, hasRun := errors.AsType[*exec.ExitError](err)
-	if !hasRun {
+	if !hasRun || exit.ExitCode() == usageExitCode {
 		return nil, apierror.Wrap(apierror.Unavailable, "the link reader could not run", err)
 	}
 	if strings.Contains(string(exit.Stderr), botCheckMessage) {
