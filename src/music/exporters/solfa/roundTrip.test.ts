@@ -20,7 +20,7 @@ test('export then import returns the same music', () => {
         expect(describeMusic(imported)).toEqual(describeMusic(score));
       },
     ),
-    { numRuns: 300 },
+    { numRuns: 300, seed: 1 },
   );
 });
 

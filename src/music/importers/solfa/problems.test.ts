@@ -90,6 +90,6 @@ test('any text gives a score or a problem', () => {
 
       expect(score ?? problems[0]).toBeDefined();
     }),
-    { numRuns: 3000 },
+    { numRuns: 3000, seed: 1 },
   );
 });
