@@ -1,7 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { ScoreView } from '../../notation/view/ScoreView';
-import { Card } from '../../ui/Card';
-import { createThemedStyles } from '../../ui/theme';
+import { ScoreFrame } from '../../ui/ScoreFrame';
 import { usePreference } from '../preferences/usePreference';
 
 type ScoreCardProps = Omit<
@@ -11,12 +10,11 @@ type ScoreCardProps = Omit<
 
 /** The music, in the notation, solfa names and size that the user prefers. */
 export function ScoreCard(props: ScoreCardProps): ReactElement {
-  const styles = useStyles();
   const [notation] = usePreference('notation');
   const [naming] = usePreference('solfaNaming');
   const [zoom, setZoom] = usePreference('scoreScale');
   return (
-    <Card isPadded={false} style={styles.card}>
+    <ScoreFrame>
       <ScoreView
         {...props}
         notation={notation}
@@ -24,14 +22,6 @@ export function ScoreCard(props: ScoreCardProps): ReactElement {
         zoom={zoom}
         onZoomChange={setZoom}
       />
-    </Card>
+    </ScoreFrame>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    flex: 1,
-    overflow: 'hidden',
-    backgroundColor: colors.scoreBackground,
-  },
-}));

@@ -4,8 +4,7 @@ import type { SolfaProblem } from '../../music/importers/solfa/problems';
 import type { TitledScore } from '../../music/sheet';
 import type { PressedNote } from '../../notation/view/noteLocation';
 import { ScoreView } from '../../notation/view/ScoreView';
-import { Card } from '../../ui/Card';
-import { createThemedStyles } from '../../ui/theme';
+import { ScoreFrame } from '../../ui/ScoreFrame';
 import { usePreference } from '../preferences/usePreference';
 import { createCaret } from './editorText';
 import { EmptyPreview } from './EmptyPreview';
@@ -75,23 +74,14 @@ function PreviewScore({
 }
 
 export function SolfaPreview(props: SolfaPreviewProps): ReactElement {
-  const styles = useStyles();
   const { score } = props.editor.result;
   return (
-    <Card isPadded={false} style={styles.card}>
+    <ScoreFrame>
       {score ? (
         <PreviewScore {...props} score={score} />
       ) : (
         <EmptyPreview editor={props.editor} />
       )}
-    </Card>
+    </ScoreFrame>
   );
 }
-
-const useStyles = createThemedStyles(colors => ({
-  card: {
-    flex: 1,
-    overflow: 'hidden',
-    backgroundColor: colors.scoreBackground,
-  },
-}));
