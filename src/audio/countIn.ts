@@ -1,10 +1,6 @@
 import { getMetre, getMetricOffsetTicks } from '../music/metre';
 import type { Score } from '../music/score';
-import {
-  convertTicksToBeats,
-  getBarSpans,
-  getFullBarTicks,
-} from '../music/time';
+import { convertTicksToBeats, getBarSpans } from '../music/time';
 
 const MIN_CLICK_COUNT = 2;
 
@@ -18,13 +14,12 @@ export interface CountInClick {
 export function createCountIn(score: Score, entryTick: number): CountInClick[] {
   const barSpans = getBarSpans(score);
   const barIndex = barSpans.findIndex(({ endTick }) => entryTick < endTick);
-  const { timeSig, startTick } = barSpans[barIndex];
-  const barTicks = getFullBarTicks(timeSig);
+  const { timeSig, fullBarTicks, startTick } = barSpans[barIndex];
   const { beatTicks } = getMetre(timeSig);
   let leadTicks =
     getMetricOffsetTicks(barSpans, barIndex) + entryTick - startTick;
   if (leadTicks < MIN_CLICK_COUNT * beatTicks) {
-    leadTicks += barTicks;
+    leadTicks += fullBarTicks;
   }
   return Array.from(
     { length: Math.ceil(leadTicks / beatTicks) },

@@ -1,7 +1,6 @@
 /** The beats and accents of a time signature, and where a short bar stands among them. */
 
 import {
-  getFullBarTicks,
   getPulseTicks,
   getSpanTicks,
   parseTimeSignature,
@@ -23,9 +22,9 @@ export function getMetricOffsetTicks(
   barSpans: BarSpan[],
   barIndex: number,
 ): number {
-  const { bar, timeSig } = barSpans[barIndex];
+  const { bar, fullBarTicks } = barSpans[barIndex];
   const barTicks = getSpanTicks(barSpans[barIndex]);
-  const missingTicks = getFullBarTicks(timeSig) - barTicks;
+  const missingTicks = fullBarTicks - barTicks;
   if (missingTicks <= 0) {
     return 0;
   }

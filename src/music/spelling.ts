@@ -83,16 +83,14 @@ export function spellNote(
   if (!pitch) {
     return null;
   }
-  let fifths =
+  const fifths =
     getFifthsAboveDoh(pitch, key) +
     getKeyFifths(transposeKey(key, transposeSemitones));
-  if (Math.abs(spellFifths(fifths).alteration) > MAX_ALTERATION) {
-    fifths -= Math.sign(fifths) * ENHARMONIC_FIFTHS;
+  let name = spellFifths(fifths);
+  if (Math.abs(name.alteration) > MAX_ALTERATION) {
+    name = spellFifths(fifths - Math.sign(fifths) * ENHARMONIC_FIFTHS);
   }
-  return spellPitch(
-    pitch.midiPitch + transposeSemitones,
-    spellFifths(fifths).letter,
-  );
+  return spellPitch(pitch.midiPitch + transposeSemitones, name.letter);
 }
 
 /** Returns the alteration that a key signature of `keyFifths` gives `letter`. */

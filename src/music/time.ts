@@ -19,6 +19,8 @@ export interface BarSpan {
   startTick: number;
   endTick: number;
   timeSig: string;
+  /** The length that `timeSig` gives a bar. */
+  fullBarTicks: number;
   key: Key;
 }
 
@@ -54,13 +56,17 @@ export function getPulseTicks(timeSig: string): number {
 export function getBarSpans(score: Score): BarSpan[] {
   let endTick = 0;
   let timeSig = score.timeSig;
+  let fullBarTicks = getFullBarTicks(timeSig);
   let key = getOpeningKey(score);
   return score.bars.map(bar => {
     const startTick = endTick;
     endTick += convertBeatsToTicks(bar.durationBeats);
-    timeSig = bar.timeSig ?? timeSig;
+    if (bar.timeSig) {
+      timeSig = bar.timeSig;
+      fullBarTicks = getFullBarTicks(timeSig);
+    }
     key = bar.key ?? key;
-    return { bar, startTick, endTick, timeSig, key };
+    return { bar, startTick, endTick, timeSig, fullBarTicks, key };
   });
 }
 

@@ -1,6 +1,7 @@
 /** Whole-sheet fixes that draw the bar lines again. */
 import type { Score } from '../score';
 import { convertBeatsToTicks, getFullBarTicks } from '../time';
+import { readPassage, type Passage } from './passage';
 import { reflowScore, resizeScore } from './reflow';
 import { MIN_NOTE_TICKS } from './rhythmEdits';
 import {
@@ -10,7 +11,6 @@ import {
   type Section,
 } from './sections';
 import { setTempo } from './sheetEdits';
-import { mergeRests, readSounds, type Sound } from './sounds';
 import type { Timed } from './timeline';
 
 export const COMMON_TIME_SIGNATURES = [
@@ -31,10 +31,6 @@ export function getPickupTicks(score: Score): number {
   return firstBar.number === 0
     ? convertBeatsToTicks(firstBar.durationBeats)
     : 0;
-}
-
-function readLines(score: Score): Sound[][] {
-  return score.parts.map(part => mergeRests(readSounds(part.notes)));
 }
 
 /** Cuts off the start of a section that lies `leadTicks` before a downbeat. */
@@ -78,20 +74,20 @@ function removeSilentPickup<S extends Score>(score: S): S {
   );
   const pickupTicks = getPickupTicks(score);
   return pickupTicks > 0 && score.bars.length > 1 && isSilent
-    ? resizeScore(score, readLines(score), pickupTicks, -pickupTicks)
+    ? resizeScore(score, readPassage(score, 0), pickupTicks, -pickupTicks)
     : score;
 }
 
 function rebarScore<S extends Score>(
   score: S,
   sections: Section[],
-  lines: Sound[][],
+  passage: Passage,
   downbeatTick: number,
 ): S {
   // A last bar that leads back to a pickup must stay short.
   const { repeatEnd, jump } = sections[sections.length - 1].endSigns;
   return removeSilentPickup(
-    reflowScore(score, alignSections(sections, downbeatTick), lines, {
+    reflowScore(score, alignSections(sections, downbeatTick), passage, {
       completesLastBar: !repeatEnd && !jump,
     }),
   );
@@ -99,7 +95,7 @@ function rebarScore<S extends Score>(
 
 /** Moves the bar lines so that one stands at `tick`; the music before bar one is the pickup. */
 export function setDownbeat<S extends Score>(score: S, tick: number): S {
-  return rebarScore(score, readSections(score), readLines(score), tick);
+  return rebarScore(score, readSections(score), readPassage(score, 0), tick);
 }
 
 /** Replaces the opening time signature, as far as the first change of time. */
@@ -115,7 +111,12 @@ export function setTimeSignature<S extends Score>(
     isOpening &&= section.timeSig === score.timeSig;
     return isOpening ? { ...section, timeSig } : section;
   });
-  return rebarScore(score, sections, readLines(score), getPickupTicks(score));
+  return rebarScore(
+    score,
+    sections,
+    readPassage(score, 0),
+    getPickupTicks(score),
+  );
 }
 
 function scaleAll<Item extends Timed>(items: Item[], factor: number): Item[] {
@@ -139,10 +140,11 @@ export function scaleLengths<S extends Score>(score: S, factor: 0.5 | 2): S {
   if (factor < 1 && !canHalveLengths(score)) {
     return score;
   }
+  const passage = readPassage(score, 0);
   return rebarScore(
     setTempo(score, score.tempoBpm * factor),
     scaleAll(readSections(score), factor),
-    readLines(score).map(line => scaleAll(line, factor)),
+    { ...passage, lines: passage.lines.map(line => scaleAll(line, factor)) },
     getPickupTicks(score) * factor,
   );
 }

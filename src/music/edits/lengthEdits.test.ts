@@ -30,6 +30,12 @@ describe('setNoteLength', () => {
     );
   });
 
+  test('a reflow keeps the notes of earlier bars, tied ones included', () => {
+    const score = buildScore('C4*6 D4*2 E4 F4 G4');
+    const [{ notes }] = setLength(score, 9, 2).parts;
+    expect(notes[0]).toBe(score.parts[0].notes[0]);
+  });
+
   test('a following rest is used up before anything moves', () => {
     expect(formatPart(setLength(buildScore('C4 R D4'), 0, 3))).toBe('C4*3 D4');
   });

@@ -1,15 +1,10 @@
 /** Edits that can move the notes after them. Each returns `score` itself when it cannot apply. */
 import type { Score } from '../score';
 import { convertTicksToBeats, getNoteBarSpan, getPulseTicks } from '../time';
+import { readPassage, type Passage } from './passage';
 import { locateNote, type NotePosition } from './position';
 import { resizeScore } from './reflow';
-import {
-  createRest,
-  splitSound,
-  isRest,
-  readSounds,
-  type Sound,
-} from './sounds';
+import { createRest, splitSound, isRest, type Sound } from './sounds';
 import {
   moveWordsToNeighbour,
   replaceSounds,
@@ -24,21 +19,26 @@ function isPlainLength(ticks: number): boolean {
   return Number.isInteger(Math.log2(convertTicksToBeats(ticks)));
 }
 
-function readLines(score: Score, selection: SoundSelection): Sound[][] {
-  return score.parts.map(part =>
-    part === selection.part ? selection.sounds : readSounds(part.notes),
-  );
+/** Includes the sound before the selection, whose tie or slur the edit can break. */
+function readSelectedPassage(score: Score, selection: SoundSelection): Passage {
+  return readPassage(score, selection.startTick - 1);
 }
 
-function isSilentDuring(line: Sound[], selection: SoundSelection): boolean {
-  const firstIndex = locateTick(line, selection.startTick).index;
-  const lastIndex = locateTick(line, selection.endTick - 1).index;
-  return line.slice(firstIndex, lastIndex + 1).every(isRest);
-}
-
-function hasSameSpan(line: Sound[], selection: SoundSelection): boolean {
-  const { startTick, endTick } = locateTick(line, selection.startTick);
-  return startTick === selection.startTick && endTick === selection.endTick;
+/** Describes what each part does while the selected sound lasts. */
+function compareParts(
+  passage: Passage,
+  selection: SoundSelection,
+): { isSilent: boolean; hasSameSpan: boolean }[] {
+  const startTick = selection.startTick - passage.startTick;
+  const endTick = selection.endTick - passage.startTick;
+  return passage.lines.map(line => {
+    const first = locateTick(line, startTick);
+    const last = locateTick(line, endTick - 1);
+    return {
+      isSilent: line.slice(first.index, last.index + 1).every(isRest),
+      hasSameSpan: first.startTick === startTick && first.endTick === endTick,
+    };
+  });
 }
 
 /** Negative `ticks` go to the next sound, or become a rest at the end of the part. */
@@ -82,13 +82,13 @@ export function setNoteLength<S extends Score>(
       durationTicks,
     );
   }
-  const lines = readLines(score, selection);
-  const isChord = lines.every(
-    line => hasSameSpan(line, selection) || isSilentDuring(line, selection),
+  const passage = readSelectedPassage(score, selection);
+  const isChord = compareParts(passage, selection).every(
+    ({ hasSameSpan, isSilent }) => hasSameSpan || isSilent,
   );
   return !isChord && deltaTicks < (next?.durationTicks ?? 0)
     ? takeTimeFromNext(score, selection, deltaTicks)
-    : resizeScore(score, lines, selection.endTick, deltaTicks);
+    : resizeScore(score, passage, selection.endTick, deltaTicks);
 }
 
 /** Makes a plain length half as long again, or a dotted length plain. */
@@ -143,11 +143,15 @@ export function deleteNote<S extends Score>(
   if (!selection) {
     return score;
   }
-  const { sounds, index, endTick } = selection;
+  const { part, sounds, index, endTick } = selection;
   const { durationTicks } = sounds[index];
-  const lines = readLines(score, selection);
-  if (lines.every(line => line === sounds || isSilentDuring(line, selection))) {
-    return resizeScore(score, lines, endTick, -durationTicks);
+  const reworded = replaceSounds(score, selection, 0, []);
+  const passage = readSelectedPassage(reworded, selection);
+  const isSolo = compareParts(passage, selection).every(
+    ({ isSilent }, partIndex) => isSilent || score.parts[partIndex] === part,
+  );
+  if (isSolo) {
+    return resizeScore(reworded, passage, endTick, -durationTicks);
   }
   if (index === 0) {
     return isRest(sounds[0])

@@ -1,5 +1,12 @@
+import { findBarStartIndex } from '../notes';
 import type { Score } from '../score';
-import { readSections, writeSections, type Section } from './sections';
+import type { Passage } from './passage';
+import {
+  getFirstBarNumber,
+  readSections,
+  writeSections,
+  type Section,
+} from './sections';
 import {
   createRest,
   isRest,
@@ -14,6 +21,12 @@ function getTrailingRestTicks(sounds: Sound[]): number {
   return isRest(last) ? last.durationTicks : 0;
 }
 
+function resizeTrailingRest(line: Sound[], deltaTicks: number): Sound[] {
+  const restTicks = getTrailingRestTicks(line);
+  const sounds = restTicks > 0 ? line.slice(0, -1) : line;
+  return sounds.concat(createRest(restTicks + deltaTicks));
+}
+
 /** Returns the change of length that completes the last bar and drops silent bars after it. */
 function getPaddingTicks(lastSection: Section, lines: Sound[][]): number {
   const { durationTicks, barTicks } = lastSection;
@@ -24,11 +37,11 @@ function getPaddingTicks(lastSection: Section, lines: Sound[][]): number {
   );
 }
 
-/** Bars `lines`, one for each part, in `sections` of the same total length. */
+/** Bars `passage` again. `sections` cover the whole score, and end where it ends. */
 export function reflowScore<S extends Score>(
   score: S,
   sections: Section[],
-  lines: Sound[][],
+  { firstBarIndex, lines }: Passage,
   { completesLastBar }: { completesLastBar: boolean },
 ): S {
   const mergedLines = lines.map(mergeRests);
@@ -38,33 +51,46 @@ export function reflowScore<S extends Score>(
     completesLastBar && !lastSection.isPickup
       ? getPaddingTicks(lastSection, mergedLines)
       : 0;
+  const paddedSections = resizeBefore(sections, totalTicks, paddingTicks);
   const barred = writeSections(
     score,
-    resizeBefore(sections, totalTicks, paddingTicks),
+    paddedSections,
+    firstBarIndex > 0
+      ? score.bars[0].number
+      : getFirstBarNumber(paddedSections),
   );
+  const passageBarNumber = score.bars[firstBarIndex].number;
+  const passageBars = barred.bars.slice(firstBarIndex);
   const parts = score.parts.map((part, index) => {
-    const line = mergedLines[index];
-    const restTicks = getTrailingRestTicks(line);
-    const sounds = restTicks > 0 ? line.slice(0, -1) : line;
-    const padded = [...sounds, createRest(restTicks + paddingTicks)];
-    return { ...part, notes: writeSounds(padded, barred.bars) };
+    const keptCount = findBarStartIndex(part.notes, passageBarNumber);
+    const line = resizeTrailingRest(mergedLines[index], paddingTicks);
+    const notes = part.notes
+      .slice(0, keptCount)
+      .concat(writeSounds(line, passageBars));
+    return { ...part, notes };
   });
   return { ...barred, parts };
 }
 
-/** Adds or removes time just before `endTick` in every part, and moves what follows. */
+/**
+ * Adds or removes time just before `endTick` in every part, and moves what
+ * follows. `passage` starts the score, or starts before the time that changes.
+ */
 export function resizeScore<S extends Score>(
   score: S,
-  lines: Sound[][],
+  passage: Passage,
   endTick: number,
   deltaTicks: number,
 ): S {
   const sections = readSections(score);
   const { durationTicks, barTicks } = sections[sections.length - 1];
+  const lines = passage.lines.map(line =>
+    resizeBefore(line, endTick - passage.startTick, deltaTicks),
+  );
   return reflowScore(
     score,
     resizeBefore(sections, endTick, deltaTicks),
-    lines.map(line => resizeBefore(line, endTick, deltaTicks)),
+    { ...passage, lines },
     { completesLastBar: durationTicks % barTicks === 0 },
   );
 }

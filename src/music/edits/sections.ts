@@ -2,7 +2,7 @@ import isEqual from 'fast-deep-equal';
 import { getMetricOffsetTicks } from '../metre';
 import { replaceFields } from '../replaceFields';
 import type { Bar, Key, Score } from '../score';
-import { convertTicksToBeats, getBarSpans, getFullBarTicks } from '../time';
+import { convertTicksToBeats, getBarSpans } from '../time';
 
 /**
  * A run of bars with no sign between them, all full except the last. Notes
@@ -53,9 +53,9 @@ export function joinSections(
 export function readSections(score: Score): Section[] {
   const barSpans = getBarSpans(score);
   const barSections = barSpans.map(
-    ({ bar, timeSig, key, startTick, endTick }, index) => ({
+    ({ bar, timeSig, fullBarTicks, key, startTick, endTick }, index) => ({
       durationTicks: endTick - startTick,
-      barTicks: Math.max(getFullBarTicks(timeSig), endTick - startTick),
+      barTicks: Math.max(fullBarTicks, endTick - startTick),
       timeSig,
       key,
       isPickup: getMetricOffsetTicks(barSpans, index) > 0,
@@ -117,14 +117,19 @@ function shareUnchangedBars(bars: Bar[], oldBars: Bar[]): Bar[] {
   return isUnchanged ? oldBars : shared;
 }
 
+/** Returns 0 when the score would start with a pickup, and else 1. */
+export function getFirstBarNumber([first]: Section[]): number {
+  return first.isPickup && first.durationTicks % first.barTicks > 0 ? 0 : 1;
+}
+
 /** Replaces the bars and opening signatures. The caller must bar the parts again. */
 export function writeSections<S extends Score>(
   score: S,
   sections: Section[],
+  firstBarNumber: number,
 ): S {
   const [first] = sections;
-  const hasPickup = first.isPickup && first.durationTicks % first.barTicks > 0;
-  let nextNumber = hasPickup ? 0 : 1;
+  let nextNumber = firstBarNumber;
   const bars = sections.flatMap((section, index) => {
     const sectionBars = createSectionBars(
       section,

@@ -55,38 +55,43 @@ export function mergeSounds(first: Sound, second: Sound): Sound {
   };
 }
 
-function mergeNeighbours(
-  sounds: Sound[],
-  shouldMerge: (first: Sound, second: Sound) => boolean,
-): Sound[] {
+function extendLastSound(sounds: Sound[], sound: Sound): void {
+  const lastIndex = sounds.length - 1;
+  sounds[lastIndex] = mergeSounds(sounds[lastIndex], sound);
+}
+
+export function mergeRests(sounds: Sound[]): Sound[] {
   const merged: Sound[] = [];
+  let previousPitch: number | null | undefined;
   for (const sound of sounds) {
-    const lastIndex = merged.length - 1;
-    if (lastIndex >= 0 && shouldMerge(merged[lastIndex], sound)) {
-      merged[lastIndex] = mergeSounds(merged[lastIndex], sound);
+    const { midiPitch } = sound.note;
+    if (midiPitch === null && previousPitch === null) {
+      extendLastSound(merged, sound);
     } else {
       merged.push(sound);
     }
+    previousPitch = midiPitch;
   }
   return merged;
 }
 
-export function mergeRests(sounds: Sound[]): Sound[] {
-  return mergeNeighbours(
-    sounds,
-    (first, second) => isRest(second) && isRest(first),
-  );
-}
-
 /** A tied note that has a syllable in some verse stays a sound of its own. */
 export function readSounds(notes: Note[]): Sound[] {
-  return mergeNeighbours(
-    notes.map(note => ({
+  const sounds: Sound[] = [];
+  let isTied = false;
+  for (const note of notes) {
+    const sound = {
       note,
       durationTicks: convertBeatsToTicks(note.durationBeats),
-    })),
-    (first, second) => first.note.tie && !hasSyllable(second.note),
-  );
+    };
+    if (isTied && !hasSyllable(note)) {
+      extendLastSound(sounds, sound);
+    } else {
+      sounds.push(sound);
+    }
+    isTied = note.tie;
+  }
+  return sounds;
 }
 
 /** The head keeps what belongs to the onset, and the tail what belongs to the release. */
@@ -136,19 +141,13 @@ function positionSound(sound: Sound, bar: number, offsetTicks: number): Note {
 }
 
 /** Drops a tie to another pitch, and a slur to a rest. */
-function removeBrokenLinks(notes: Note[]): Note[] {
-  return notes.map((note, index) => {
-    if (!note.tie && !note.slur) {
-      return note;
-    }
-    const nextPitch = notes[index + 1]?.midiPitch ?? null;
-    if (nextPitch === null) {
-      return replaceFields(note, { tie: false, slur: undefined });
-    }
-    return note.tie && nextPitch !== note.midiPitch
-      ? { ...note, tie: false }
-      : note;
-  });
+function removeBrokenLinks(note: Note, next: Sound | undefined): Note {
+  if (!next || isRest(next)) {
+    return replaceFields(note, { tie: false, slur: undefined });
+  }
+  return note.tie && next.note.midiPitch !== note.midiPitch
+    ? { ...note, tie: false }
+    : note;
 }
 
 /**
@@ -157,24 +156,24 @@ function removeBrokenLinks(notes: Note[]): Note[] {
  */
 export function writeSounds(sounds: Sound[], bars: Bar[]): Note[] {
   const notes: Note[] = [];
-  const pending = [...sounds];
   let soundIndex = 0;
+  let next = sounds[0];
   for (const bar of bars) {
     const barTicks = convertBeatsToTicks(bar.durationBeats);
     for (let offsetTicks = 0; offsetTicks < barTicks; ) {
-      let sound = pending[soundIndex];
+      let sound = next;
       if (offsetTicks + sound.durationTicks > barTicks) {
-        [sound, pending[soundIndex]] = splitSound(
-          sound,
-          barTicks - offsetTicks,
-          { isTied: true },
-        );
+        [sound, next] = splitSound(sound, barTicks - offsetTicks, {
+          isTied: true,
+        });
       } else {
         soundIndex += 1;
+        next = sounds[soundIndex];
       }
-      notes.push(positionSound(sound, bar.number, offsetTicks));
+      const note = positionSound(sound, bar.number, offsetTicks);
+      notes.push(note.tie || note.slur ? removeBrokenLinks(note, next) : note);
       offsetTicks += sound.durationTicks;
     }
   }
-  return removeBrokenLinks(notes);
+  return notes;
 }

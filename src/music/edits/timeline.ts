@@ -36,7 +36,7 @@ export function resizeBefore<Item extends Timed>(
   endTick: number,
   deltaTicks: number,
 ): Item[] {
-  const resized = [...items];
+  const resized = items.slice();
   const location = locateTick(items, endTick - 1);
   let remainingTicks = deltaTicks;
   for (let index = location.index; remainingTicks !== 0; index -= 1) {
@@ -46,11 +46,13 @@ export function resizeBefore<Item extends Timed>(
         ? endTick - location.startTick
         : item.durationTicks;
     const changeTicks = Math.max(remainingTicks, -availableTicks);
-    resized[index] = {
-      ...item,
-      durationTicks: item.durationTicks + changeTicks,
-    };
+    const durationTicks = item.durationTicks + changeTicks;
+    if (durationTicks > 0) {
+      resized[index] = { ...item, durationTicks };
+    } else {
+      resized.splice(index, 1);
+    }
     remainingTicks -= changeTicks;
   }
-  return resized.filter(item => item.durationTicks > 0);
+  return resized;
 }

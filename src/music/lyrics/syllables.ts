@@ -61,12 +61,11 @@ export function hasWords(part: Part): boolean {
 }
 
 /** Returns the part whose words `partName` sings: itself, or the first part with words. */
-export function getLyricPart(score: Score, partName?: PartName): Part {
-  const partsWithWords = score.parts.filter(hasWords);
+export function getLyricPart({ parts }: Score, partName?: PartName): Part {
   return (
-    partsWithWords.find(part => part.name === partName) ??
-    partsWithWords[0] ??
-    score.parts[0]
+    parts.find(part => part.name === partName && hasWords(part)) ??
+    parts.find(hasWords) ??
+    parts[0]
   );
 }
 

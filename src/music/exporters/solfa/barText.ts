@@ -1,6 +1,6 @@
 import type { Bar } from '../../score';
 import { getBarPulses, type Pulse, type PulseMark } from '../../solfa/pulses';
-import { getFullBarTicks, getSpanTicks, type BarSpan } from '../../time';
+import { getSpanTicks, type BarSpan } from '../../time';
 
 export const MARK_TEXTS: Record<PulseMark, string> = {
   strong: '|',
@@ -26,8 +26,8 @@ function needsDeclaredLength(
   barIndex: number,
   pulses: Pulse[],
 ): boolean {
-  const { bar, startTick, endTick, timeSig } = barSpans[barIndex];
-  const missingTicks = getFullBarTicks(timeSig) - (endTick - startTick);
+  const { bar, startTick, endTick, fullBarTicks } = barSpans[barIndex];
+  const missingTicks = fullBarTicks - (endTick - startTick);
   const isPickup = bar.number === 0 && pulses[0].mark !== 'strong';
   const isPlainEnding =
     pulses[0].mark === 'strong' &&

@@ -13,7 +13,6 @@ import type { Note } from '../../../music/score';
 import { spellNote } from '../../../music/spelling';
 import {
   convertBeatsToTicks,
-  getFullBarTicks,
   getSpanTicks,
   TICKS_PER_QUARTER,
   type BarSpan,
@@ -165,7 +164,7 @@ export function createStaffNotes(
   }
   boundaries.push(metricOffsetTicks + barTicks);
 
-  if (isSilent && barTicks === getFullBarTicks(span.timeSig)) {
+  if (isSilent && barTicks === span.fullBarTicks) {
     const duration = { startTicks: 0, value: WHOLE_NOTE, tuplet: null };
     const rest = createStaffNote(notes[firstIndex], null, duration, clef, 0);
     rest.isCentered = true;
