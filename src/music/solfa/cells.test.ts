@@ -103,6 +103,15 @@ describe('octave marks', () => {
     expect(formatSolfa(buildScore('C3 G3', { timeSig: '2/4' }))).toBe('|d:s');
   });
 
+  test.each([
+    ['a tenor’s tune on the low doh', 'G3 B3 D4 G4', 7, '|d:m!s:d¹'],
+    ['a tune that only dips below doh', 'D4 E4 F#4 G4', 7, '|s₁:l₁!t₁:d'],
+    ['a tune too high for a tenor', 'Bb3 D4 F4 Bb4', 10, '|d₁:m₁!s₁:d'],
+    ['a tune with one low doh', 'G4 A4 G4 G3', 7, '|d:r!d:d₁'],
+  ])('suit %s', (_, notes, keyTonic, expected) => {
+    expect(formatSolfa(buildScore(notes, { keyTonic }))).toBe(expected);
+  });
+
   test('count from doh in a minor key', () => {
     const score = buildScore(
       { S: 'E4 D#4 E4' },

@@ -48,7 +48,8 @@ export function createSolfaRow(
   barSpans: BarSpan[],
   naming: SolfaNaming,
 ): SolfaRow {
-  return { part, barSpans, naming, octaveShift: getOctaveShift(part) };
+  const octaveShift = getOctaveShift(part, barSpans[0].key);
+  return { part, barSpans, naming, octaveShift };
 }
 
 /** Returns the key in which the part's previous syllable was printed. */

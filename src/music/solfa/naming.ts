@@ -1,5 +1,6 @@
+import { sumBy } from '../arithmetic';
 import { getDohPitchClass } from '../key';
-import { MIDDLE_C } from '../pitch';
+import { MIDDLE_C, SEMITONES_PER_OCTAVE } from '../pitch';
 import type { Key, Part } from '../score';
 import { getDegree, getFifthsAboveDoh, type MelodicPitch } from '../spelling';
 
@@ -27,7 +28,9 @@ const SPOKEN_SYLLABLES: Record<string, string | undefined> = {
   t: 'te',
 };
 
+/** An alto's lowest note and a tenor's highest. Men and women share the range between. */
 const MIDI_G3 = 55;
+const MIDI_A4 = 69;
 
 function getStandardSyllable(pitch: MelodicPitch, key: Key): string {
   const syllable = STANDARD_SYLLABLES[getDegree(pitch.midiPitch, key)];
@@ -62,38 +65,52 @@ export function getSyllable(
   }
 }
 
-/** `octaveShift` is the part's `getOctaveShift`. Unmarked doh lies in C4–B4. */
+/** Returns the MIDI pitch of the doh without an octave mark, which lies in C4–B4. */
+export function getUnmarkedDoh(key: Key): number {
+  return MIDDLE_C + getDohPitchClass(key);
+}
+
+/** `octaveShift` is the part's `getOctaveShift`. */
 export function getSolfaName(
   pitch: MelodicPitch,
   key: Key,
   naming: SolfaNaming,
   octaveShift: number,
 ): SolfaName {
-  const unmarkedDoh = MIDDLE_C + getDohPitchClass(key);
+  const semitones = pitch.midiPitch - getUnmarkedDoh(key);
   return {
     syllable: getSyllable(pitch, key, naming),
-    octave: Math.floor((pitch.midiPitch - unmarkedDoh) / 12) + octaveShift,
+    octave: Math.floor(semitones / SEMITONES_PER_OCTAVE) + octaveShift,
   };
 }
 
-/** A man's range averages below middle C and reaches below G3. */
-function isInMaleRange(part: Part): boolean {
-  let semitonesAboveC4 = 0;
-  let reachesBelowG3 = false;
-  for (const { midiPitch } of part.notes) {
-    if (midiPitch !== null) {
-      semitonesAboveC4 += midiPitch - MIDDLE_C;
-      reachesBelowG3 ||= midiPitch < MIDI_G3;
-    }
+/**
+ * A man's melody averages below middle C and reaches below an alto's range. One
+ * that a tenor can sing also counts when it is built on the low doh, where most
+ * of its notes would otherwise carry an octave mark.
+ */
+function isInMaleRange(part: Part, key: Key): boolean {
+  const pitches = part.notes
+    .map(note => note.midiPitch)
+    .filter(midiPitch => midiPitch !== null);
+  const meanPitch = sumBy(pitches, pitch => pitch) / pitches.length;
+  if (meanPitch < MIDDLE_C && pitches.some(pitch => pitch < MIDI_G3)) {
+    return true;
   }
-  return semitonesAboveC4 < 0 && reachesBelowG3;
+  const unmarkedDoh = getUnmarkedDoh(key);
+  const lowPitches = pitches.filter(pitch => pitch < unmarkedDoh);
+  return (
+    lowPitches.length > pitches.length / 2 &&
+    lowPitches.some(pitch => pitch <= unmarkedDoh - SEMITONES_PER_OCTAVE) &&
+    pitches.every(pitch => pitch <= MIDI_A4)
+  );
 }
 
 /** Returns 1 for a part whose solfa prints an octave above its sound, else 0. */
-export function getOctaveShift(part: Part): number {
+export function getOctaveShift(part: Part, openingKey: Key): number {
   const isMaleVoice =
     part.name === 'melody'
-      ? isInMaleRange(part)
+      ? isInMaleRange(part, openingKey)
       : part.name === 'T' || part.name === 'B';
   return isMaleVoice ? 1 : 0;
 }

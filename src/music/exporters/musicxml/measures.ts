@@ -27,13 +27,13 @@ function createTime(timeSig: string): XmlNode {
   ]);
 }
 
-function createClef(part: Part): XmlNode {
+function createClef(part: Part, key: Key): XmlNode {
   const isBass = part.name === 'B';
   return createElement('clef', [
     createElement('sign', isBass ? 'F' : 'G'),
     createElement('line', isBass ? 4 : 2),
     !isBass &&
-      getOctaveShift(part) > 0 &&
+      getOctaveShift(part, key) > 0 &&
       createElement('clef-octave-change', -1),
   ]);
 }
@@ -54,7 +54,7 @@ export function createMeasures(score: Score, part: Part): XmlNode[] {
         createElement('divisions', TICKS_PER_QUARTER / ticksPerDivision),
       (isFirstBar || bar.key) && createKey(key),
       (isFirstBar || bar.timeSig) && createTime(timeSig),
-      isFirstBar && createClef(part),
+      isFirstBar && createClef(part, key),
     ]);
     const notes = notesByBar[barIndex].map(written =>
       createNoteElement(written, {

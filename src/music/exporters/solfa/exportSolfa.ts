@@ -12,12 +12,14 @@ const MAX_ROW_PULSE_COUNT = 16;
 
 function formatHeadings(score: TitledScore): string {
   const [topPart] = score.parts;
+  const key = getOpeningKey(score);
   const generatedParts = score.parts.filter(part => part.generated);
   return formatHeadingLines(
     {
       ...score,
-      key: getOpeningKey(score),
-      isLowMelody: topPart.name === 'melody' && getOctaveShift(topPart) > 0,
+      key,
+      isLowMelody:
+        topPart.name === 'melody' && getOctaveShift(topPart, key) > 0,
       generatedParts: generatedParts.map(part => part.name),
     },
     score.credits,

@@ -1,7 +1,8 @@
 import { fillBars, type UnbarredNote } from '../../barring';
-import { getDohPitchClass, getKeyFifths } from '../../key';
-import { FAH_FIFTHS, getPitchClass, MIDDLE_C, spellFifths } from '../../pitch';
+import { getKeyFifths } from '../../key';
+import { FAH_FIFTHS, getPitchClass, spellFifths } from '../../pitch';
 import type { Bar, Key, Note, PartName } from '../../score';
+import { getUnmarkedDoh } from '../../solfa/naming';
 import { convertBeatsToTicks, getPulseTicks } from '../../time';
 import type { WrittenSound } from './slots';
 import type { Sound } from './tokens';
@@ -32,8 +33,7 @@ export function getTypedPitch(
   }
   const { fifthsAboveDoh, octave } = sound;
   const midiPitch =
-    MIDDLE_C +
-    getDohPitchClass(key) +
+    getUnmarkedDoh(key) +
     getPitchClass(fifthsAboveDoh * 7) +
     (octave - octaveShift) * 12;
   if (fifthsAboveDoh >= FAH_FIFTHS && fifthsAboveDoh <= TE_FIFTHS) {
