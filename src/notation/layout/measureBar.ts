@@ -43,7 +43,8 @@ function markBarStart(column: Column, previous: BarSpan | undefined): void {
   column.showsTimeSignature = timeSig !== previous?.timeSig;
   column.startsEnding =
     bar.endings !== undefined &&
-    bar.endings.join() !== previous?.bar.endings?.join();
+    (column.startsRepeat ||
+      bar.endings.join() !== previous?.bar.endings?.join());
   if (!previous) {
     return;
   }

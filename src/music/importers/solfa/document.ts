@@ -1,12 +1,15 @@
 import { DEFAULT_KEY } from '../../key';
+import { isStanzaLabel, repeatLine } from '../../lyrics/stanzas';
 import type { PartName } from '../../score';
 import type { Headings } from './headings';
 import { readLines, type Line } from './lines';
+import { blankListSeparators, hasListedNotes } from './noteLists';
 import type { SolfaProblem } from './problems';
-import type { Row } from './slots';
-import { hasSpelledOutNames } from './syllables';
-import { tokenizeRow } from './tokens';
-import { isStanzaLabel, readWords, type Words } from './words';
+import { findRepeats } from './repeats';
+import type { Repeat, Row } from './slots';
+import { findScaleAliases } from './syllables';
+import { isMark, tokenizeRow } from './tokens';
+import { readWords, type Words } from './words';
 
 /** Typed solfa, sorted into headings, rows and words. */
 export interface SolfaDocument extends Words {
@@ -21,18 +24,29 @@ export interface SolfaDocument extends Words {
 const FIRST_VERSE_PATTERN = /^(?:1[.)]|verse 1\b)/i;
 
 /** `opening` supplies the key and time of the rows above the first heading. */
-export function readBlocks(lines: Line[], opening: Headings): Row[][] {
-  const isSpelledOut = lines.some(
-    line => line.kind === 'row' && hasSpelledOutNames(line.text),
+export function readBlocks(
+  lines: Line[],
+  opening: Headings,
+  repeats?: Map<Line, Repeat>,
+): Row[][] {
+  const rowTexts = lines.flatMap(line =>
+    line.kind === 'row' ? line.text : [],
   );
+  const aliases = findScaleAliases(rowTexts.join('\n'));
+  const isListed = hasListedNotes(rowTexts);
   const blocks: Row[][] = [[]];
   let { key = DEFAULT_KEY, timeSig } = opening;
   let sectionPart: PartName | undefined;
   for (const line of lines) {
     if (line.kind === 'row') {
-      const tokens = tokenizeRow(line.text, line.start, isSpelledOut);
-      const partName = line.partName ?? sectionPart;
-      blocks[blocks.length - 1].push({ tokens, partName, key, timeSig });
+      const text = isListed ? blankListSeparators(line.text) : line.text;
+      blocks[blocks.length - 1].push({
+        tokens: tokenizeRow(text, line.start, aliases),
+        partName: line.partName ?? sectionPart,
+        key,
+        timeSig,
+        repeat: repeats?.get(line),
+      });
       continue;
     }
     blocks.push([]);
@@ -48,8 +62,40 @@ export function readBlocks(lines: Line[], opening: Headings): Row[][] {
     .filter(block => block.length > 0);
 }
 
+function getContentKind({ kind, text }: Line): Line['kind'] {
+  return isStanzaLabel(text) ? 'section' : kind;
+}
+
+/** "Chorus" or "Verse 2" above its own music names a section, and starts no further verse. */
+function markSections(lines: Line[]): Line[] {
+  return lines.map((line, index) => {
+    if (line.kind !== 'words' || !isStanzaLabel(line.text)) {
+      return line;
+    }
+    const [next, afterNext] = lines.slice(index + 1, index + 3);
+    const headsMusic =
+      next?.kind === 'row' ||
+      (afterNext?.kind === 'row' && lines[index - 1]?.kind !== 'words');
+    return headsMusic ? { ...line, kind: 'section' } : line;
+  });
+}
+
+/** Where the music has no repeat, a line of words with a count needs its words again. */
+function writeOutRepeatedWords(lines: Line[]): Line[] {
+  return lines.flatMap(line =>
+    line.kind === 'words'
+      ? repeatLine(line.text, line.repeatCount).map(text => ({ ...line, text }))
+      : line,
+  );
+}
+
+function hasRepeat({ repeat, tokens }: Row): boolean {
+  return Boolean(repeat) || tokens.some(token => isMark(token, 'repeatEnd'));
+}
+
 /** Whether each line of words stands above its row, as is common in messages. */
-function hasWordsAboveRows(kinds: Line['kind'][]): boolean {
+function hasWordsAboveRows(lines: Line[]): boolean {
+  const kinds = lines.map(getContentKind);
   const firstRowIndex = kinds.indexOf('row');
   const lastRowIndex = kinds.lastIndexOf('row');
   return (
@@ -61,9 +107,7 @@ function hasWordsAboveRows(kinds: Line['kind'][]): boolean {
 
 /** Returns the index of the first line of music or verses, or else `lines.length`. */
 export function findBodyIndex(lines: Line[]): number {
-  const kinds = lines.map(({ kind, text }) =>
-    isStanzaLabel(text) ? 'blank' : kind,
-  );
+  const kinds = lines.map(getContentKind);
   // One numbered line is a title with its hymn number, and several are a verse.
   const index = lines.findIndex(
     ({ kind, text }, lineIndex) =>
@@ -74,16 +118,16 @@ export function findBodyIndex(lines: Line[]): number {
   if (index < 0) {
     return lines.length;
   }
-  return kinds[index] === 'row' && hasWordsAboveRows(kinds) ? index - 1 : index;
+  return kinds[index] === 'row' && hasWordsAboveRows(lines) ? index - 1 : index;
 }
 
 export function readDocument(text: string): SolfaDocument {
-  const lines = readLines(text);
+  const lines = markSections(readLines(text));
   const bodyIndex = findBodyIndex(lines);
   // Free text above the music is the title, and then credits.
   const [title, ...freeCredits] = lines
     .slice(0, bodyIndex)
-    .flatMap(line => (line.kind === 'words' ? line.text : []));
+    .flatMap(line => (getContentKind(line) === 'words' ? line.text : []));
   const statedHeadings = lines.flatMap(line =>
     line.kind === 'heading' ? line.headings : [],
   );
@@ -91,15 +135,20 @@ export function readDocument(text: string): SolfaDocument {
     (later, earlier) => ({ ...later, ...earlier }),
     { title },
   );
+  const repeats = findRepeats(lines, hasWordsAboveRows(lines));
+  const blocks = readBlocks(lines, headings, repeats);
+  const body = lines.slice(bodyIndex);
   return {
-    ...readWords(lines.slice(bodyIndex)),
+    ...readWords(
+      blocks.flat().some(hasRepeat) ? body : writeOutRepeatedWords(body),
+    ),
     headings,
     credits: [
       ...(title && title !== headings.title ? [title] : []),
       ...freeCredits,
       ...statedHeadings.flatMap(({ credit }) => credit ?? []),
     ],
-    blocks: readBlocks(lines, headings),
+    blocks,
     problems: lines
       .filter(line => line.kind === 'unknownHeading')
       .map(({ start, end, text: heading }) => ({

@@ -1,5 +1,14 @@
 /** Decides what each line of typed solfa is: a heading, a row of notes or words. */
-import { readStanzaLabel } from '../../lyrics/stanzas';
+import {
+  blankChatMarkup,
+  splitRepeatCount,
+  type CountedLine,
+} from '../../chatText';
+import {
+  isSectionLabel,
+  readStanzaLabel,
+  SECTION_PREFIX_PATTERN,
+} from '../../lyrics/stanzas';
 import type { PartName } from '../../score';
 import {
   findInlineKey,
@@ -12,13 +21,13 @@ import type { TextRange } from './problems';
 import { readSyllables } from './syllables';
 
 type LineContent =
-  | { kind: 'blank' | 'words' | 'unknownHeading' }
+  | { kind: 'blank' | 'section' | 'words' | 'unknownHeading' }
   | { kind: 'heading'; headings: Headings }
   | { kind: 'label'; partName: PartName }
   | { kind: 'row'; partName?: PartName };
 
-/** `text` and the range leave out surrounding spaces and a row's label. */
-export type Line = LineContent & TextRange & { text: string };
+/** `text` and the range leave out surrounding spaces, a label before the line and its repeat count. */
+export type Line = LineContent & TextRange & CountedLine;
 
 interface LineContext {
   labelPrefixes: string[];
@@ -26,17 +35,22 @@ interface LineContext {
   isAmongVerses: boolean;
 }
 
-const ROW_PREFIX_PATTERN = /^(?:\d+[.)]|(?:verse|chorus|refrain) ?\d?:)\s+/i;
+const ROW_PREFIX_PATTERN =
+  /^(?:\d+[.)]|(?:verse|chorus|refrain|sol-?fa) ?\d?:)\s+/i;
 /** A single-letter note before a pulse mark. */
 const LETTER_NOTE_PATTERN = /(?:^|[\s:|!.])[drmfslt]['’,₁¹]* ?[:|!]/;
-const ITALIC_LINE_PATTERN = /^_([a-z][^_\n]*[^\s_-])_$/gim;
-/** What chat apps add to copied text: sender and time, bold marks, bullets, direction marks. */
-const CHAT_MARKUP_PATTERN =
-  /^\[\d[^\]\n]{4,30}\] [^:\n]{1,40}:|```|[*•\u200b-\u200f\u202a-\u202e\u2060\ufeff]/gm;
-/** Anything that is neither printable nor white space. */
-const CONTROL_CHARACTER_PATTERN = /[^\s -\uffff]/g;
-/** A ruled line, or "Verse" without a number, only divides the text. */
-const BLANK_LINE_PATTERN = /^(?:[-=_~.]{3,}|verse:?)?$/i;
+/** A ruled line only divides the text. */
+const BLANK_LINE_PATTERN = /^(?:[-=_~.]{3,})?$/;
+/** Introduces the rows or the words that follow. */
+const CAPTION_PATTERN =
+  /^(?:(?:tonic )?sol-?fa(?: notations?)?|lyrics|words):?$/i;
+/** As in "(d r m f) x2". */
+const BRACKETED_ROW_PATTERN = /^\(([^()]+)\)$/;
+const LYRICS_PREFIX_PATTERN = /^ *lyrics?:/gim;
+/** A single letter, or a note name that is no word. A row with enough of them may have a mistake. */
+const NON_WORD_PATTERN =
+  /(?<!\S)(?:[a-z]|[DdSs]oh|[FfLl]ah)(?![a-zà-ỿ'’\u0300-\u036f])/g;
+const MIN_NON_WORD_COUNT = 3;
 const DIRECTION_PATTERN = /\([^()]*\)|D\.[CS]\.|\b(?:al )?fine\b|\bsegno\b/gi;
 
 /**
@@ -53,14 +67,14 @@ function isRow(
     return /[:|!]/.test(text) || (!isAmongVerses && /^[-., ]+$/.test(text));
   }
   const noteCount = words.filter(
-    word => word === 'x' || readSyllables(word, false).length > 0,
+    word => word === 'x' || readSyllables(word).length > 0,
   ).length;
   const otherCount = words.length - noteCount;
   const markCount = text.match(/[:|/¦│]/g)?.length ?? 0;
   if (markCount > 1 || (markCount === 1 && !text.endsWith(':'))) {
     return otherCount <= noteCount || otherCount < markCount;
   }
-  if (words.length > 2 && words.every(word => /^[a-z]$/.test(word))) {
+  if ((text.match(NON_WORD_PATTERN)?.length ?? 0) >= MIN_NON_WORD_COUNT) {
     return noteCount > otherCount;
   }
   const isPlainSolfa =
@@ -68,10 +82,24 @@ function isRow(
   return noteCount > 0 && otherCount === 0 && isPlainSolfa;
 }
 
-function readLine(text: string, start: number, context: LineContext): Line {
-  const line = { text: text.normalize('NFC'), start, end: start + text.length };
+function readLine(
+  typedText: string,
+  start: number,
+  context: LineContext,
+): Line {
+  const { text, repeatCount } = splitRepeatCount(typedText);
+  const end = start + text.length;
+  const line = { text: text.normalize('NFC'), start, end, repeatCount };
   if (BLANK_LINE_PATTERN.test(text)) {
     return { ...line, kind: 'blank' };
+  }
+  const [sectionPrefix = ''] = SECTION_PREFIX_PATTERN.exec(text) ?? [];
+  if (
+    sectionPrefix === text ||
+    isSectionLabel(text) ||
+    CAPTION_PATTERN.test(text)
+  ) {
+    return { ...line, kind: 'section' };
   }
   const headings = readHeading(line.text);
   if (headings) {
@@ -85,10 +113,19 @@ function readLine(text: string, start: number, context: LineContext): Line {
     return { ...line, kind: 'label', partName: label.partName };
   }
   const prefixLength =
-    label?.length ?? ROW_PREFIX_PATTERN.exec(text)?.[0].length ?? 0;
-  const rowText = text.slice(prefixLength);
+    label?.length ??
+    ROW_PREFIX_PATTERN.exec(text)?.[0].length ??
+    sectionPrefix.length;
+  const unlabelledText = text.slice(prefixLength);
+  const rowText = repeatCount
+    ? unlabelledText.replace(BRACKETED_ROW_PATTERN, ' $1')
+    : unlabelledText;
   if (!isRow(rowText, context)) {
-    return { ...line, kind: 'words' };
+    return {
+      ...line,
+      kind: 'words',
+      text: line.text.slice(sectionPrefix.length),
+    };
   }
   return {
     ...line,
@@ -120,12 +157,15 @@ function splitAtInlineKey(
   });
 }
 
+/** "Lyrics:" names the author, except in a text that also puts "Solfa:" before its rows. */
+function blankLyricsPrefixes(text: string): string {
+  return /^ *sol-?fa: *\S/im.test(text)
+    ? text.replace(LYRICS_PREFIX_PATTERN, prefix => ' '.repeat(prefix.length))
+    : text;
+}
+
 export function readLines(text: string): Line[] {
-  // Blanking keeps every other character at its offset.
-  const plainText = text
-    .replace(CONTROL_CHARACTER_PATTERN, ' ')
-    .replace(ITALIC_LINE_PATTERN, ' $1 ')
-    .replace(CHAT_MARKUP_PATTERN, markup => ' '.repeat(markup.length));
+  const plainText = blankLyricsPrefixes(blankChatMarkup(text));
   const context: LineContext = {
     labelPrefixes: findLabelPrefixes(plainText),
     hasLetterNotes: LETTER_NOTE_PATTERN.test(plainText),

@@ -4,6 +4,7 @@ import { readDocument, type SolfaDocument } from './document';
 import type { Headings } from './headings';
 import { groupRowsByPart, inferRowLayouts, type RowLayout } from './partRows';
 import type { BarLocation, SolfaProblem, WholeTextCode } from './problems';
+import { addRepeatSigns } from './repeats';
 import { inferTimeSignatures } from './segments';
 import { setVerses } from './setVerses';
 import {
@@ -103,7 +104,7 @@ export function parseSolfa(
   const rowLayouts = blocks.length > 0 ? inferRowLayouts(blocks) : [];
   const rowLayout = chooseReading(rowLayouts, preferred.rowLayout);
   const partPulses = groupRowsByPart(blocks, rowLayout)
-    .map(([name, rows]) => ({ name, pulses: readPulses(rows) }))
+    .map(([name, rows]) => ({ name, pulses: readPulses(addRepeatSigns(rows)) }))
     .filter(({ pulses }) => pulses.length > 0);
   if (partPulses.length === 0) {
     return createEmptyResult('noNotes', headings);

@@ -85,6 +85,14 @@ export function inferRowLayouts(blocks: Row[][]): RowLayout[] {
   return isLikelyParts ? ['parts', 'melody'] : ['melody', 'parts'];
 }
 
+/** Rows that are sung together are repeated together, whichever of them has the count. */
+function shareRepeat(block: Row[], names: PartName[]): Row[] {
+  const repeat = block.find(row => row.repeat)?.repeat;
+  return repeat && new Set(names).size === names.length
+    ? block.map(row => ({ ...row, repeat }))
+    : block;
+}
+
 /**
  * Returns the rows of each part, highest part first. An unlabelled block takes
  * the labels of the last labelled one, and an unlabelled row continues the row above.
@@ -112,7 +120,10 @@ export function groupRowsByPart(
     for (const row of block) {
       name = row.partName ?? inheritedNames[blockNames.length] ?? name;
       blockNames.push(name);
-      rowsByPart.get(name === 'melody' ? topName : name)?.push(row);
+    }
+    for (const [index, row] of shareRepeat(block, blockNames).entries()) {
+      const rowName = blockNames[index];
+      rowsByPart.get(rowName === 'melody' ? topName : rowName)?.push(row);
     }
   }
   return [...rowsByPart].filter(([, rows]) => rows.length > 0);

@@ -11,12 +11,18 @@ import {
   type Token,
 } from './tokens';
 
+/** A count such as "x2" that applies to one or more rows. */
+export interface Repeat {
+  count: number;
+}
+
 /** A line of notes with the headings in force above it. */
 export interface Row {
   tokens: Token[];
   partName?: PartName;
   key: Key;
   timeSig?: string;
+  repeat?: Repeat;
 }
 
 export interface WrittenSound {

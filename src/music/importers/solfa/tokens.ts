@@ -1,7 +1,7 @@
 import { sumBy } from '../../arithmetic';
 import type { Bar } from '../../score';
 import type { TextRange } from './problems';
-import { readSyllables } from './syllables';
+import { readSyllables, type ScaleAliases } from './syllables';
 
 export type Separator = '.' | ',' | '.,' | '‘';
 
@@ -33,7 +33,7 @@ export type Token = TokenValue & TextRange;
 
 interface TokenRule {
   pattern: RegExp;
-  read: (match: RegExpExecArray, isSpelledOut: boolean) => TokenValue[];
+  read: (match: RegExpExecArray, aliases: ScaleAliases) => TokenValue[];
 }
 
 export const MAX_OCTAVE_MARKS = 3;
@@ -55,10 +55,10 @@ const OCTAVE_MARKS: Record<string, number> = {
 
 function readNotes(
   [text, word, marks]: RegExpExecArray,
-  isSpelledOut: boolean,
+  aliases: ScaleAliases,
 ): TokenValue[] {
   const octave = sumBy([...marks], mark => OCTAVE_MARKS[mark]);
-  const syllables = readSyllables(word, isSpelledOut);
+  const syllables = readSyllables(word, aliases);
   if (syllables.length === 0 || Math.abs(octave) > MAX_OCTAVE_MARKS) {
     return [{ kind: 'unknown', text }];
   }
@@ -110,7 +110,7 @@ const TOKEN_RULES: TokenRule[] = [
   createRule(/[x0]\b|␣/iy, { kind: 'rest' }),
   {
     // A comma directly before another note divides the pulse.
-    pattern: /([a-z]+)((?:['’′¹"”²₁1₂2]|,(?![-–—−_~[(a-z0␣]))*)/iy,
+    pattern: /([a-zé]+)((?:['’′¹"”²₁1₂2]|,(?![-–—−_~[(a-z0␣]))*)/iy,
     read: readNotes,
   },
   createRule(/\.,/y, { kind: 'separator', separator: '.,' }),
@@ -149,7 +149,7 @@ const TOKEN_RULES: TokenRule[] = [
 export function tokenizeRow(
   row: string,
   textOffset: number,
-  isSpelledOut: boolean,
+  aliases: ScaleAliases,
 ): Token[] {
   const tokens: Token[] = [];
   for (let index = 0; index < row.length; ) {
@@ -159,7 +159,7 @@ export function tokenizeRow(
       if (match) {
         const start = textOffset + index;
         const end = start + match[0].length;
-        for (const value of read(match, isSpelledOut)) {
+        for (const value of read(match, aliases)) {
           tokens.push({ ...value, start, end });
         }
         index = pattern.lastIndex;

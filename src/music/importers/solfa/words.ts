@@ -13,11 +13,6 @@ export interface Words {
   extraVerses: string[];
 }
 
-/** Whether the line only announces a stanza, as "Chorus" and "Verse 2" do. */
-export function isStanzaLabel(text: string): boolean {
-  return readStanzaLabel(text)?.length === text.length;
-}
-
 /** Verses under the rows are often numbered only once, as in print. This numbers the rest. */
 function repeatVerseNumbers(lines: Line[]): Line[] {
   const runs = splitIntoRuns(
