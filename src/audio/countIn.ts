@@ -27,7 +27,7 @@ export function createCountIn(score: Score, entryTick: number): CountInClick[] {
       leadSec:
         (convertTicksToBeats(leadTicks - index * beatTicks) * 60) /
         score.tempoBpm,
-      isDownbeat: (index * beatTicks) % barTicks === 0,
+      isDownbeat: (index * beatTicks) % fullBarTicks === 0,
     }),
   );
 }
