@@ -14,6 +14,8 @@ export type BarLine =
 export interface SolfaEntry {
   cell: SolfaCell;
   note: Note;
+  /** Its separator and bridge note, to the left of the column's x. */
+  leftWidth: number;
   width: number;
 }
 
@@ -42,6 +44,7 @@ export interface Column {
   closingLine: BarLine | null;
   startsRepeat: boolean;
   startsTextLine: boolean;
+  startsRefrain: boolean;
   startsEnding: boolean;
   showsTimeSignature: boolean;
   /** Set where the key changes. */
@@ -78,6 +81,7 @@ export function createColumn(
     closingLine: null,
     startsRepeat: false,
     startsTextLine: false,
+    startsRefrain: false,
     startsEnding: false,
     showsTimeSignature: false,
     previousKey: null,

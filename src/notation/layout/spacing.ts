@@ -98,6 +98,8 @@ export interface SpacedSystem extends SystemContent {
   columnXs: number[];
   /** The left edge of each column with its signs, followed by `endX`. */
   edgeXs: number[];
+  /** Where the first sign or note of each column starts, followed by the closing bar line. */
+  inkStartXs: number[];
   signs: PlacedSign[];
   endX: number;
 }
@@ -177,19 +179,37 @@ export function spaceSystem(
   const columnXs = justifyColumns(content, width);
   const [endX] = columnXs.splice(-1);
   const signs: PlacedSign[] = [];
-  const edgeXs = columns.map((column, index) => {
+  const edgeXs: number[] = [];
+  const inkStartXs: number[] = [];
+  columns.forEach((column, index) => {
     const anchorX = columnXs[index] - getMarkSlack(columns, columnXs, index);
-    let edgeX = anchorX - column.contentLeftWidth - COLUMN_GAP;
+    let signX: number | undefined;
     for (const { kind, offset } of getPrefixes(column, format, index === 0)) {
-      edgeX = anchorX - offset;
-      signs.push({ kind, x: edgeX, column });
+      signX = anchorX - offset;
+      signs.push({ kind, x: signX, column });
     }
-    return Math.max(0, edgeX);
+    const { contentLeftWidth } = column;
+    edgeXs.push(Math.max(0, signX ?? anchorX - contentLeftWidth - COLUMN_GAP));
+    inkStartXs.push(signX ?? columnXs[index] - contentLeftWidth);
   });
+  const closingX = endX - getClosingWidth(nextColumn);
   edgeXs.push(endX);
+  inkStartXs.push(closingX);
   if (nextColumn.closingLine) {
-    const x = endX - getClosingWidth(nextColumn);
-    signs.push({ kind: nextColumn.closingLine, x, column: nextColumn });
+    signs.push({
+      kind: nextColumn.closingLine,
+      x: closingX,
+      column: nextColumn,
+    });
   }
-  return { format, columns, nextColumn, columnXs, edgeXs, signs, endX };
+  return {
+    format,
+    columns,
+    nextColumn,
+    columnXs,
+    edgeXs,
+    inkStartXs,
+    signs,
+    endX,
+  };
 }

@@ -1,6 +1,7 @@
 import { buildScore } from '../../music/testing/buildScore';
 import { TICKS_PER_QUARTER } from '../../music/time';
-import { engraveScore } from '../testing/engrave';
+import { engraveScore, getTextCommands } from '../testing/engrave';
+import { measureTextInNode } from '../testing/nodeFonts';
 import {
   getBarBoxes,
   getCursor,
@@ -44,6 +45,22 @@ test('only low-confidence notes are marked', () => {
   expect(getUncertainNoteBoxes(system)).toEqual(
     getNoteBoxes(system, { partName: 'melody', note: uncertain }),
   );
+});
+
+test('the box of a doubtful note cuts through no dot or colon', () => {
+  const transcription = buildScore('A4/2 E4/2 B3*3/4 A4/4 '.repeat(4));
+  transcription.parts[0].notes.forEach(note => (note.confidence = 0.3));
+  const [system] = engraveScore(transcription);
+  const sideXs = getUncertainNoteBoxes(system).flatMap(({ x, width }) => [
+    x,
+    x + width,
+  ]);
+  const crossedTexts = getTextCommands([system]).filter(({ text, font, x }) =>
+    sideXs.some(
+      sideX => sideX > x && sideX < x + measureTextInNode(text, font),
+    ),
+  );
+  expect(crossedTexts).toEqual([]);
 });
 
 test('neighbouring bars are shaded as one box', () => {

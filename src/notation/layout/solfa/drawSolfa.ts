@@ -28,8 +28,8 @@ const LINE_THICKNESS = 1.1;
 const BAR_LINE_INSET = 2;
 /** Centres a bar line, and the colon's ink, on the room for a pulse mark. */
 const MARK_INSET = 1;
-const REGION_PADDING = 3.5;
-const MIN_REGION_WIDTH = 11;
+/** A note's region is outlined, so it stays clear of the marks on either side. */
+const REGION = { padding: 3, separatorPadding: 1, minWidth: 9, markGap: 1.5 };
 const BRACE = { leftX: 9.5, rightX: 16, thickness: 1.5 };
 
 function drawName(
@@ -81,13 +81,32 @@ function drawEntry(
   }
 }
 
+/** Encloses the entry with its own separator, and stops short of whatever follows. */
+function getRegionExtent(
+  { columnXs, inkStartXs }: SpacedSystem,
+  columnIndex: number,
+  { leftWidth, width }: SolfaEntry,
+): { leftX: number; rightX: number } {
+  const x = columnXs[columnIndex];
+  return {
+    leftX:
+      x -
+      (leftWidth > 0 ? leftWidth + REGION.separatorPadding : REGION.padding),
+    rightX: Math.min(
+      x + Math.max(width, REGION.minWidth) + REGION.padding,
+      inkStartXs[columnIndex + 1] - REGION.markGap,
+    ),
+  };
+}
+
 function drawRow(
   drawing: Drawing,
-  { columns, columnXs, format }: SpacedSystem,
+  system: SpacedSystem,
   rowIndex: number,
   partName: PartName,
   top: number,
 ): void {
+  const { columns, columnXs, format } = system;
   const { measureText } = format.options;
   const underlines: { startX: number; endX: number }[] = [];
   let continuesUnderline = false;
@@ -100,14 +119,15 @@ function drawRow(
     const x = columnXs[index];
     const role: Role = { tone: 'primary', partName, note };
     drawEntry(drawing, entry, x, top, role, measureText);
+    const { leftX, rightX } = getRegionExtent(system, index, entry);
     drawing.noteRegions.push({
       notation: 'solfa',
       partName,
       note,
       tick,
-      x: x - REGION_PADDING,
+      x: leftX,
       y: top,
-      width: Math.max(width, MIN_REGION_WIDTH) + 2 * REGION_PADDING,
+      width: rightX - leftX,
       height: SOLFA_ROW_HEIGHT,
     });
     if (continuesUnderline) {

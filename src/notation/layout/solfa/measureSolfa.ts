@@ -37,8 +37,9 @@ export function measureSolfa(
             : getNameWidth(cell.content, SOLFA_FONT, measureText);
         const column = getColumn(cell.offsetTicks);
         const note = row.part.notes[cell.noteIndex];
-        column.solfaEntries[rowIndex] = { cell, note, width };
-        reserveWidth(column, getCellLeftWidth(cell, measureText), width);
+        const leftWidth = getCellLeftWidth(cell, measureText);
+        column.solfaEntries[rowIndex] = { cell, note, leftWidth, width };
+        reserveWidth(column, leftWidth, width);
       }
     }
   });
