@@ -34,3 +34,16 @@ export function markInnerRefrains(notes: Note[]): Note[] {
     refrainNotes.has(note) ? setSyllables(note, [getSyllable(note, 0)]) : note,
   );
 }
+
+/** Returns the first note of the refrain that closes a song of several verses, or else opens it. */
+export function findRefrainStart(notes: Note[]): Note | undefined {
+  if (!notes.some(note => note.laterSyllables)) {
+    return undefined;
+  }
+  const lines = splitIntoRuns(notes, previous => !previous.lineEnd)
+    .map(line => line.filter(hasSyllable))
+    .filter(line => line.length > 0);
+  const refrainFlags = lines.map(line => line.every(isRefrainNote));
+  const closingLine = lines[refrainFlags.lastIndexOf(false) + 1];
+  return closingLine?.[0] ?? (refrainFlags[0] ? lines[0][0] : undefined);
+}

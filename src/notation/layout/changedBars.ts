@@ -79,6 +79,20 @@ function findChangedNotes(before: Note[], after: Note[]): BarIndexRange {
   };
 }
 
+/** A syllable anywhere in a line can decide whether the refrain starts with that line. */
+function findMovedRefrain(
+  before: LayoutContext,
+  after: LayoutContext,
+): BarIndexRange {
+  if (before.refrainStart === after.refrainStart) {
+    return NO_BARS;
+  }
+  const barIndices = [before, after].flatMap(({ refrainStart, barSpans }) =>
+    refrainStart ? refrainStart.bar - barSpans[0].bar.number : [],
+  );
+  return { first: Math.min(...barIndices), last: Math.max(...barIndices) };
+}
+
 /** Returns the bars whose columns may differ, by comparing object identities. */
 export function findChangedBars(
   before: LayoutContext,
@@ -89,6 +103,7 @@ export function findChangedBars(
   }
   const ranges = [
     findChangedSpans(before.barSpans, after.barSpans),
+    findMovedRefrain(before, after),
     findChangedNotes(before.lyricPart.notes, after.lyricPart.notes),
     ...after.rows.map(({ part }, index) =>
       findChangedNotes(before.rows[index].part.notes, part.notes),

@@ -1,5 +1,6 @@
+import { findRefrainStart } from '../../music/lyrics/refrain';
 import { getLyricPart } from '../../music/lyrics/syllables';
-import type { Part, PartName, Score } from '../../music/score';
+import type { Note, Part, PartName, Score } from '../../music/score';
 import { createSolfaRow, type SolfaRow } from '../../music/solfa/cells';
 import { getBarSpans, type BarSpan } from '../../music/time';
 import type { EngravingOptions } from './options';
@@ -29,6 +30,7 @@ export interface LayoutContext {
   rows: SolfaRow[];
   /** The source of the words and line ends. It need not be shown. */
   lyricPart: Part;
+  refrainStart: Note | undefined;
 }
 
 function chooseClef(rows: SolfaRow[]): Clef {
@@ -63,6 +65,7 @@ export function createLayoutContext(
   const rows = parts.map(part =>
     createSolfaRow(part, barSpans, options.naming),
   );
+  const lyricPart = getLyricPart(score, parts[0].name);
   const hasStaff = options.notation !== 'solfa';
   return {
     format: {
@@ -73,6 +76,7 @@ export function createLayoutContext(
     },
     barSpans,
     rows,
-    lyricPart: getLyricPart(score, parts[0].name),
+    lyricPart,
+    refrainStart: findRefrainStart(lyricPart.notes),
   };
 }

@@ -1,3 +1,4 @@
+import { setTypedVerses } from '../../music/lyrics/verseText';
 import type { Bar } from '../../music/score';
 import { buildScore } from '../../music/testing/buildScore';
 import { GLYPHS } from '../glyphs';
@@ -20,6 +21,17 @@ test.each<[Partial<Bar>, string]>([
   [{ timeSig: '2/2' }, '2/2'],
 ])('a bar with %j prints "%s"', (marks, expected) => {
   expect(getTexts(engraveScore(buildWithSecondBar(marks)))).toContain(expected);
+});
+
+test.each([
+  ['closes', ['O God\nSing praise', 'My Lord'], [false, true]],
+  ['opens', ['Sing praise\nO God', '_ _\nMy Lord'], [true, false]],
+  ['is absent from', ['O God\nSing praise'], [false, false]],
+])('the label follows a refrain that %s the song', (_, verses, expected) => {
+  const score = setTypedVerses(buildScore('C4*4 '.repeat(4)), verses, 'en');
+  expect(
+    engraveScore(score).map(system => getTexts([system]).includes('Refrain')),
+  ).toEqual(expected);
 });
 
 test('a segno stands above the system', () => {

@@ -13,6 +13,7 @@ export const FERMATA_SCALE = 6;
 const DIRECTION_FONT: TextFont = { name: 'serif', size: 11 };
 const BAR_NUMBER_FONT: TextFont = { name: 'sans', size: 9 };
 const JUMP_TEXTS = { daCapo: 'D.C.', dalSegno: 'D.S.' };
+const REFRAIN_TEXT = 'Refrain';
 const SEGNO_SCALE = 5;
 const SIGN_GAP = 3;
 const ENDING = { thickness: 0.9, hookHeight: 11, inset: 1.5 };
@@ -35,6 +36,18 @@ const keyHeadingRow: DirectionRow = {
       { text, font: HEADING_FONT, x: 0, y: bottom - 6, role: PRIMARY },
       options.measureText,
     );
+  },
+};
+
+const refrainRow: DirectionRow = {
+  height: 13,
+  isUsed: ({ columns }) => columns.some(column => column.startsRefrain),
+  draw(drawing, { columns, edgeXs, endX, format }, bottom) {
+    const index = columns.findIndex(column => column.startsRefrain);
+    const maxX =
+      endX - format.options.measureText(REFRAIN_TEXT, DIRECTION_FONT);
+    const x = Math.max(0, Math.min(edgeXs[index], maxX));
+    drawing.addText(REFRAIN_TEXT, DIRECTION_FONT, x, bottom - 2.5, PRIMARY);
   },
 };
 
@@ -203,6 +216,7 @@ const fermataRow: DirectionRow = {
 /** From the top down. */
 export const DIRECTION_ROWS = [
   keyHeadingRow,
+  refrainRow,
   barNumberRow,
   endingRow,
   barEndRow,

@@ -96,7 +96,7 @@ export function measureWords(
   barNumber: number,
   getColumn: GetColumn,
 ): void {
-  const { lyricPart, rows } = context;
+  const { lyricPart, refrainStart, rows } = context;
   const { verseIndex, measureText } = context.format.options;
 
   function addWords(notes: Note[], lineIndex: number): void {
@@ -112,6 +112,9 @@ export function measureWords(
   const mainNotes = getBarNotes(lyricPart.notes, barNumber);
   addWords(mainNotes, MAIN_LINE);
   markMelismas(context, barNumber, getColumn);
+  if (refrainStart?.bar === barNumber) {
+    getColumn(convertBeatsToTicks(refrainStart.beat)).startsRefrain = true;
+  }
   rows.forEach(({ part }, rowIndex) => {
     const notes = part === lyricPart ? [] : getBarNotes(part.notes, barNumber);
     if (
