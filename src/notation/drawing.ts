@@ -121,6 +121,8 @@ export class Drawing {
 /** A horizontal strip of the page that is never split: a system, a stanza or a heading. */
 export interface Block {
   height: number;
+  /** The block does not start a printed page. */
+  keepsWithPrevious?: boolean;
   /** Engraves the block on the first call. */
   getDrawing(): Drawing;
 }

@@ -112,7 +112,10 @@ export function createClosingBlocks(
       role: SECONDARY,
       marginTop: index === 0 ? CREDITS_MARGIN_TOP : 0,
     };
-    blocks.push(createCenteredBlock(credit, style, width, options.measureText));
+    blocks.push({
+      ...createCenteredBlock(credit, style, width, options.measureText),
+      keepsWithPrevious: true,
+    });
   });
   return blocks;
 }

@@ -29,6 +29,11 @@ test('a line that is too long breaks at a bar line, and the next still starts a 
   ).toEqual([6, 6, 6, 6]);
 });
 
+test('a very short line of text does not take a system to itself', () => {
+  const score = buildScore(buildLines(4, 1) + buildLines(32, 1));
+  expect(getSystemLengths(score, 640)[0]).toBeGreaterThan(4);
+});
+
 test('a bar wider than the page breaks at a medium accent', () => {
   const score = buildScore('C4/2=strength '.repeat(12), { timeSig: '12/8' });
   expect(getSystemLengths(score, 400)).toEqual([3, 3]);

@@ -6,6 +6,9 @@ import { MAIN_LINE } from './words/wordLines';
 const LOOSENESS_COST = 100;
 /** A crowded system costs more than a loose one, because its pulses become uneven. */
 const CROWDING_COST = 120;
+/** For a system too sparse to be justified, other than the last. */
+const STUB_PENALTY = 40;
+const MAX_STUB_FILL = 0.4;
 const SPLIT_WORD_PENALTY = 4;
 /** For a system that holds only part of a text line together with another line. */
 const MIXED_LINES_PENALTY = 28;
@@ -42,10 +45,13 @@ function findCandidates(
     const next = columns[end];
     const closingWidth = getClosingWidth(next);
     if (end === start + 1 || tight.getEndX(closingWidth) <= width) {
-      const endsWithLine = next.startsTextLine || end === columns.length - 1;
+      const isLast = end === columns.length - 1;
+      const endsWithLine = next.startsTextLine || isLast;
       const mixesLines = hasInnerLineStart && !(startsWithLine && endsWithLine);
+      const fillRatio = natural.getEndX(closingWidth) / width;
       const cost =
-        getFillCost(natural.getEndX(closingWidth) / width) +
+        getFillCost(fillRatio) +
+        (fillRatio < MAX_STUB_FILL && !isLast ? STUB_PENALTY : 0) +
         next.breakPenalty +
         (mixesLines ? MIXED_LINES_PENALTY : 0) +
         (isInsideWord || next.extendsWord ? SPLIT_WORD_PENALTY : 0);

@@ -1,4 +1,5 @@
 import { sumBy } from '../../music/arithmetic';
+import { splitIntoRuns } from '../../music/collections';
 import { getBottom, type Block, type PlacedBlock } from '../drawing';
 import { System } from '../layout/System';
 
@@ -18,6 +19,16 @@ function getTotalHeight(blocks: Block[]): number {
   return sumBy(blocks, block => block.height);
 }
 
+/** Returns the runs of blocks that stay on one page, as far as a page can hold them. */
+function groupBlocks(blocks: Block[], pageHeight: number): Block[][] {
+  return splitIntoRuns(
+    blocks,
+    (_, block) => block.keepsWithPrevious === true,
+  ).flatMap(run =>
+    getTotalHeight(run) <= pageHeight ? [run] : run.map(block => [block]),
+  );
+}
+
 /** Fills pages with whole blocks, and uses spare height to open the gaps between systems. */
 export function paginateBlocks(
   blocks: Block[],
@@ -25,13 +36,14 @@ export function paginateBlocks(
 ): PlacedBlock[][] {
   const pages: Block[][] = [];
   let usedHeight = Infinity;
-  for (const block of blocks) {
-    if (usedHeight + block.height > pageHeight) {
+  for (const group of groupBlocks(blocks, pageHeight)) {
+    const height = getTotalHeight(group);
+    if (usedHeight + height > pageHeight) {
       pages.push([]);
       usedHeight = 0;
     }
-    pages[pages.length - 1].push(block);
-    usedHeight += block.height;
+    pages[pages.length - 1].push(...group);
+    usedHeight += height;
   }
   return pages.map(page => {
     const systemCount = page.filter(block => block instanceof System).length;

@@ -61,6 +61,13 @@ test('a hymn that just overflows is set smaller, on one page', () => {
   ).toHaveLength(1);
 });
 
+test('a hymn in both notations is set on as few pages as it can be', () => {
+  const bothOptions: PrintOptions = { ...options, notation: 'both' };
+  expect(
+    layOutPages(buildChorale(32), bothOptions, PAPER_SIZES.a4).pages,
+  ).toHaveLength(3);
+});
+
 test('a title with markup prints as typed', () => {
   const html = renderHtml({ ...buildChorale(4), title: '<b>&' });
   expect(html).toContain('>&lt;b&gt;&amp;</text>');

@@ -1,3 +1,4 @@
+import { findMinimum } from '../../music/collections';
 import { escapeXml } from '../../music/exporters/escapeXml';
 import type { TitledScore } from '../../music/sheet';
 import { Drawing, SECONDARY, type Block, type PlacedBlock } from '../drawing';
@@ -26,7 +27,7 @@ const PAGE_HEIGHT_TOLERANCE = 2;
 
 /** Points per layout unit. A smaller one is used only when it saves a page of a short piece. */
 const PRINT_SCALES = [0.8, 0.75, 0.7, 0.65];
-const MAX_REDUCED_PAGE_COUNT = 2;
+const MAX_SHORT_PAGE_COUNT = 5;
 
 export interface PrintLayout {
   scale: number;
@@ -58,16 +59,17 @@ export function layOutPages(
 ): PrintLayout {
   const [fullScale, ...reducedScales] = PRINT_SCALES;
   const fullSize = layOutAtScale(score, options, pageSize, fullScale);
-  const targetPageCount = fullSize.pages.length - 1;
-  if (targetPageCount > 0 && targetPageCount <= MAX_REDUCED_PAGE_COUNT) {
-    for (const scale of reducedScales) {
-      const reduced = layOutAtScale(score, options, pageSize, scale);
-      if (reduced.pages.length <= targetPageCount) {
-        return reduced;
-      }
-    }
+  const pageCount = fullSize.pages.length;
+  if (pageCount === 1 || pageCount > MAX_SHORT_PAGE_COUNT) {
+    return fullSize;
   }
-  return fullSize;
+  const reducedLayouts = reducedScales.map(scale =>
+    layOutAtScale(score, options, pageSize, scale),
+  );
+  return findMinimum(
+    [fullSize, ...reducedLayouts],
+    ({ pages }) => pages.length,
+  );
 }
 
 function createFooterBlock(
