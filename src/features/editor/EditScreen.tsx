@@ -25,6 +25,7 @@ import { DetailsSheet } from './DetailsSheet';
 import { EditableSheetLoader } from './EditableSheetLoader';
 import { EditPanel } from './EditPanel';
 import { ReviewRow } from './ReviewRow';
+import { formatLocation } from './selectionText';
 import { useIsKeyboardVisible } from './useIsKeyboardVisible';
 import { useNoteEditor, type NoteEditor } from './useNoteEditor';
 import { useSheetEditor } from './useSheetEditor';
@@ -49,12 +50,7 @@ function EditHeader({
   const { undo, redo, canUndo, canRedo } = useSheetEditor(editor.sheet.id);
   const isPlaying = usePlayerState(player, state => state.isPlaying);
   const { isNarrow } = useBreakpoints();
-  const { partName, note, beat } = editor.selection;
-  const part = t(`common.partName.${partName}`);
-  const location = t(
-    note.bar === 0 ? 'editor.pickupLocation' : 'editor.location',
-    { part, bar: note.bar, beat },
-  );
+  const { selection } = editor;
 
   function togglePlayback(): void {
     if (isPlaying) {
@@ -68,7 +64,11 @@ function EditHeader({
   return (
     <Header
       title={t('editor.title')}
-      subtitle={isNarrow ? part : location}
+      subtitle={
+        isNarrow
+          ? t(`common.partName.${selection.partName}`)
+          : formatLocation(selection, t)
+      }
       onBack={navigation.goBack}
       actions={
         <>

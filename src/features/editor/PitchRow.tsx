@@ -9,6 +9,7 @@ import { DockRow } from '../../ui/Dock';
 import { IconButton } from '../../ui/IconButton';
 import { Stepper } from '../../ui/Stepper';
 import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
+import { formatSpokenSelection } from './selectionText';
 import type { NoteEditor } from './useNoteEditor';
 
 interface PitchRowProps {
@@ -59,9 +60,7 @@ export function PitchRow({ editor, interval }: PitchRowProps): ReactElement {
         <Stepper
           decrementLabel={t(`editor.lower.${interval}`)}
           incrementLabel={t(`editor.raise.${interval}`)}
-          valueText={
-            pitch ? `${pitch.syllable}, ${pitch.name}` : t('editor.rest')
-          }
+          valueText={formatSpokenSelection(editor.selection, t)}
           canDecrement={pitch !== null}
           canIncrement={pitch !== null}
           onStep={stepPitch}

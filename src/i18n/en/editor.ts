@@ -17,6 +17,9 @@ export const editor = {
     octave: 'Up an octave',
   },
   rest: 'rest',
+  beatCount_one: '{{beats}} beat',
+  beatCount_other: '{{beats}} beats',
+  uncertain: 'doubtful',
   silence: 'Silence',
   pitchName: {
     step: '{{name}}',
@@ -66,8 +69,10 @@ export const editor = {
   },
   details: {
     title: 'Sheet details',
-    description: 'Title, time, bar lines and speed',
+    description: 'Title, speed, time, bar lines and credits',
     titleLabel: 'Title',
+    credits: 'Credits',
+    creditsPlaceholder: 'Who wrote the words and music',
     timeSignature: 'Time signature',
     pickup: 'Where bar one starts',
     noPickup: 'At the start',
@@ -87,7 +92,7 @@ export const editor = {
     title: 'Words',
     label: 'Verses',
     placeholder: 'Type or paste the words, with an empty line between verses.',
-    hint: 'Split a word your own way with hyphens (A-maz-ing), skip a note with _, or keep it on one note in brackets: [heaven].',
+    hint: 'Hyphens split a word (o-ver), _ skips a note, and [brackets] keep a word on one note.',
     save: 'Save words',
     preview: 'See them under the notes',
     tooLong:

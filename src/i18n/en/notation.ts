@@ -8,6 +8,7 @@ export const notation = {
   spoken: {
     part: '{{part}}, from bar {{bar}}: {{notes}}',
     partFromPickup: '{{part}}, from the pickup: {{notes}}',
+    partHint: 'Goes to the first of these notes.',
     words: 'Words: {{words}}',
     partWords: 'Words for {{parts}}: {{words}}',
     terms: {
@@ -17,6 +18,18 @@ export const notation = {
       rest: 'rest',
       sharp: 'sharp',
       flat: 'flat',
+      and: 'and',
+      dotted: 'dotted',
+      valuesByFlagLevel: {
+        '-3': 'double whole note',
+        '-2': 'whole note',
+        '-1': 'half note',
+        0: 'quarter note',
+        1: 'eighth note',
+        2: 'sixteenth note',
+        3: 'thirty-second note',
+        4: 'sixty-fourth note',
+      },
     },
   },
 } as const;

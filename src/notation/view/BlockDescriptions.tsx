@@ -1,6 +1,7 @@
-import { memo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import type { PartNote } from '../drawing';
 import { System } from '../layout/System';
 import type { TextBlock } from '../layout/textBlocks';
 import { describeSystem, type Description } from './describeSystem';
@@ -18,39 +19,55 @@ function describeTextBlock(
   }));
 }
 
-type BlockDescriptionsProps = FlowBlock & Pick<Viewport, 'scale' | 'pageWidth'>;
+type BlockDescriptionsProps = FlowBlock &
+  Pick<Viewport, 'scale' | 'pageWidth'> & {
+    onActivateNote?: (note: PartNote) => void;
+  };
 
-/** Invisible views over a drawn block, through which a screen reader reads it. */
-export const BlockDescriptions = memo(
-  ({
-    block,
-    top,
-    scale,
-    pageWidth,
-  }: BlockDescriptionsProps): ReactElement[] => {
-    const { t } = useTranslation();
-    const descriptions =
+const ACTIVATE_ACTIONS = [{ name: 'activate' }];
+
+/** Invisible views over a drawn block, through which a screen reader reads it and chooses a part. */
+export function BlockDescriptions({
+  block,
+  top,
+  scale,
+  pageWidth,
+  onActivateNote,
+}: BlockDescriptionsProps): ReactElement[] {
+  const { t } = useTranslation();
+  const descriptions = useMemo(
+    () =>
       block instanceof System
         ? describeSystem(block, t)
-        : describeTextBlock(block, pageWidth);
-    return descriptions.map(({ text, box }, index) => (
-      <View
-        key={index}
-        accessible
-        role="group"
-        aria-label={text}
-        style={[
-          styles.description,
-          {
-            left: PAGE_PADDING + box.x * scale,
-            top: PAGE_PADDING + (top + box.y) * scale,
-            width: box.width * scale,
-            height: box.height * scale,
-          },
-        ]}
-      />
-    ));
-  },
-);
+        : describeTextBlock(block, pageWidth),
+    [block, pageWidth, t],
+  );
+  const hint = t('notation.spoken.partHint');
+  return descriptions.map(({ text, box, firstNote }, index) => (
+    <View
+      key={index}
+      accessible
+      role="group"
+      aria-label={text}
+      {...(firstNote &&
+        onActivateNote && {
+          accessibilityHint: hint,
+          // VoiceOver sends the tap, and TalkBack the action.
+          onAccessibilityTap: () => onActivateNote(firstNote),
+          accessibilityActions: ACTIVATE_ACTIONS,
+          onAccessibilityAction: () => onActivateNote(firstNote),
+        })}
+      style={[
+        styles.description,
+        {
+          left: PAGE_PADDING + box.x * scale,
+          top: PAGE_PADDING + (top + box.y) * scale,
+          width: box.width * scale,
+          height: box.height * scale,
+        },
+      ]}
+    />
+  ));
+}
 
 const styles = StyleSheet.create({ description: { position: 'absolute' } });

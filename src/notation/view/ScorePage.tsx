@@ -8,6 +8,7 @@ import { getBottom } from '../drawing';
 import type { SkiaRenderer } from '../renderers/SkiaRenderer';
 import { BlockDescriptions } from './BlockDescriptions';
 import {
+  createPressedNote,
   findNoteAt,
   resolveLocation,
   type NoteLocation,
@@ -55,6 +56,7 @@ export function ScorePage(props: ScorePageProps): ReactElement {
     zoom = 1,
     selectedNote,
     emphasisedPart,
+    onNotePress,
   } = props;
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
@@ -105,7 +107,7 @@ export function ScorePage(props: ScorePageProps): ReactElement {
       (y - PAGE_PADDING) / scale,
     );
     if (note) {
-      props.onNotePress?.(note);
+      onNotePress?.(note);
     }
   }
 
@@ -146,6 +148,10 @@ export function ScorePage(props: ScorePageProps): ReactElement {
             top={top}
             scale={scale}
             pageWidth={pageWidth}
+            onActivateNote={
+              onNotePress &&
+              (note => onNotePress(createPressedNote(score, flow, note)))
+            }
           />
         ))}
       </ScoreScrollView>

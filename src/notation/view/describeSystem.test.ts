@@ -14,9 +14,16 @@ test('reads each part in solfa, then the words', () => {
   ]);
 });
 
-test('reads a staff in letter names', () => {
+test('joins the notes of one pulse', () => {
+  const [system] = engraveScore(buildScore('C4*3/2 D4/2 E4/2 F4/2 G4'));
+  expect(describeSystem(system, i18n.t)[0].text).toBe(
+    'Melody, from bar 1: doh, hold and ray, me and fah, soh',
+  );
+});
+
+test('reads a staff in letter names and lengths', () => {
   const [system] = engraveScore(score, { notation: 'staff' });
   expect(describeSystem(system, i18n.t)[0].text).toBe(
-    'Soprano, from bar 1: C 5, F sharp 4, rest',
+    'Soprano, from bar 1: C 5 half note, F sharp 4, rest',
   );
 });

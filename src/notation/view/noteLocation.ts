@@ -28,6 +28,19 @@ export function resolveLocation(
   return note && { partName, note };
 }
 
+export function createPressedNote(
+  score: Score,
+  flow: ScoreFlow,
+  { partName, note }: PartNote,
+): PressedNote {
+  const [{ notes }] = score.parts.filter(part => part.name === partName);
+  return {
+    partName,
+    noteIndex: notes.indexOf(note),
+    tick: getNoteStartTick(flow.layout.context.barSpans, note),
+  };
+}
+
 function getDistance(box: Box, x: number, y: number): number {
   return Math.hypot(
     (box.x + box.width / 2 - x) * HORIZONTAL_WEIGHT,
@@ -51,19 +64,13 @@ export function findNoteAt(
   if (!system || noteRegions.length === 0) {
     return null;
   }
-  const { barSpans } = flow.layout.context;
   const y = pageY - system.top;
   const rowRegions = noteRegions.filter(
     region => region.notation === 'solfa' && isInRow(region, y),
   );
-  const { partName, note } = findMinimum(
+  const nearestRegion = findMinimum(
     rowRegions.length > 0 ? rowRegions : noteRegions,
     region => getDistance(region, x, y),
   );
-  const [{ notes }] = score.parts.filter(part => part.name === partName);
-  return {
-    partName,
-    noteIndex: notes.indexOf(note),
-    tick: getNoteStartTick(barSpans, note),
-  };
+  return createPressedNote(score, flow, nearestRegion);
 }
