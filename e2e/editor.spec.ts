@@ -96,6 +96,27 @@ test('a sheet is barred again as 3/4 at 72 with a pickup', async ({ page }) => {
   ).toBeVisible();
 });
 
+test('typed credits appear under the music', async ({ page }) => {
+  await showSheet(page, scale);
+  await pressButton(page, 'More options');
+  await pressButton(page, /Sheet details/);
+  await page
+    .getByRole('textbox', { name: 'Credits' })
+    .pressSequentially('Words: Ama\nMusic: Kofi');
+  await pressButton(page, 'Done');
+  await expect(findInScore(page, 'Music: Kofi')).toHaveAccessibleName(
+    'Music: Kofi',
+  );
+});
+
+test('every length is in view on the smallest phone', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await openEditor(page, scale);
+  await expect(
+    page.getByRole('radio', { name: '4', exact: true }),
+  ).toBeInViewport({ ratio: 0.99 });
+});
+
 test('pasted verses flow under the notes', async ({ page }) => {
   await showSheet(page, buildSheet('C4 D4 E4 F4'));
   await pressButton(page, 'Add words');

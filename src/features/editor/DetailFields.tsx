@@ -16,6 +16,17 @@ import { Text } from '../../ui/Text';
 import { useSheetEditor } from './useSheetEditor';
 
 const TEMPO_STEP = 4;
+/** The API's limits on one credit and on their number. */
+const MAX_CREDIT_LENGTH = 2000;
+const MAX_CREDIT_COUNT = 100;
+
+function splitCredits(text: string): string[] {
+  return text
+    .split('\n')
+    .map(line => line.trim().slice(0, MAX_CREDIT_LENGTH))
+    .filter(Boolean)
+    .slice(0, MAX_CREDIT_COUNT);
+}
 
 export function TitleField({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
@@ -30,6 +41,35 @@ export function TitleField({ sheet }: { sheet: Sheet }): ReactElement {
       onChangeText={title =>
         applyEdit(current => ({ ...current, title }), 'title')
       }
+    />
+  );
+}
+
+/** One credit to a line. Holds its own text, because the sheet keeps no empty lines. */
+export function CreditsField({ sheet }: { sheet: Sheet }): ReactElement {
+  const { t } = useTranslation();
+  const { applyEdit } = useSheetEditor(sheet.id);
+  const [typedText, setTypedText] = useState('');
+  const savedText = sheet.credits?.join('\n') ?? '';
+
+  function saveText(text: string): void {
+    setTypedText(text);
+    applyEdit(
+      current => ({ ...current, credits: splitCredits(text) }),
+      'credits',
+    );
+  }
+
+  return (
+    <InputBox
+      multiline
+      aria-label={t('editor.details.credits')}
+      value={
+        splitCredits(typedText).join('\n') === savedText ? typedText : savedText
+      }
+      placeholder={t('editor.details.creditsPlaceholder')}
+      onChangeText={saveText}
+      style={styles.credits}
     />
   );
 }
@@ -96,6 +136,7 @@ export function TempoField({ sheet }: { sheet: Sheet }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  credits: { minHeight: 0, maxHeight: 120 },
   tempoBox: { alignSelf: 'stretch' },
   tempoText: { textAlign: 'center' },
 });

@@ -3,7 +3,6 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import {
   canHalveLengths,
-  COMMON_TIME_SIGNATURES,
   getPickupTicks,
   scaleLengths,
   setDownbeat,
@@ -20,45 +19,18 @@ import {
 import { SolfaLine } from '../../notation/SolfaLine';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { Stepper } from '../../ui/Stepper';
 import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import type { DialogProps } from '../../ui/useDialogs';
 import { usePreference } from '../preferences/usePreference';
-import { TempoField, TitleField } from './DetailFields';
+import { CreditsField, TempoField, TitleField } from './DetailFields';
 import { formatBeats } from './formatBeats';
+import { TimeSignatureChips } from './TimeSignatureChips';
 import { useSheetEditor } from './useSheetEditor';
 
 const PICKUP_STEP_TICKS = TICKS_PER_QUARTER / 2;
-
-function TimeSignatureChips({ sheet }: { sheet: Sheet }): ReactElement {
-  const { t } = useTranslation();
-  const { applyEdit } = useSheetEditor(sheet.id);
-  const options = COMMON_TIME_SIGNATURES.includes(sheet.timeSig)
-    ? COMMON_TIME_SIGNATURES
-    : [sheet.timeSig, ...COMMON_TIME_SIGNATURES];
-  return (
-    <View
-      role="radiogroup"
-      aria-label={t('editor.details.timeSignature')}
-      style={styles.chips}
-    >
-      {options.map(timeSig => (
-        <Chip
-          key={timeSig}
-          label={timeSig}
-          style={styles.chip}
-          isSelected={timeSig === sheet.timeSig}
-          onPress={() =>
-            applyEdit(current => setTimeSignature(current, timeSig))
-          }
-        />
-      ))}
-    </View>
-  );
-}
 
 function PickupStepper({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
@@ -171,6 +143,7 @@ export function DetailsSheet({
   onClose,
 }: DialogProps & { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
+  const { applyEdit } = useSheetEditor(sheet.id);
   return (
     <BottomSheet
       isVisible={isVisible}
@@ -183,12 +156,18 @@ export function DetailsSheet({
         <TitleField sheet={sheet} />
         <SectionLabel label={t('editor.details.tempo')} />
         <TempoField sheet={sheet} />
-        <SectionLabel label={t('editor.details.timeSignature')} />
-        <TimeSignatureChips sheet={sheet} />
+        <TimeSignatureChips
+          value={sheet.timeSig}
+          onChange={timeSig =>
+            applyEdit(current => setTimeSignature(current, timeSig))
+          }
+        />
         <SectionLabel label={t('editor.details.pickup')} />
         <PickupStepper sheet={sheet} />
         <SectionLabel label={t('editor.details.lengths')} />
         <LengthButtons sheet={sheet} />
+        <SectionLabel label={t('editor.details.credits')} />
+        <CreditsField sheet={sheet} />
       </View>
     </BottomSheet>
   );
@@ -197,7 +176,5 @@ export function DetailsSheet({
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
   row: { flexDirection: 'row', gap: spacing.sm },
-  chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.xs },
-  chip: { flexBasis: '18%', paddingHorizontal: 0 },
   fill: { flex: 1 },
 });

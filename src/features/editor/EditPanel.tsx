@@ -8,8 +8,9 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { PitchInterval } from '../../music/edits/pitchEdits';
-import { Dock, DockButton, DockRow } from '../../ui/Dock';
+import { DockButton, DockRow } from '../../ui/Dock';
 import { spacing } from '../../ui/tokens';
+import { KeypadDock } from './KeypadDock';
 import { LengthRow } from './LengthRow';
 import { NoteTool } from './NoteTool';
 import { PitchRow } from './PitchRow';
@@ -47,7 +48,7 @@ export function EditPanel({
   }
 
   return (
-    <Dock style={styles.dock}>
+    <KeypadDock style={styles.dock}>
       {!isTyping && <PitchRow editor={editor} interval={interval} />}
       {!isTyping && !showsMoreTools && <LengthRow editor={editor} />}
       {showsMoreTools ? (
@@ -102,7 +103,7 @@ export function EditPanel({
           />
         </DockRow>
       )}
-    </Dock>
+    </KeypadDock>
   );
 }
 

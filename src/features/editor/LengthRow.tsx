@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { setNoteLength } from '../../music/edits/lengthEdits';
-import { Chip, ChipRow } from '../../ui/Chip';
+import { ChipRow } from '../../ui/Chip';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { spacing } from '../../ui/tokens';
+import { SlimChip } from '../sheet/SlimChip';
 import { formatBeats } from './formatBeats';
 import type { NoteEditor } from './useNoteEditor';
 
@@ -21,7 +22,7 @@ export function LengthRow({ editor }: { editor: NoteEditor }): ReactElement {
           {LENGTHS_IN_PULSES.map(pulses => {
             const ticks = Math.round(pulses * pulseTicks);
             return (
-              <Chip
+              <SlimChip
                 key={pulses}
                 label={formatBeats(pulses)}
                 isSelected={ticks === durationTicks}
@@ -42,5 +43,5 @@ export function LengthRow({ editor }: { editor: NoteEditor }): ReactElement {
 
 const styles = StyleSheet.create({
   row: { marginHorizontal: -spacing.xs },
-  chip: { flexBasis: 0, paddingHorizontal: 0 },
+  chip: { flexBasis: 0 },
 });

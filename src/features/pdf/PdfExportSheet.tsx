@@ -5,7 +5,7 @@ import { getOpeningKey, transposeKey } from '../../music/key';
 import type { PartName } from '../../music/score';
 import type { TitledScore } from '../../music/sheet';
 import { formatKeyHeading } from '../../notation/labels';
-import { NOTATIONS, type Notation } from '../../notation/layout/options';
+import type { Notation } from '../../notation/layout/options';
 import { PAPER_SIZES } from '../../notation/print/printDocument';
 import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
@@ -13,6 +13,7 @@ import { Button } from '../../ui/Button';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { usePreference } from '../preferences/usePreference';
+import { NotationControl } from '../sheet/NotationControl';
 import { PartChooser } from './PartChooser';
 import { usePdfSharing } from './usePdfSharing';
 
@@ -80,13 +81,8 @@ export function PdfExportSheet({
         </>
       }
     >
-      <SectionLabel label={t('pdf.notation')} />
-      <SegmentedControl
-        label={t('pdf.notation')}
-        options={NOTATIONS.map(value => ({
-          value,
-          label: t(`pdf.notations.${value}`),
-        }))}
+      <SectionLabel label={t('sheet.notationLabel')} />
+      <NotationControl
         value={notation}
         onChange={value => setChanges({ ...changes, notation: value })}
       />

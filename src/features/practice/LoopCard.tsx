@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   card: {
     flexDirection: 'row',
     alignItems: 'center',
-    padding: spacing.xs,
+    paddingRight: spacing.xs,
     paddingLeft: 16,
   },
   title: { flex: 1, marginLeft: spacing.gap },

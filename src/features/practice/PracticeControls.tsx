@@ -3,20 +3,28 @@ import { useTranslation } from 'react-i18next';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { LoopCard } from './LoopCard';
+import { PartChips } from './PartChips';
 import { PartMixer } from './PartMixer';
 import { LOOP_BAR_COUNTS, SPEEDS } from './practiceRules';
 import { NO_LOOP, type Practice } from './usePractice';
 
+interface PracticeControlsProps {
+  practice: Practice;
+  /** One row for each control, without headings. */
+  isCompact: boolean;
+}
+
 export function PracticeControls({
   practice,
-}: {
-  practice: Practice;
-}): ReactElement {
+  isCompact,
+}: PracticeControlsProps): ReactElement {
   const { t } = useTranslation();
   const { score, loop } = practice;
+  const hasParts = score.parts.length > 1;
   return (
     <>
-      {score.parts.length > 1 && (
+      {hasParts && isCompact && <PartChips practice={practice} />}
+      {hasParts && !isCompact && (
         <>
           <SectionLabel label={t('practice.myPart')} />
           <PartMixer practice={practice} />
@@ -37,7 +45,7 @@ export function PracticeControls({
       {loop && (
         <LoopCard loop={loop} bars={score.bars} onMove={practice.loopFrom} />
       )}
-      <SectionLabel label={t('practice.speed')} />
+      {!isCompact && <SectionLabel label={t('practice.speed')} />}
       <SegmentedControl
         label={t('practice.speed')}
         options={SPEEDS.map(speed => ({

@@ -17,7 +17,7 @@ import { usePractice, type PracticeSong } from './usePractice';
 export function PracticeView(song: PracticeSong): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isShort } = useBreakpoints();
+  const { isShort, isTall } = useBreakpoints();
   const practice = usePractice(song);
   const [isSingingAlong, setIsSingingAlong] = useState(false);
   const [missedBars, setMissedBars] = useState<number[]>([]);
@@ -42,7 +42,10 @@ export function PracticeView(song: PracticeSong): ReactElement {
             showsVerticalScrollIndicator={false}
             contentContainerStyle={styles.controls}
           >
-            <PracticeControls practice={practice} />
+            <PracticeControls
+              practice={practice}
+              isCompact={!isTall || isSingingAlong}
+            />
           </ScrollView>
           <Dock>
             {isSingingAlong && (

@@ -1,6 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { Button, type ButtonProps } from '../../ui/Button';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 
 /** Buttons that share a row and scroll sideways when they exceed it. An empty row takes no space. */
 export function ActionRow({
@@ -23,9 +24,17 @@ export function ActionRow({
   );
 }
 
-export function ActionButton(props: ButtonProps): ReactElement {
+/** Leaves out its icon on a narrow screen, so that three labels fit. */
+export function ActionButton({ icon, ...props }: ButtonProps): ReactElement {
+  const { isNarrow } = useBreakpoints();
   return (
-    <Button isCompact variant="secondary" {...props} style={styles.button} />
+    <Button
+      isCompact
+      variant="secondary"
+      icon={isNarrow ? undefined : icon}
+      {...props}
+      style={styles.button}
+    />
   );
 }
 

@@ -4,16 +4,16 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import type { Score } from '../../music/score';
-import { NOTATIONS } from '../../notation/layout/options';
 import { Button } from '../../ui/Button';
-import { Chip, ChipRow } from '../../ui/Chip';
+import { ChipRow } from '../../ui/Chip';
 import { Icon } from '../../ui/Icon';
-import { SegmentedControl } from '../../ui/SegmentedControl';
 import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
 import { PART_COLORS, spacing } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
 import { usePreference } from '../preferences/usePreference';
+import { NotationControl } from './NotationControl';
 import { getPartChoices, type PartChoice } from './partChoice';
+import { SlimChip } from './SlimChip';
 
 interface PartChipsProps {
   score: Score;
@@ -42,7 +42,7 @@ function PartChips({
             : t(`common.partName.${choice}`);
         const isVoice = choice !== 'all' && choice !== 'melody';
         return (
-          <Chip
+          <SlimChip
             key={choice}
             aria-label={name}
             label={isVoice ? choice : name}
@@ -96,15 +96,7 @@ export function ViewControls({
       <View style={isWide ? styles.row : styles.column}>
         <View style={[styles.row, isWide && styles.fill]}>
           <View style={styles.fill}>
-            <SegmentedControl
-              label={t('sheet.notationLabel')}
-              options={NOTATIONS.map(value => ({
-                value,
-                label: t(`sheet.notation.${value}`),
-              }))}
-              value={notation}
-              onChange={setNotation}
-            />
+            <NotationControl value={notation} onChange={setNotation} />
           </View>
           {onOpenVerses && (
             <Button

@@ -1,7 +1,6 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { COMMON_TIME_SIGNATURES } from '../../music/edits/barEdits';
 import { MAX_TEXT_LENGTH } from '../../music/importers/limits';
 import { DEFAULT_TIME_SIG } from '../../music/importers/signatures';
 import {
@@ -12,37 +11,22 @@ import {
   getKeyFifths,
   MODES,
 } from '../../music/key';
+import { convertSemitonesToFifths } from '../../music/pitch';
+import type { Key, Mode } from '../../music/score';
 import { BottomSheet } from '../../ui/BottomSheet';
 import { Button } from '../../ui/Button';
-import { Chip } from '../../ui/Chip';
 import { InputBox } from '../../ui/InputBox';
 import { SectionLabel } from '../../ui/SectionLabel';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { spacing } from '../../ui/tokens';
 import type { DialogProps } from '../../ui/useDialogs';
+import { TimeSignatureChips } from '../editor/TimeSignatureChips';
+import { PitchClassGrid } from '../sheet/doh/PitchClassGrid';
 import { setHeading, type EditableHeadings } from './headingEdits';
 import type { SolfaEditor } from './useSolfaEditor';
 
-/** The key signature of each doh from C up to B. */
-const DOH_FIFTHS = Array.from({ length: 12 }, (_, tonic) =>
-  getKeyFifths({ tonic, mode: 'major' }),
-);
-
-function ChipGrid({
-  label,
-  children,
-}: {
-  label: string;
-  children: ReactNode;
-}): ReactElement {
-  return (
-    <>
-      <SectionLabel label={label} />
-      <View role="radiogroup" aria-label={label} style={styles.grid}>
-        {children}
-      </View>
-    </>
-  );
+function createKeyFromDoh(doh: number, mode: Mode): Key {
+  return createKeyFromFifths(convertSemitonesToFifths(doh), mode);
 }
 
 /** Holds its own text, because the heading that is read back has no trailing space. */
@@ -91,19 +75,15 @@ export function HeadingsSheet({
       <View style={styles.fields}>
         <SectionLabel label={t('writeSolfa.headings.songTitle')} />
         <TitleInput editor={editor} />
-        <ChipGrid label={t('writeSolfa.headings.doh')}>
-          {DOH_FIFTHS.map(fifths => createKeyFromFifths(fifths, key.mode)).map(
-            option => (
-              <Chip
-                key={option.tonic}
-                label={getDohName(option)}
-                isSelected={getDohPitchClass(option) === getDohPitchClass(key)}
-                onPress={() => changeHeading('key', option)}
-                style={styles.dohChip}
-              />
-            ),
-          )}
-        </ChipGrid>
+        <SectionLabel label={t('writeSolfa.headings.doh')} />
+        <PitchClassGrid
+          label={t('writeSolfa.headings.doh')}
+          value={getDohPitchClass(key)}
+          getName={doh => getDohName(createKeyFromDoh(doh, key.mode))}
+          onChange={doh =>
+            changeHeading('key', createKeyFromDoh(doh, key.mode))
+          }
+        />
         <SegmentedControl
           label={t('writeSolfa.headings.mode')}
           options={MODES.map(value => ({
@@ -115,17 +95,10 @@ export function HeadingsSheet({
             changeHeading('key', createKeyFromFifths(getKeyFifths(key), mode))
           }
         />
-        <ChipGrid label={t('writeSolfa.headings.time')}>
-          {COMMON_TIME_SIGNATURES.map(option => (
-            <Chip
-              key={option}
-              label={option}
-              isSelected={option === timeSig}
-              onPress={() => changeHeading('timeSig', option)}
-              style={styles.timeChip}
-            />
-          ))}
-        </ChipGrid>
+        <TimeSignatureChips
+          value={timeSig}
+          onChange={option => changeHeading('timeSig', option)}
+        />
       </View>
     </BottomSheet>
   );
@@ -133,7 +106,4 @@ export function HeadingsSheet({
 
 const styles = StyleSheet.create({
   fields: { gap: spacing.sm },
-  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  dohChip: { flexBasis: '14%', paddingHorizontal: 0 },
-  timeChip: { flexBasis: '17%', paddingHorizontal: 0 },
 });

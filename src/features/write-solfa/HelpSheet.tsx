@@ -14,6 +14,7 @@ const TOPICS = [
   ['octaves', "s, :d'"],
   ['pickup', ':s |d'],
   ['slur', '[m.d]'],
+  ['repeat', 'x2'],
   ['parts', 'S: A: T: B:'],
   ['words', '1. A-maz-ing'],
 ] as const;

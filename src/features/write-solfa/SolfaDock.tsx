@@ -8,17 +8,15 @@ import Square from 'lucide-react-native/icons/square';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { ScorePlayer } from '../../audio/scorePlayer';
 import { usePlayerState } from '../../audio/useScorePlayer';
-import { Dock, DockButton, DockRow } from '../../ui/Dock';
+import { DockButton, DockRow } from '../../ui/Dock';
 import { spacing } from '../../ui/tokens';
+import { KeypadDock } from '../editor/KeypadDock';
 import { SolfaKeypad } from './SolfaKeypad';
 import { usePaste } from './usePaste';
 import type { SolfaEditor } from './useSolfaEditor';
-
-/** In a narrower window, seven keys of 44 points need the screen's margins too. */
-const MIN_INSET_WINDOW_WIDTH = 350;
 
 interface SolfaDockProps {
   editor: SolfaEditor;
@@ -37,13 +35,10 @@ export function SolfaDock({
   onOpenDialog,
 }: SolfaDockProps): ReactElement {
   const { t } = useTranslation();
-  const { width } = useWindowDimensions();
   const pasteText = usePaste(editor.applyEdit);
   const isPlaying = usePlayerState(player, state => state.isPlaying);
   return (
-    <Dock
-      style={[styles.dock, width < MIN_INSET_WINDOW_WIDTH && styles.edgeToEdge]}
-    >
+    <KeypadDock style={styles.dock}>
       <DockRow>
         <DockButton
           icon={Music2}
@@ -84,14 +79,10 @@ export function SolfaDock({
         />
       </DockRow>
       {usesKeypad && <SolfaKeypad applyEdit={editor.applyEdit} />}
-    </Dock>
+    </KeypadDock>
   );
 }
 
 const styles = StyleSheet.create({
   dock: { gap: spacing.xs, paddingVertical: spacing.sm },
-  edgeToEdge: {
-    marginHorizontal: -spacing.margin,
-    paddingHorizontal: spacing.sm,
-  },
 });

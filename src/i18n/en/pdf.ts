@@ -1,8 +1,6 @@
 export const pdf = {
   title: 'Print or share a PDF',
   message: '{{keyHeading}}, as on your screen.',
-  notation: 'Notation',
-  notations: { solfa: 'Solfa', staff: 'Staff', both: 'Both' },
   parts: 'Parts',
   paper: 'Paper',
   papers: { a4: 'A4', letter: 'US Letter' },

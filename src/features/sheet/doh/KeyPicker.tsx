@@ -1,19 +1,12 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { getTonicName, MODES } from '../../../music/key';
 import { getPitchClass } from '../../../music/pitch';
 import type { Key } from '../../../music/score';
 import type { Sheet } from '../../../music/sheet';
-import { Chip } from '../../../ui/Chip';
 import { SegmentedControl } from '../../../ui/SegmentedControl';
-import { spacing } from '../../../ui/tokens';
 import { getPrintedKey } from './dohOptions';
-
-const PITCH_CLASS_ROWS = [
-  [0, 1, 2, 3, 4, 5],
-  [6, 7, 8, 9, 10, 11],
-];
+import { PitchClassGrid } from './PitchClassGrid';
 
 interface KeyPickerProps {
   sheet: Sheet;
@@ -28,6 +21,12 @@ export function KeyPicker({
   onChange,
 }: KeyPickerProps): ReactElement {
   const { t } = useTranslation();
+
+  function getStoredKey(printedTonic: number): Key {
+    const tonic = getPitchClass(printedTonic - sheet.transposeSemitones);
+    return { tonic, mode: value.mode };
+  }
+
   return (
     <>
       <SegmentedControl
@@ -39,37 +38,14 @@ export function KeyPicker({
         value={value.mode}
         onChange={mode => onChange({ tonic: value.tonic, mode })}
       />
-      <View
-        role="radiogroup"
-        aria-label={t('sheet.doh.tonicLabel')}
-        style={styles.grid}
-      >
-        {PITCH_CLASS_ROWS.map(row => (
-          <View key={row[0]} style={[styles.grid, styles.row]}>
-            {row.map(pitchClass => {
-              const key = {
-                tonic: getPitchClass(pitchClass - sheet.transposeSemitones),
-                mode: value.mode,
-              };
-              return (
-                <Chip
-                  key={pitchClass}
-                  label={getTonicName(getPrintedKey(sheet, key))}
-                  isSelected={key.tonic === value.tonic}
-                  onPress={() => onChange(key)}
-                  style={styles.chip}
-                />
-              );
-            })}
-          </View>
-        ))}
-      </View>
+      <PitchClassGrid
+        label={t('sheet.doh.tonicLabel')}
+        value={getPrintedKey(sheet, value).tonic}
+        getName={tonic =>
+          getTonicName(getPrintedKey(sheet, getStoredKey(tonic)))
+        }
+        onChange={tonic => onChange(getStoredKey(tonic))}
+      />
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  grid: { gap: spacing.xs },
-  row: { flexDirection: 'row' },
-  chip: { flexBasis: 0, paddingHorizontal: 0 },
-});
