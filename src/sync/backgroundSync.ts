@@ -8,10 +8,14 @@ import {
   retryTask,
   type ListenerApi,
 } from './listeners';
-import { refreshAccount, renewSession } from './session/sessionActions';
+import { createRenewalTask } from './session/renewalTask';
+import { refreshAccount } from './session/sessionActions';
 import { queueDeletion, queueEdit } from './sheets/sheetsSlice';
 import { syncSheets } from './sheets/syncSheets';
-import { selectIsConnected } from './statusSlice';
+import {
+  selectIsConnected,
+  selectIsConnectedInForeground,
+} from './statusSlice';
 import { receiveJob, refreshJobs } from './transcriptions/jobActions';
 import { sendQueuedDrafts } from './transcriptions/sendQueuedDrafts';
 import { queueDraft } from './transcriptions/transcriptionsSlice';
@@ -27,7 +31,7 @@ const reportStartup = createAction('sync/reportStartup');
 
 /** Identifies the connection that should be open, or is null when none should. */
 function selectStreamKey(state: DataState): number | null {
-  return selectIsConnected(state) && state.status.isForeground
+  return selectIsConnectedInForeground(state)
     ? state.credentials.sessionNumber
     : null;
 }
@@ -96,7 +100,7 @@ async function streamEvents(listener: ListenerApi): Promise<void> {
 /** Keeps the library in step with the server whenever the user is signed in and online. */
 export function startBackgroundSync(): AppThunk {
   return dispatch => {
-    dispatch(scheduleTask(reportStartup.match, renewSession()));
+    dispatch(scheduleTask(requestRefresh.match, createRenewalTask()));
     dispatch(
       scheduleTask(isAnyOf(requestRefresh, requestAccount), refreshAccount()),
     );

@@ -47,3 +47,7 @@ export const { selectIsOnline } = statusSlice.selectors;
 export function selectIsConnected(state: DataState): boolean {
   return selectIsSignedIn(state) && selectIsOnline(state);
 }
+
+export function selectIsConnectedInForeground(state: DataState): boolean {
+  return selectIsConnected(state) && state.status.isForeground;
+}

@@ -1,31 +1,34 @@
 import { useEffect, useState } from 'react';
 import { useRegisterPushTokenMutation } from '../../api/endpoints.generated';
 import { useServices } from '../../services/ServicesContext';
-import { selectIsConnected } from '../../sync/statusSlice';
+import { getRetryDelayMs } from '../../sync/listeners';
+import { selectIsConnectedInForeground } from '../../sync/statusSlice';
 import { useAppSelector } from '../../sync/storeHooks';
+import { useNoticePermission } from './useNoticePermission';
 
-/** Asks for permission when there is a transcription to wait for, and sends the server the device's token. */
+/** Sends the server the device's token whenever the app comes into use, and retries with backoff. */
 export function usePushRegistration(): void {
   const { notices } = useServices();
-  const [registerPushToken] = useRegisterPushTokenMutation();
-  const [isPermitted, setIsPermitted] = useState(false);
-  const isConnected = useAppSelector(selectIsConnected);
-  const isTranscribing = useAppSelector(state =>
-    Object.values(state.transcriptions.drafts).some(
-      draft => draft.status !== 'editing',
-    ),
-  );
+  const [registerPushToken, { error }] = useRegisterPushTokenMutation();
+  const [retryCount, setRetryCount] = useState(0);
+  const isPermitted = useNoticePermission();
+  const canRegister =
+    useAppSelector(selectIsConnectedInForeground) && isPermitted;
 
+  // Each subscription reports the current token, so a retry subscribes again.
   useEffect(() => {
-    const permission = isTranscribing
-      ? notices.requestPermission()
-      : notices.hasPermission();
-    void permission.then(setIsPermitted);
-  }, [isTranscribing, notices]);
-
-  useEffect(() => {
-    if (isPermitted && isConnected) {
+    if (canRegister) {
       return notices.watchPushToken(registerPushToken);
     }
-  }, [isConnected, isPermitted, notices, registerPushToken]);
+  }, [canRegister, notices, registerPushToken, retryCount]);
+
+  useEffect(() => {
+    if (canRegister && error) {
+      const timer = setTimeout(
+        () => setRetryCount(retryCount + 1),
+        getRetryDelayMs(retryCount),
+      );
+      return () => clearTimeout(timer);
+    }
+  }, [canRegister, error, retryCount]);
 }

@@ -8,9 +8,9 @@ import { callApi } from '../../api/callApi';
 import { api } from '../../api/endpoints.generated';
 import { getErrorCode, type AppErrorCode } from '../../api/errors';
 import type { Billing, Receipt } from '../../services/billing';
-import type { DataContext, DataState } from '../../sync/dataStore';
+import type { DataContext } from '../../sync/dataStore';
 import { addDataListener, retryTask } from '../../sync/listeners';
-import { selectIsConnected } from '../../sync/statusSlice';
+import { selectIsConnectedInForeground } from '../../sync/statusSlice';
 import { readObject, writeObjects } from '../../sync/storage/jsonStorage';
 import {
   queueReceipt,
@@ -96,10 +96,6 @@ export function deliverReceipts(billing: Billing): PurchaseThunk {
   };
 }
 
-function selectCanDeliver(state: DataState): boolean {
-  return selectIsConnected(state) && state.status.isForeground;
-}
-
 /** Restores the stored receipts, and delivers them whenever the server may be reachable. */
 export function startReceiptDelivery(billing: Billing): PurchaseThunk {
   return async (dispatch, _getState, { storage }) => {
@@ -111,10 +107,11 @@ export function startReceiptDelivery(billing: Billing): PurchaseThunk {
       addDataListener({
         predicate: (action, state, previousState) =>
           requestDelivery.match(action) ||
-          selectCanDeliver(state) !== selectCanDeliver(previousState),
+          selectIsConnectedInForeground(state) !==
+            selectIsConnectedInForeground(previousState),
         async effect(_, listener) {
           listener.cancelActiveListeners();
-          if (selectCanDeliver(listener.getState())) {
+          if (selectIsConnectedInForeground(listener.getState())) {
             await retryTask(listener, () => dispatch(deliverReceipts(billing)));
           }
         },

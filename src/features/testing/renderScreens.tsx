@@ -26,6 +26,7 @@ interface ScreenOptions {
   screens: Record<string, ComponentType>;
   /** The initial stack, with the focused route last. */
   routes: { name: string; params?: object }[];
+  serviceOverrides?: Partial<Services>;
 }
 
 interface RenderedScreens {
@@ -47,6 +48,7 @@ export async function renderScreens({
   device,
   screens,
   routes,
+  serviceOverrides,
 }: ScreenOptions): Promise<RenderedScreens> {
   await device.dispatch(flushLibrary());
   const store = await openDataStore(rootReducer, device);
@@ -63,6 +65,7 @@ export async function renderScreens({
         return () => {};
       },
     },
+    ...serviceOverrides,
   };
 
   render(
