@@ -1,11 +1,9 @@
+import { openOnboarding } from '../support/app';
 import { expect, pressButton, test } from '../support/fixtures';
 import { createEmail, readMailedCode } from '../support/server';
 
 test('onboarding and sign-in', async ({ page, captureScreen }) => {
-  await page.goto('/');
-  await page
-    .getByRole('heading', { name: 'Dohray' })
-    .waitFor({ timeout: 90_000 });
+  await openOnboarding(page);
   await captureScreen('onboarding');
 
   await pressButton(page, 'Sign in');

@@ -87,15 +87,21 @@ export async function openSheet(page: Page, title: string): Promise<void> {
   await page.getByRole('button', { name: title }).first().click();
 }
 
+/** Opens a new installation on Onboarding. */
+export async function openOnboarding(page: Page): Promise<void> {
+  await page.goto('/');
+  await page
+    .getByRole('heading', { name: 'Dohray' })
+    .waitFor({ timeout: STARTUP_TIMEOUT_MS });
+}
+
 /** Opens a new installation, and answers its onboarding. */
 export async function startFirstRun(
   page: Page,
   choice: 'Sign in' | 'Continue without an account',
 ): Promise<void> {
-  await page.goto('/');
-  await page
-    .getByRole('button', { name: choice })
-    .click({ timeout: STARTUP_TIMEOUT_MS });
+  await openOnboarding(page);
+  await pressButton(page, choice);
 }
 
 /** Opens a deep link, which starts the app unless it is running. */
@@ -105,6 +111,22 @@ export async function openDeepLink(page: Page, url: string): Promise<void> {
     .getByRole('heading')
     .first()
     .waitFor({ timeout: STARTUP_TIMEOUT_MS });
+}
+
+/** Opens a file as another app would, by dropping it on the preview. */
+export async function openFile(
+  page: Page,
+  name: string,
+  content: string | Buffer,
+): Promise<void> {
+  await page.evaluate(
+    file => {
+      const dataTransfer = new DataTransfer();
+      dataTransfer.items.add(new File([new Uint8Array(file.bytes)], file.name));
+      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
+    },
+    { name, bytes: [...Buffer.from(content)] },
+  );
 }
 
 export async function writeClipboard(page: Page, text: string): Promise<void> {

@@ -4,17 +4,15 @@ import {
   useNavigationContainerRef,
   type ParamListBase,
 } from '@react-navigation/native';
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { parseInviteLink } from '../features/choir/inviteCode';
-import { useServices } from '../services/ServicesContext';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTheme } from '../ui/theme';
 import { rootStack } from './routes';
+import { useDeepLinks } from './useDeepLinks';
 
 const Navigation = createStaticNavigation(rootStack);
 
 export function RootNavigation(): ReactElement {
   const { colors, isDark } = useTheme();
-  const { deepLinks } = useServices();
   const navigation = useNavigationContainerRef<ParamListBase>();
   const [isReady, setIsReady] = useState(false);
   const theme = useMemo(
@@ -26,17 +24,7 @@ export function RootNavigation(): ReactElement {
     [colors, isDark],
   );
 
-  // An invite opens above the current screen, which on a first run is Onboarding.
-  useEffect(() => {
-    if (isReady) {
-      return deepLinks.watchUrls(url => {
-        const code = parseInviteLink(url);
-        if (code) {
-          navigation.navigate('JoinChoir', { code });
-        }
-      });
-    }
-  }, [deepLinks, isReady, navigation]);
+  useDeepLinks(navigation, isReady);
 
   return (
     <Navigation

@@ -4,6 +4,13 @@ export interface PickedFile {
   path: string;
 }
 
+/** A file outside the `files` service, such as one that another app has opened with this one. */
+export interface ExternalFile {
+  name: string;
+  /** A `content:` or `file:` URI. */
+  uri: string;
+}
+
 export type PickResult =
   | { status: 'picked'; file: PickedFile }
   | { status: 'tooLarge' }
@@ -20,4 +27,6 @@ export interface Pickers {
   pickDocument(kind: DocumentKind, maxByteCount: number): Promise<PickResult>;
   /** Picks from the photo library. */
   pickVideo(maxByteCount: number): Promise<PickResult>;
+  /** Receives `file` as if the user had picked it. */
+  receiveFile(file: ExternalFile, maxByteCount: number): Promise<PickResult>;
 }

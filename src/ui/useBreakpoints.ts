@@ -7,14 +7,18 @@ interface Breakpoints {
   isWide: boolean;
   /** A phone in landscape: keep fixed bars low. */
   isShort: boolean;
+  /** There is room for large titles and illustrations above the controls. */
+  isTall: boolean;
 }
 
 export function useBreakpoints(): Breakpoints {
   const { width, height, fontScale } = useWindowDimensions();
   const scaledWidth = width / Math.max(1, fontScale);
+  const scaledHeight = height / Math.max(1, fontScale);
   return {
     isNarrow: scaledWidth < 340,
     isWide: scaledWidth >= 640,
     isShort: height < 500,
+    isTall: scaledHeight >= 720,
   };
 }

@@ -1,5 +1,5 @@
 import type { Pickers, PickResult } from '../../../src/services/pickers';
-import { CACHE_DIRECTORY, writeBlob } from './files';
+import { CACHE_DIRECTORY, readBlob, writeBlob } from './files';
 
 const PICKED_FILE_PATH = `${CACHE_DIRECTORY}/picked`;
 
@@ -14,14 +14,10 @@ function chooseFile(accept: string): Promise<File | undefined> {
   });
 }
 
-async function pickFile(
-  accept: string,
+async function storeFile(
+  file: File,
   maxByteCount: number,
 ): Promise<PickResult> {
-  const file = await chooseFile(accept);
-  if (!file) {
-    return { status: 'cancelled' };
-  }
   if (file.size > maxByteCount) {
     return { status: 'tooLarge' };
   }
@@ -32,10 +28,22 @@ async function pickFile(
   };
 }
 
+async function pickFile(
+  accept: string,
+  maxByteCount: number,
+): Promise<PickResult> {
+  const file = await chooseFile(accept);
+  return file ? storeFile(file, maxByteCount) : { status: 'cancelled' };
+}
+
 export function createBrowserPickers(): Pickers {
   return {
     pickDocument: (kind, maxByteCount) =>
       pickFile(kind === 'media' ? 'audio/*,video/*' : '', maxByteCount),
     pickVideo: maxByteCount => pickFile('video/*', maxByteCount),
+    async receiveFile({ uri, name }, maxByteCount) {
+      const blob = await readBlob(new URL(uri).pathname);
+      return storeFile(new File([blob], name), maxByteCount);
+    },
   };
 }

@@ -1,6 +1,11 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { TitledScore } from '../../music/sheet';
+import type { ExternalFile } from '../../services/pickers';
 import { createSheet } from '../../sync/sheets/sheetActions';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { FailureStep } from './FailureStep';
@@ -10,11 +15,15 @@ import { StartStep } from './StartStep';
 import { TuneStep } from './TuneStep';
 import { hasSeveralTunes, useImport } from './useImport';
 
-export function ImportScreen(): ReactElement {
+export function ImportScreen({
+  route,
+}: StaticScreenProps<{ openedFile: ExternalFile } | undefined>): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const { state, pickFile, chooseTune, chooseEncoding, cancelStep } =
-    useImport(openSheet);
+  const { state, pickFile, chooseTune, chooseEncoding, cancelStep } = useImport(
+    openSheet,
+    route.params?.openedFile,
+  );
 
   function openSheet(score: TitledScore): void {
     // A second tap can arrive before the sheet has replaced this screen.

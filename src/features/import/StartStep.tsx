@@ -6,12 +6,13 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
+import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { SectionLabel } from '../../ui/SectionLabel';
-import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
+import { ShareHint } from '../new-sheet/ShareHint';
 
 const FORMATS = [
   { format: 'musicxml', icon: FileMusic },
@@ -41,10 +42,10 @@ export function StartStep({
       }
     >
       <Card>
-        <Text role="heading" variant="display" maxFontScale={1.4}>
-          {t('importing.start.heading')}
-        </Text>
-        <Text color="textSecondary">{t('importing.start.message')}</Text>
+        <CardHeading
+          title={t('importing.start.heading')}
+          message={t('importing.start.message')}
+        />
       </Card>
       <SectionLabel label={t('importing.start.formatsLabel')} />
       <Card isPadded={false}>
@@ -57,6 +58,7 @@ export function StartStep({
           />
         ))}
       </Card>
+      <ShareHint />
     </Screen>
   );
 }

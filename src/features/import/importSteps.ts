@@ -8,17 +8,20 @@ import { IMPORT_LIMITS } from '../../music/importers/limits';
 import type { ParsedScore } from '../../music/importers/parsedScore';
 import type { ImportResult } from '../../music/importers/reduction/reduceScore';
 import type { Files } from '../../services/files';
-import type { PickedFile, Pickers } from '../../services/pickers';
+import type { ExternalFile, PickedFile, Pickers } from '../../services/pickers';
 
 /** Parsing gives way to rendering and touches after this long. */
 const TIME_SLICE_MS = 40;
 
-/** Returns undefined when the user dismisses the picker. */
+/** Shows the picker unless `openedFile` is given. Returns undefined when the user dismisses it. */
 export async function pickScoreFile(
   pickers: Pickers,
+  openedFile?: ExternalFile,
 ): Promise<PickedFile | undefined> {
   const { maximum } = IMPORT_LIMITS.fileTooLarge;
-  const result = await pickers.pickDocument('any', maximum);
+  const result = openedFile
+    ? await pickers.receiveFile(openedFile, maximum)
+    : await pickers.pickDocument('any', maximum);
   if (result.status === 'tooLarge') {
     throw new ImportError(
       'fileTooLarge',

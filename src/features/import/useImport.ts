@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import {
   listTuneTitles,
   type ScoreFile,
@@ -9,7 +9,7 @@ import {
   type ImportResult,
 } from '../../music/importers/reduction/reduceScore';
 import type { TitledScore } from '../../music/sheet';
-import type { PickedFile } from '../../services/pickers';
+import type { ExternalFile, PickedFile } from '../../services/pickers';
 import { useServices } from '../../services/ServicesContext';
 import {
   loadScoreFile,
@@ -56,9 +56,10 @@ export function hasSeveralTunes(source: ImportSource | undefined): boolean {
   return source !== undefined && source.tuneTitles.length > 1;
 }
 
-/** Takes a file from the picker to a score. `onImported` gets a score that needs no review. */
+/** Turns `openedFile`, or a picked file, into a score. `onImported` gets a score that needs no review. */
 export function useImport(
   onImported: (score: TitledScore) => void,
+  openedFile?: ExternalFile,
 ): ImportFlow {
   const { files, pickers } = useServices();
   const [state, setState] = useState<ImportState>({ step: 'start' });
@@ -128,6 +129,21 @@ export function useImport(
       error => setState({ step: 'failed', error }),
     );
   }
+
+  const receiveFile = useEffectEvent((file: ExternalFile) =>
+    startTask(async signal => {
+      setState({ step: 'reading', fileName: file.name, progress: 0 });
+      const pickedFile = await pickScoreFile(pickers, file);
+      if (pickedFile && !signal.aborted) {
+        await readPickedFile(pickedFile, signal);
+      }
+    }),
+  );
+  useEffect(() => {
+    if (openedFile) {
+      receiveFile(openedFile);
+    }
+  }, [openedFile]);
 
   async function decodeAgain(
     draft: ImportDraft,

@@ -1,9 +1,13 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
+import {
+  StackActions,
+  useNavigation,
+  type StaticScreenProps,
+} from '@react-navigation/native';
 import FileHeadphone from 'lucide-react-native/icons/file-headphone';
 import Video from 'lucide-react-native/icons/video';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { PickResult } from '../../services/pickers';
+import type { ExternalFile, PickResult } from '../../services/pickers';
 import { useServices } from '../../services/ServicesContext';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { Banner } from '../../ui/Banner';
@@ -16,6 +20,7 @@ import { LoadingState } from '../../ui/StateView';
 import { IconTile } from '../../ui/Tile';
 import { useBreakpoints } from '../../ui/useBreakpoints';
 import { getIllustrationHeights, Waveform } from '../../ui/Waveform';
+import { ShareHint } from '../new-sheet/ShareHint';
 import { createUploadDraft } from './createUploadDraft';
 
 const MAX_MEGABYTES = 200;
@@ -26,22 +31,25 @@ const SOURCES = [
   { name: 'video', icon: Video },
 ] as const;
 
-export function UploadScreen(): ReactElement {
+export function UploadScreen({
+  route,
+}: StaticScreenProps<{ openedFile: ExternalFile } | undefined>): ReactElement {
+  const openedFile = route.params?.openedFile;
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const { files, pickers } = useServices();
-  const { isShort } = useBreakpoints();
-  const [isReading, setIsReading] = useState(false);
-  const [problem, setProblem] = useState<
+  const { isTall } = useBreakpoints();
+  const [isReading, setIsReading] = useState(openedFile !== undefined);
+  const [errorCode, setErrorCode] = useState<
     'tooLarge' | 'empty' | 'unreadable' | null
   >(null);
 
   async function openPreview(result: PickResult): Promise<void> {
     if (result.status !== 'picked') {
-      setProblem(result.status === 'tooLarge' ? 'tooLarge' : null);
+      setErrorCode(result.status === 'tooLarge' ? 'tooLarge' : null);
     } else if ((await files.getByteCount(result.file.path)) === 0) {
-      setProblem('empty');
+      setErrorCode('empty');
     } else {
       const draftId = await dispatch(
         createUploadDraft(result.file, t('upload.defaultTitle')),
@@ -52,16 +60,30 @@ export function UploadScreen(): ReactElement {
     }
   }
 
-  function pickFile(source: 'document' | 'video'): void {
+  function readFile(pendingResult: Promise<PickResult>): void {
     setIsReading(true);
-    (source === 'video'
-      ? pickers.pickVideo(MAX_BYTE_COUNT)
-      : pickers.pickDocument('media', MAX_BYTE_COUNT)
-    )
+    pendingResult
       .then(openPreview)
-      .catch(() => setProblem('unreadable'))
+      .catch(() => setErrorCode('unreadable'))
       .finally(() => setIsReading(false));
   }
+
+  function pickFile(source: 'document' | 'video'): void {
+    readFile(
+      source === 'video'
+        ? pickers.pickVideo(MAX_BYTE_COUNT)
+        : pickers.pickDocument('media', MAX_BYTE_COUNT),
+    );
+  }
+
+  const receiveFile = useEffectEvent((file: ExternalFile) =>
+    readFile(pickers.receiveFile(file, MAX_BYTE_COUNT)),
+  );
+  useEffect(() => {
+    if (openedFile) {
+      receiveFile(openedFile);
+    }
+  }, [openedFile]);
 
   const header = (
     <Header
@@ -79,10 +101,10 @@ export function UploadScreen(): ReactElement {
   }
   return (
     <Screen header={header}>
-      {problem && (
+      {errorCode && (
         <Banner
           isError
-          message={t(`upload.problems.${problem}`, {
+          message={t(`upload.errors.${errorCode}`, {
             megabytes: MAX_MEGABYTES,
           })}
         />
@@ -92,7 +114,7 @@ export function UploadScreen(): ReactElement {
           title={t('upload.heading')}
           message={t('upload.message')}
         />
-        {!isShort && (
+        {isTall && (
           <Waveform
             height={66}
             highlightedFraction={0.6}
@@ -111,6 +133,7 @@ export function UploadScreen(): ReactElement {
           />
         </Card>
       ))}
+      <ShareHint />
     </Screen>
   );
 }

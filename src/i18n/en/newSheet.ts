@@ -13,6 +13,7 @@ export const newSheet = {
     'Hum, sing or play for up to three minutes and get it back in solfa and staff.',
   record: 'Record',
   otherSources: 'Or start from',
+  shareHint: 'Is it in a chat? Tap Share there and choose Dohray.',
   upload: {
     title: 'Upload file',
     message: 'A recording or a video on this phone',
@@ -31,6 +32,7 @@ export const newSheet = {
       link: 'From a link',
     },
     listen: 'Listen',
+    position: 'Played so far',
     stop: 'Stop listening',
     playbackFailed:
       'This phone can’t play the file, but you can still transcribe it.',
@@ -57,8 +59,7 @@ export const newSheet = {
     charges: {
       guest: 'Free. You’ll sign in next, with no card.',
       weekly_one: 'Uses your last free song this week.',
-      weekly_other:
-        'Uses 1 of the {{count}} free songs you have left this week.',
+      weekly_other: 'Uses 1 of your {{count}} free songs left this week.',
       credit: 'Uses a song you bought.',
     },
     transcribe: 'Transcribe',

@@ -14,7 +14,7 @@ export const upload = {
   },
   reading: 'Getting your file…',
   defaultTitle: 'Uploaded song',
-  problems: {
+  errors: {
     tooLarge:
       'That file is over {{megabytes}} MB. Choose a smaller one, or trim it first.',
     empty: 'That file is empty. Choose another.',

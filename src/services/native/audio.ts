@@ -1,5 +1,5 @@
 import { Mutex } from 'async-mutex';
-import { AppState } from 'react-native';
+import { AppState, DeviceEventEmitter } from 'react-native';
 import { AudioContext, AudioManager } from 'react-native-audio-api';
 import type { AudioService } from '../audio';
 import {
@@ -18,6 +18,11 @@ function addInterruptionListener(listener: () => void): () => void {
       }
     },
   );
+  // MainActivity emits this, because Android has no `routeChange` event.
+  const headphoneSubscription = DeviceEventEmitter.addListener(
+    'audioBecomingNoisy',
+    listener,
+  );
   // The timers that schedule notes do not run in the background.
   const appStateSubscription = AppState.addEventListener('change', state => {
     if (state === 'background') {
@@ -27,6 +32,7 @@ function addInterruptionListener(listener: () => void): () => void {
   return () => {
     removeSessionListener();
     routeSubscription.remove();
+    headphoneSubscription.remove();
     appStateSubscription.remove();
   };
 }

@@ -7,7 +7,12 @@ import {
   type DocumentPickerResponse,
 } from '@react-native-documents/picker';
 import { launchImageLibrary } from 'react-native-image-picker';
-import type { DocumentKind, Pickers, PickResult } from '../pickers';
+import type {
+  DocumentKind,
+  ExternalFile,
+  Pickers,
+  PickResult,
+} from '../pickers';
 import { CACHE_DIRECTORY, createNativeFiles } from './files';
 
 const files = createNativeFiles();
@@ -19,8 +24,8 @@ const DOCUMENT_TYPES: Record<DocumentKind, string[]> = {
   any: [types.allFiles],
 };
 
-/** Takes over the copy that a picker library made at `fileUri`. */
-async function adoptFile(
+/** `fileUri` is the copy that a picker library made. */
+async function moveIntoCache(
   fileUri: string,
   name: string,
   maxByteCount: number,
@@ -32,6 +37,20 @@ async function adoptFile(
   }
   await files.moveFile(sourcePath, PICKED_FILE_PATH);
   return { status: 'picked', file: { name, path: PICKED_FILE_PATH } };
+}
+
+async function receiveFile(
+  { uri, name }: ExternalFile,
+  maxByteCount: number,
+): Promise<PickResult> {
+  const [copy] = await keepLocalCopy({
+    files: [{ uri, fileName: 'picked' }],
+    destination: 'cachesDirectory',
+  });
+  if (copy.status === 'error') {
+    throw new Error(`keepLocalCopy failed: ${copy.copyError}`);
+  }
+  return moveIntoCache(copy.localUri, name, maxByteCount);
 }
 
 async function chooseDocument(
@@ -53,6 +72,7 @@ async function chooseDocument(
 
 export function createNativePickers(): Pickers {
   return {
+    receiveFile,
     async pickDocument(kind, maxByteCount) {
       const document = await chooseDocument(kind);
       if (!document) {
@@ -61,14 +81,10 @@ export function createNativePickers(): Pickers {
       if (document.size !== null && document.size > maxByteCount) {
         return { status: 'tooLarge' };
       }
-      const [copy] = await keepLocalCopy({
-        files: [{ uri: document.uri, fileName: 'picked' }],
-        destination: 'cachesDirectory',
-      });
-      if (copy.status === 'error') {
-        throw new Error(`Cannot copy the picked document: ${copy.copyError}`);
-      }
-      return adoptFile(copy.localUri, document.name ?? '', maxByteCount);
+      return receiveFile(
+        { uri: document.uri, name: document.name ?? '' },
+        maxByteCount,
+      );
     },
 
     async pickVideo(maxByteCount) {
@@ -86,7 +102,7 @@ export function createNativePickers(): Pickers {
           `Video picker failed with code "${response.errorCode}"`,
         );
       }
-      return adoptFile(video.uri, video.fileName ?? '', maxByteCount);
+      return moveIntoCache(video.uri, video.fileName ?? '', maxByteCount);
     },
   };
 }

@@ -46,6 +46,21 @@
             <category android:name="android.intent.category.BROWSABLE" />
             <data android:scheme="dohray" android:host="join" />
         </intent-filter>
+        <intent-filter>
+            <action android:name="android.intent.action.SEND" />
+            <action android:name="android.intent.action.VIEW" />
+            <category android:name="android.intent.category.DEFAULT" />
+            <data android:mimeType="audio/*" />
+            <data android:mimeType="video/*" />
+            <data android:mimeType="application/ogg" />
+            <data android:mimeType="application/vnd.recordare.musicxml" />
+            <data android:mimeType="application/vnd.recordare.musicxml+xml" />
+            <data android:mimeType="application/xml" />
+            <data android:mimeType="text/xml" />
+            <data android:mimeType="text/vnd.abc" />
+            <!-- The type of a score whose extension the sending app does not know. -->
+            <data android:mimeType="application/octet-stream" />
+        </intent-filter>
       </activity>
     </application>
 </manifest>
