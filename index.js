@@ -8,6 +8,8 @@ import { createNativeServices } from './src/services/native/createNativeServices
 
 const services = createNativeServices({
   apiUrl: Config.API_URL,
+  termsUrl: Config.TERMS_URL,
+  privacyUrl: Config.PRIVACY_URL,
   sentryDsn: Config.SENTRY_DSN,
 });
 

@@ -1,15 +1,12 @@
-/** Stops a release build that would have no server, or would reach it without TLS. */
+/** Stops a release build that lacks a required address, or would reach one without TLS. */
 import { readFileSync } from 'node:fs';
 import { parseEnv } from 'node:util';
+import { listSettingErrors } from './releaseSettings';
 
 const settingsPath = process.env.ENVFILE ?? '.env';
-const settings: { API_URL?: string } = parseEnv(
-  readFileSync(settingsPath, 'utf8'),
-);
+const settings = parseEnv(readFileSync(settingsPath, 'utf8'));
 
-if (!/^https:\/\/.*[^/]$/.test(settings.API_URL ?? '')) {
-  console.error(
-    `API_URL in ${settingsPath} must be an https address without a trailing slash.`,
-  );
-  process.exit(1);
+for (const error of listSettingErrors({ ...settings })) {
+  console.error(`${settingsPath}: ${error}`);
+  process.exitCode = 1;
 }

@@ -1,4 +1,5 @@
 import type { Services } from '../../src/services/services';
+import { SAMPLE_PRIVACY_URL, SAMPLE_TERMS_URL } from '../sampleUrls';
 import { createBrowserAudio } from './services/audio';
 import { createBrowserBilling } from './services/billing';
 import { createBrowserCrashReporter } from './services/crashReporter';
@@ -21,6 +22,8 @@ import { createBrowserTokenStore } from './services/tokenStore';
 export function createBrowserServices(apiUrl: string): Services {
   return {
     apiUrl,
+    termsUrl: SAMPLE_TERMS_URL,
+    privacyUrl: SAMPLE_PRIVACY_URL,
     audio: createBrowserAudio(),
     billing: createBrowserBilling(),
     clipboard: navigator.clipboard,

@@ -18,10 +18,16 @@ import type { SocialSignIn } from './socialSignIn';
 import type { Storage } from './storage';
 import type { TokenStore } from './tokenStore';
 
-/** Everything that an entry point hands to the app. */
-export interface Services {
+/** The addresses that a build is configured with. */
+export interface Settings {
   /** The server's base address, without a trailing slash. */
   apiUrl: string;
+  termsUrl: string;
+  privacyUrl: string;
+}
+
+/** Everything that an entry point hands to the app. */
+export interface Services extends Settings {
   audio: AudioService;
   billing: Billing;
   clipboard: Clipboard;

@@ -19,6 +19,7 @@ import { CheckoutNotice } from '../paywall/CheckoutNotice';
 import { paywallSlice } from '../paywall/paywallSlice';
 import { selectUndeliveredReceipts } from '../paywall/receiptsSlice';
 import { AccountStatus } from './AccountStatus';
+import { LegalLinks } from './LegalLinks';
 import { NamingPicker } from './NamingPicker';
 import { PlanCard } from './PlanCard';
 import { ProfileCard } from './ProfileCard';
@@ -105,6 +106,7 @@ export function AccountScreen(): ReactElement {
       <SectionLabel label={t('account.about')} />
       <AboutCard account={account} />
       {account && <SessionActions account={account} />}
+      <LegalLinks />
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import Music from 'lucide-react-native/icons/music';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, Linking, Platform } from 'react-native';
+import { ActivityIndicator, Platform } from 'react-native';
 import { useDispatch } from 'react-redux';
 import type { Account } from '../../api/endpoints.generated';
 import { getErrorCode } from '../../api/errors';
@@ -14,6 +14,7 @@ import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { useTheme } from '../../ui/theme';
 import { useShowToast } from '../../ui/Toast';
+import { useOpenUrl } from '../../ui/useOpenUrl';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { hasSubscription } from '../paywall/offers';
 import { restorePurchases } from '../paywall/purchaseActions';
@@ -65,6 +66,7 @@ export function PurchasesCard({ account }: { account: Account }): ReactElement {
   const showToast = useShowToast();
   const requireSignIn = useRequireSignIn();
   const openPaywall = usePaywall();
+  const openUrl = useOpenUrl();
   const store = useAppStore();
   const getSongCredits = (): number =>
     store.getState().account?.songCredits ?? 0;
@@ -79,12 +81,6 @@ export function PurchasesCard({ account }: { account: Account }): ReactElement {
     if (getSongCredits() > previousCredits) {
       showToast({ message: t('account.purchases.songAdded') });
     }
-  }
-
-  function openSubscriptions(): void {
-    Linking.openURL(SUBSCRIPTIONS_URL).catch(() =>
-      showToast({ message: t('errors.store_unavailable') }),
-    );
   }
 
   return (
@@ -109,7 +105,7 @@ export function PurchasesCard({ account }: { account: Account }): ReactElement {
             leading={<Icon icon={CreditCard} color="primary" />}
             title={t('account.purchases.manage')}
             subtitle={t('account.purchases.manageMessage')}
-            onPress={openSubscriptions}
+            onPress={() => openUrl(SUBSCRIPTIONS_URL)}
           />
         </>
       )}

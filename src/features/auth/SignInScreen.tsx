@@ -1,6 +1,7 @@
 import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useRequestSignInCodeMutation } from '../../api/endpoints.generated';
 import { getErrorCode, type AppErrorCode } from '../../api/errors';
 import { useSession } from '../../sync/session/useSession';
@@ -10,6 +11,9 @@ import { CardHeading } from '../../ui/CardHeading';
 import { Header } from '../../ui/Header';
 import { Screen } from '../../ui/Screen';
 import { TextField } from '../../ui/TextField';
+import { spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
+import { LegalLinks } from '../account/LegalLinks';
 import { SocialSignInButtons } from '../social-sign-in/SocialSignInButtons';
 
 const MAX_EMAIL_LENGTH = 254;
@@ -19,6 +23,8 @@ const EMAIL_PATTERN = /^\S+@\S+$/;
 export function SignInScreen(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isShort, isWide } = useBreakpoints();
+  const isTwoColumn = isShort && isWide;
   const session = useSession();
   const [isReturning] = useState(session.isExpired);
   const [emailText, setEmailText] = useState(session.account?.email ?? '');
@@ -53,40 +59,49 @@ export function SignInScreen(): ReactElement {
     <Screen
       header={<Header title={t('auth.signIn')} onBack={navigation.goBack} />}
     >
-      <Card>
-        <CardHeading
-          title={t(
-            isReturning ? 'auth.email.expiredTitle' : 'auth.email.title',
-          )}
-          message={t(
-            isReturning ? 'auth.email.expiredMessage' : 'auth.email.message',
-          )}
-        />
-        <TextField
-          label={t('auth.email.label')}
-          placeholder={t('auth.email.placeholder')}
-          hint={t('auth.email.hint')}
-          error={errorCode && t(`errors.${errorCode}`)}
-          value={emailText}
-          maxLength={MAX_EMAIL_LENGTH}
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          returnKeyType="send"
-          onChangeText={text => {
-            setEmailText(text);
-            setErrorCode(undefined);
-          }}
-          onSubmitEditing={isLoading ? undefined : sendCode}
-        />
-        <Button
-          label={t('auth.email.submit')}
-          isBusy={isLoading}
-          onPress={sendCode}
-        />
-      </Card>
-      <SocialSignInButtons />
+      <View style={[styles.methods, isTwoColumn && styles.row]}>
+        <Card style={isTwoColumn && styles.column}>
+          <CardHeading
+            title={t(
+              isReturning ? 'auth.email.expiredTitle' : 'auth.email.title',
+            )}
+            message={t(
+              isReturning ? 'auth.email.expiredMessage' : 'auth.email.message',
+            )}
+          />
+          <TextField
+            label={t('auth.email.label')}
+            placeholder={t('auth.email.placeholder')}
+            hint={t('auth.email.hint')}
+            error={errorCode && t(`errors.${errorCode}`)}
+            value={emailText}
+            maxLength={MAX_EMAIL_LENGTH}
+            inputMode="email"
+            autoComplete="email"
+            autoCapitalize="none"
+            autoCorrect={false}
+            returnKeyType="send"
+            onChangeText={text => {
+              setEmailText(text);
+              setErrorCode(undefined);
+            }}
+            onSubmitEditing={isLoading ? undefined : sendCode}
+          />
+          <Button
+            label={t('auth.email.submit')}
+            isBusy={isLoading}
+            onPress={sendCode}
+          />
+        </Card>
+        <SocialSignInButtons />
+      </View>
+      <LegalLinks />
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  methods: { gap: spacing.gap },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
+});

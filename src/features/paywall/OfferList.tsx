@@ -5,6 +5,7 @@ import type { Product } from '../../services/billing';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useBreakpoints } from '../../ui/useBreakpoints';
+import { LegalLinks } from '../account/LegalLinks';
 import { OfferCard } from './OfferCard';
 import { findProduct, type Offer } from './offers';
 
@@ -40,16 +41,19 @@ export function OfferList({
           />
         ))}
       </View>
-      {findProduct(products, selectedOffer) && (
-        <Text
-          variant="caption"
-          color="textSecondary"
-          align="center"
-          maxFontScale={1.6}
-        >
-          {t(`paywall.offers.${selectedOffer}.terms`)}
-        </Text>
-      )}
+      <View>
+        {findProduct(products, selectedOffer) && (
+          <Text
+            variant="caption"
+            color="textSecondary"
+            align="center"
+            maxFontScale={1.6}
+          >
+            {t(`paywall.offers.${selectedOffer}.terms`)}
+          </Text>
+        )}
+        <LegalLinks />
+      </View>
     </>
   );
 }

@@ -58,6 +58,7 @@ export const account = {
     diRi: { name: 'Di ri fi si', message: 'Raised notes end in i' },
   },
   about: 'About',
+  legal: { termsUrl: 'Terms of use', privacyUrl: 'Privacy policy' },
   storage: {
     title: 'Storage used',
     message: '{{size}} of sheets and recordings',

@@ -5,6 +5,7 @@ export const common = {
   close: 'Close',
   delete: 'Delete',
   done: 'Done',
+  openUrlFailed: 'This phone couldn’t open {{url}}',
   retry: 'Try again',
   save: 'Save',
   undo: 'Undo',

@@ -1,4 +1,4 @@
-import type { Services } from '../services';
+import type { Services, Settings } from '../services';
 import { createNativeAudio } from './audio';
 import { createNativeBilling } from './billing';
 import { createNativeClipboard } from './clipboard';
@@ -19,18 +19,17 @@ import { createNativeSocialSignIn } from './socialSignIn';
 import { createNativeStorage } from './storage';
 import { createNativeTokenStore } from './tokenStore';
 
-interface NativeSettings {
-  apiUrl: string;
+interface NativeSettings extends Settings {
   /** Crash reports are off without it. */
   sentryDsn?: string;
 }
 
 export function createNativeServices({
-  apiUrl,
   sentryDsn,
+  ...settings
 }: NativeSettings): Services {
   return {
-    apiUrl,
+    ...settings,
     audio: createNativeAudio(),
     billing: createNativeBilling(),
     clipboard: createNativeClipboard(),
@@ -47,7 +46,7 @@ export function createNativeServices({
     pdf: createNativePdf(),
     pickers: createNativePickers(),
     sharing: createNativeSharing(),
-    socialSignIn: createNativeSocialSignIn(apiUrl),
+    socialSignIn: createNativeSocialSignIn(settings.apiUrl),
     storage: createNativeStorage(),
     tokenStore: createNativeTokenStore(),
   };
