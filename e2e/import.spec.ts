@@ -25,7 +25,7 @@ test('an ABC file imported offline opens in solfa and leaves the quota unchanged
   await pickScoreFile(page, 'grace.ABC', HYMN_ABC);
   await expect(
     page.getByRole('group', {
-      name: 'Melody, from the pickup: low soh, doh, hold, me, doh',
+      name: 'Melody, from the pickup: low soh, doh, hold, me and doh',
     }),
   ).toBeVisible();
 

@@ -6,7 +6,7 @@ import LibraryBig from 'lucide-react-native/icons/library-big';
 import UsersRound from 'lucide-react-native/icons/users-round';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { Dock } from '../ui/Dock';
 import { Icon } from '../ui/Icon';
 import { Text } from '../ui/Text';
@@ -22,6 +22,9 @@ const TABS = [
   { name: 'Choir', icon: UsersRound },
   { name: 'Account', icon: CircleUserRound },
 ] as const;
+
+/** iOS has no trait for the tab role, so VoiceOver would read a tab as plain text. */
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
@@ -49,7 +52,7 @@ function TabBar({
           return (
             <Touchable
               key={name}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => navigation.navigate(name)}
               style={[

@@ -8,3 +8,10 @@ test('the screen reader speaks the title and message of an error', () => {
     'Choir is full. Ask your director.',
   );
 });
+
+test('the screen reader speaks an announced notice', () => {
+  render(<Banner isAnnounced message="Purchase cancelled" />);
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
+    'Purchase cancelled',
+  );
+});

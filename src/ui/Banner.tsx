@@ -1,21 +1,25 @@
 import Info from 'lucide-react-native/icons/info';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { Card } from './Card';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
+import { createThemedStyles } from './theme';
 import { radii, spacing } from './tokens';
-import { useAnnouncement } from './useAnnouncement';
+import { joinSentences, useAnnouncement } from './useAnnouncement';
 
 /** At normal text size. The buttons wrap below a message that would be narrower. */
-const MIN_NOTICE_WIDTH = 190;
+const MIN_MESSAGE_WIDTH = 160;
+const MIN_TITLED_MESSAGE_WIDTH = 220;
 
 interface BannerProps {
   title?: string;
   message: string;
   icon?: IconComponent;
   isError?: boolean;
+  /** Has the screen reader speak the notice when it appears. Defaults to `isError`. */
+  isAnnounced?: boolean;
   /** Compact buttons, beside the message when they fit and below it otherwise. */
   children?: ReactNode;
 }
@@ -25,22 +29,22 @@ export function Banner({
   title,
   message,
   isError = false,
+  isAnnounced = isError,
   icon = isError ? TriangleAlert : Info,
   children,
 }: BannerProps): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const fullText = title ? `${title}. ${message}` : message;
-  useAnnouncement(isError ? fullText : undefined);
+  const styles = useStyles();
+  const minWidth = title ? MIN_TITLED_MESSAGE_WIDTH : MIN_MESSAGE_WIDTH;
+  useAnnouncement(isAnnounced ? joinSentences(title, message) : undefined);
   return (
     <Card
       role={isError ? 'alert' : 'status'}
-      aria-live={isError ? undefined : 'polite'}
+      aria-live={isAnnounced ? undefined : 'polite'}
       isPadded={false}
-      style={styles.banner}
+      style={[styles.banner, isError && styles.error]}
     >
-      <View
-        style={[styles.notice, { flexBasis: MIN_NOTICE_WIDTH * fontScale }]}
-      >
+      <View style={[styles.notice, { flexBasis: minWidth * fontScale }]}>
         <Icon icon={icon} color={isError ? 'danger' : 'primary'} size={20} />
         <View style={styles.texts}>
           {title ? (
@@ -61,7 +65,7 @@ export function Banner({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createThemedStyles(colors => ({
   banner: {
     flexDirection: 'row',
     flexWrap: 'wrap',
@@ -70,6 +74,7 @@ const styles = StyleSheet.create({
     padding: 6,
     borderRadius: radii.button,
   },
+  error: { borderColor: colors.danger, borderTopColor: colors.danger },
   notice: {
     flexGrow: 1,
     flexShrink: 1,
@@ -86,4 +91,4 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     gap: spacing.xs,
   },
-});
+}));

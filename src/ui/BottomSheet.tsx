@@ -15,6 +15,7 @@ import {
   useSafeAreaInsets,
 } from 'react-native-safe-area-context';
 import { IconButton } from './IconButton';
+import { LargeTitle } from './LargeTitle';
 import { useQueuedModal } from './modalQueue';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
@@ -100,16 +101,9 @@ export function BottomSheet({
       >
         <View onAccessibilityEscape={onClose} style={[styles.sheet, safeArea]}>
           <View style={styles.titleRow}>
-            <Text
-              role="heading"
-              variant="display"
-              size={25}
-              maxFontScale={1.25}
-              numberOfLines={3}
-              style={styles.title}
-            >
+            <LargeTitle size={25} numberOfLines={3} style={styles.title}>
               {title}
-            </Text>
+            </LargeTitle>
             <IconButton
               icon={X}
               color="textSecondary"

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from './Text';
 import { useTheme } from './theme';
+import { useBreakpoints } from './useBreakpoints';
 
 /** Each bar rises with its syllable's distance from doh. */
 const BARS = [
@@ -12,12 +13,9 @@ const BARS = [
   { syllable: 's', semitones: 7 },
 ];
 
-export function BrandMark({
-  barWidth = 46,
-}: {
-  barWidth?: number;
-}): ReactElement {
+export function BrandMark(): ReactElement {
   const { colors } = useTheme();
+  const barWidth = useBreakpoints().isTall ? 46 : 32;
   return (
     <View aria-hidden style={[styles.mark, { gap: barWidth / 8 }]}>
       {BARS.map(({ syllable, semitones }) => {

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { LargeTitle } from './LargeTitle';
 import { Text } from './Text';
 
 interface CardHeadingProps {
@@ -13,9 +14,7 @@ export function CardHeading({
 }: CardHeadingProps): ReactElement {
   return (
     <>
-      <Text role="heading" variant="display" maxFontScale={1.4}>
-        {title}
-      </Text>
+      <LargeTitle>{title}</LargeTitle>
       {message !== undefined && (
         <Text color="textSecondary" maxFontScale={1.5}>
           {message}

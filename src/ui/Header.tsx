@@ -8,6 +8,10 @@ import { FIXED_BAR_FONT_SCALE, Text } from './Text';
 import { sizes, spacing } from './tokens';
 import { useBreakpoints } from './useBreakpoints';
 
+/** A longer tab title, such as a choir's name, is set smaller and may wrap. */
+const MAX_LARGE_TITLE_LENGTH = 16;
+const LONG_TITLE_FONT_SIZE = 17;
+
 interface HeaderProps {
   title: string;
   subtitle?: string;
@@ -24,7 +28,9 @@ export function Header({
   actions,
 }: HeaderProps): ReactElement {
   const { t } = useTranslation();
-  const { isShort } = useBreakpoints();
+  const { isShort, isWide } = useBreakpoints();
+  const isLongTabTitle =
+    !onBack && !isWide && title.length > MAX_LARGE_TITLE_LENGTH;
   return (
     <Card isPadded={false} style={[styles.header, isShort && styles.short]}>
       {onBack && (
@@ -34,12 +40,20 @@ export function Header({
           onPress={onBack}
         />
       )}
-      <View style={[styles.titles, !onBack && styles.leadingTitles]}>
+      <View
+        style={[
+          styles.titles,
+          !onBack && styles.leadingTitles,
+          isShort && isWide && styles.inlineTitles,
+        ]}
+      >
         <Text
           role="heading"
           variant={onBack ? 'title' : 'heading'}
+          size={isLongTabTitle ? LONG_TITLE_FONT_SIZE : undefined}
           maxFontScale={FIXED_BAR_FONT_SCALE}
-          numberOfLines={1}
+          numberOfLines={isLongTabTitle ? 2 : 1}
+          style={styles.text}
         >
           {title}
         </Text>
@@ -49,6 +63,7 @@ export function Header({
             color="textSecondary"
             maxFontScale={FIXED_BAR_FONT_SCALE}
             numberOfLines={1}
+            style={styles.text}
           >
             {subtitle}
           </Text>
@@ -69,5 +84,11 @@ const styles = StyleSheet.create({
   },
   short: { minHeight: sizes.touchTarget + spacing.xs },
   titles: { flex: 1, marginHorizontal: spacing.xs },
+  inlineTitles: {
+    flexDirection: 'row',
+    alignItems: 'baseline',
+    gap: spacing.gap,
+  },
+  text: { flexShrink: 1 },
   leadingTitles: { marginLeft: spacing.margin },
 });

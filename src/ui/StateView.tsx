@@ -5,16 +5,21 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { BrandMark } from './BrandMark';
 import { Button } from './Button';
 import type { IconComponent } from './Icon';
+import { LargeTitle } from './LargeTitle';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { IconTile } from './Tile';
 import { spacing } from './tokens';
+import { joinSentences, useAnnouncement } from './useAnnouncement';
+import { useBreakpoints } from './useBreakpoints';
 
 interface StateViewProps {
   /** The brand mark is shown when there is no icon. */
   icon?: IconComponent;
   title: string;
   message?: string;
+  /** Has the screen reader speak the texts, because they replace the control that was in focus. */
+  isError?: boolean;
   /** Buttons for what to do next. */
   children?: ReactNode;
 }
@@ -24,22 +29,21 @@ export function StateView({
   icon,
   title,
   message,
+  isError = false,
   children,
 }: StateViewProps): ReactElement {
+  const { isShort, isTall } = useBreakpoints();
+  useAnnouncement(isError ? joinSentences(title, message) : undefined);
   return (
-    <View style={styles.state}>
-      <View style={styles.picture}>
-        {icon ? <IconTile icon={icon} /> : <BrandMark />}
-      </View>
-      <Text
-        role="heading"
-        variant="display"
-        size={26}
-        maxFontScale={1.4}
-        align="center"
-      >
+    <View style={[styles.state, !isTall && styles.compactState]}>
+      {!isShort && (
+        <View style={styles.picture}>
+          {icon ? <IconTile icon={icon} /> : <BrandMark />}
+        </View>
+      )}
+      <LargeTitle size={26} align="center">
         {title}
-      </Text>
+      </LargeTitle>
       {message ? (
         <Text color="textSecondary" align="center">
           {message}
@@ -64,7 +68,7 @@ export function ErrorState({
 }: ErrorStateProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <StateView icon={icon} {...texts}>
+    <StateView isError icon={icon} {...texts}>
       <Button label={t('common.retry')} onPress={onRetry} />
     </StateView>
   );
@@ -92,6 +96,7 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     padding: spacing.lg,
   },
+  compactState: { padding: spacing.sm },
   picture: { alignItems: 'center', marginBottom: spacing.gap },
   actions: { gap: 10, marginTop: spacing.gap },
 });

@@ -6,7 +6,7 @@ import type { Key } from '../music/score';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
 import { createThemedStyles } from './theme';
-import { sizes } from './tokens';
+import { radii, sizes } from './tokens';
 
 export function IconTile({ icon }: { icon: IconComponent }): ReactElement {
   return (
@@ -37,7 +37,7 @@ const useStyles = createThemedStyles(colors => ({
     height: sizes.tile,
     alignItems: 'center',
     justifyContent: 'center',
-    borderRadius: 16,
+    borderRadius: radii.tile,
     backgroundColor: colors.primaryTint,
   },
 }));

@@ -101,6 +101,7 @@ export const spacing = {
 
 export const radii = {
   control: 14,
+  tile: 16,
   button: 18,
   card: 22,
   dock: 28,

@@ -23,3 +23,8 @@ export function useChangeAnnouncement(message: string): void {
     }
   }, [message]);
 }
+
+/** Joins a title and a message so that the screen reader pauses between them. */
+export function joinSentences(title?: string, message?: string): string {
+  return [title, message].filter(Boolean).join('. ');
+}

@@ -7,6 +7,7 @@ import { StyleSheet, View } from 'react-native';
 import { BrandMark } from '../../ui/BrandMark';
 import { ButtonPair } from '../../ui/ButtonPair';
 import { Card } from '../../ui/Card';
+import { Icon } from '../../ui/Icon';
 import { ListRow } from '../../ui/ListRow';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
@@ -24,7 +25,8 @@ const HIGHLIGHTS = [
 
 export function OnboardingScreen(): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow, isShort } = useBreakpoints();
+  const { isShort, isTall, isWide } = useBreakpoints();
+  const isTwoColumn = isShort && isWide;
   const requireSignIn = useRequireSignIn();
   const [, setHasFinishedOnboarding] = usePreference('hasFinishedOnboarding');
 
@@ -43,9 +45,15 @@ export function OnboardingScreen(): ReactElement {
 
   return (
     <Screen footer={footer}>
-      <View style={styles.content}>
-        <View style={styles.brand}>
-          <BrandMark barWidth={isNarrow || isShort ? 32 : 48} />
+      <View
+        style={[
+          styles.content,
+          !isTall && styles.compactContent,
+          isTwoColumn && styles.row,
+        ]}
+      >
+        <View style={[styles.brand, isTwoColumn && styles.column]}>
+          <BrandMark />
           <Text
             role="heading"
             variant="display"
@@ -65,11 +73,20 @@ export function OnboardingScreen(): ReactElement {
             {t('auth.onboarding.tagline')}
           </Text>
         </View>
-        <Card isPadded={false} style={styles.highlights}>
+        <Card
+          isPadded={false}
+          style={[styles.highlights, isTwoColumn && styles.column]}
+        >
           {HIGHLIGHTS.map(({ name, icon }) => (
             <ListRow
               key={name}
-              leading={<IconTile icon={icon} />}
+              leading={
+                isTall ? (
+                  <IconTile icon={icon} />
+                ) : (
+                  <Icon icon={icon} color="primary" />
+                )
+              }
               title={t(`auth.onboarding.${name}.title`)}
               subtitle={t(`auth.onboarding.${name}.message`)}
             />
@@ -87,6 +104,9 @@ const styles = StyleSheet.create({
     gap: spacing.xl,
     paddingTop: spacing.gap,
   },
+  compactContent: { gap: spacing.gap },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  column: { flex: 1 },
   brand: { gap: spacing.gap },
   tagline: { marginTop: -spacing.gap },
   highlights: { paddingVertical: spacing.xs },

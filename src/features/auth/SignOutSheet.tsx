@@ -5,17 +5,13 @@ import { selectUnsyncedCount } from '../../sync/library';
 import { signOut } from '../../sync/session/sessionActions';
 import { useAppDispatch, useAppSelector } from '../../sync/storeHooks';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
-
-interface SignOutSheetProps {
-  isVisible: boolean;
-  onClose: () => void;
-}
+import type { DialogProps } from '../../ui/useDialogs';
 
 /** Confirms signing out, with a warning if work that exists only on this device would be lost. */
 export function SignOutSheet({
   isVisible,
   onClose,
-}: SignOutSheetProps): ReactElement {
+}: DialogProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const request = useRequest();

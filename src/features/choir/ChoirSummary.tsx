@@ -1,18 +1,19 @@
 import Ticket from 'lucide-react-native/icons/ticket';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { ActivityIndicator, StyleSheet } from 'react-native';
 import type { AccountChoir } from '../../api/endpoints.generated';
+import { Avatar } from '../../ui/Avatar';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
-import { CardLabel } from '../../ui/CardLabel';
-import { LoadingState } from '../../ui/StateView';
+import { CardHeading } from '../../ui/CardHeading';
+import { ListRow } from '../../ui/ListRow';
 import { Text } from '../../ui/Text';
+import { useTheme } from '../../ui/theme';
 import { useRequireSignIn } from '../auth/useRequireSignIn';
 import { usePaywall } from '../paywall/usePaywall';
 import { InviteCard } from './InviteCard';
-import { SingerCount } from './SingerCount';
 import type { Roster } from './useRoster';
 
 function PlanEndedCard({ role }: Pick<AccountChoir, 'role'>): ReactElement {
@@ -21,12 +22,10 @@ function PlanEndedCard({ role }: Pick<AccountChoir, 'role'>): ReactElement {
   const openPaywall = usePaywall();
   return (
     <Card>
-      <Text role="heading" variant="heading" maxFontScale={1.4}>
-        {t('choir.ended.title')}
-      </Text>
-      <Text color="textSecondary" maxFontScale={1.5}>
-        {t(`choir.ended.${role}`)}
-      </Text>
+      <CardHeading
+        title={t('choir.ended.title')}
+        message={t(`choir.ended.${role}`)}
+      />
       {role === 'director' && (
         <Button
           label={t('choir.ended.renew')}
@@ -48,6 +47,7 @@ export function ChoirSummary({
   roster: { choir, errorCode, reload },
 }: ChoirSummaryProps): ReactElement | null {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   if (!active) {
     return <PlanEndedCard role={role} />;
   }
@@ -61,22 +61,28 @@ export function ChoirSummary({
     );
   }
   if (choir) {
+    const { directorName = choir.name } = choir;
     return (
-      <Card>
-        <View>
-          <CardLabel label={t('choir.directedBy')} />
-          <Text variant="heading" maxFontScale={1.4} numberOfLines={2}>
-            {choir.directorName}
-          </Text>
-        </View>
-        <SingerCount choir={choir} />
+      <Card isPadded={false}>
+        <ListRow
+          accessible
+          leading={<Avatar name={directorName} />}
+          title={t('choir.directedBy', { name: directorName })}
+          subtitle={t('choir.singers.count', {
+            memberCount: choir.members.length,
+            memberLimit: choir.memberLimit,
+          })}
+        />
       </Card>
     );
   }
   if (!errorCode) {
     return (
-      <Card isPadded={false} style={styles[role]}>
-        <LoadingState message={t('choir.loading')} />
+      <Card aria-busy style={[styles.loading, styles[role]]}>
+        <ActivityIndicator aria-hidden color={colors.primary} />
+        <Text color="textSecondary" maxFontScale={1.5}>
+          {t('choir.loading')}
+        </Text>
       </Card>
     );
   }
@@ -92,8 +98,13 @@ export function ChoirSummary({
   ) : null;
 }
 
-/** The heights of the loaded cards, so that the sheets below do not move. */
 const styles = StyleSheet.create({
+  loading: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  // The heights of the loaded cards, so that the sheets below do not move.
   director: { minHeight: 208 },
-  member: { minHeight: 128 },
+  member: { minHeight: 70 },
 });

@@ -26,7 +26,7 @@ import { joinChoir } from './choirActions';
 import { extractInviteCode, formatInviteCode } from './inviteCode';
 import { VoicesPicture } from './VoicesPicture';
 
-type Problem = AppErrorCode | 'malformed' | 'nothingToPaste';
+type JoinErrorCode = AppErrorCode | 'malformed' | 'nothingToPaste';
 
 function JoinForm({ initialText }: { initialText: string }): ReactElement {
   const { t } = useTranslation();
@@ -38,13 +38,13 @@ function JoinForm({ initialText }: { initialText: string }): ReactElement {
   const [, setHasFinishedOnboarding] = usePreference('hasFinishedOnboarding');
   const [text, setText] = useState(initialText);
   const [isJoining, setIsJoining] = useState(false);
-  const [problem, setProblem] = useState<Problem>();
+  const [errorCode, setErrorCode] = useState<JoinErrorCode>();
   const { fontSize } = useTextStyle({ size: 24, maxFontScale: 1.25 }, text);
 
   function enterText(nextText: string): void {
     const code = extractInviteCode(nextText);
     setText(code ? formatInviteCode(code) : nextText);
-    setProblem(undefined);
+    setErrorCode(undefined);
   }
 
   async function pasteCode(): Promise<void> {
@@ -52,7 +52,7 @@ function JoinForm({ initialText }: { initialText: string }): ReactElement {
     if (code) {
       enterText(code);
     } else {
-      setProblem('nothingToPaste');
+      setErrorCode('nothingToPaste');
     }
   }
 
@@ -67,25 +67,25 @@ function JoinForm({ initialText }: { initialText: string }): ReactElement {
       setHasFinishedOnboarding(true);
     } catch (error) {
       haptics.trigger('notificationError');
-      setProblem(getErrorCode(error));
+      setErrorCode(getErrorCode(error));
       setIsJoining(false);
     }
   }
 
   async function submitText(): Promise<void> {
     const code = extractInviteCode(text);
-    setProblem(code ? undefined : 'malformed');
+    setErrorCode(code ? undefined : 'malformed');
     if (code && !isJoining && (await requireSignIn())) {
       await sendCode(code);
     }
   }
 
   function getFieldError(): string | undefined {
-    if (problem === 'malformed' || problem === 'nothingToPaste') {
-      return t(`choir.join.${problem}`);
+    if (errorCode === 'malformed' || errorCode === 'nothingToPaste') {
+      return t(`choir.join.${errorCode}`);
     }
-    return problem && problem !== 'choir_full'
-      ? t(`errors.${problem}`)
+    return errorCode && errorCode !== 'choir_full'
+      ? t(`errors.${errorCode}`)
       : undefined;
   }
 
@@ -94,6 +94,7 @@ function JoinForm({ initialText }: { initialText: string }): ReactElement {
       <TextField
         variant="display"
         label={t('choir.invite.label')}
+        placeholder={t('choir.join.placeholder')}
         error={getFieldError()}
         value={text}
         autoFocus={initialText === ''}
@@ -113,7 +114,7 @@ function JoinForm({ initialText }: { initialText: string }): ReactElement {
         onChangeText={enterText}
         onSubmitEditing={submitText}
       />
-      {problem === 'choir_full' && (
+      {errorCode === 'choir_full' && (
         <Banner
           isError
           title={t('errors.choir_full')}

@@ -25,6 +25,7 @@ export function FailureStep({
   return (
     <Screen header={<Header title={t('importing.title')} onBack={onBack} />}>
       <StateView
+        isError
         icon={FileX}
         title={t('importing.failure.title')}
         message={describeImportError(error, t)}

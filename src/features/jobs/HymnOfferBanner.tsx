@@ -47,6 +47,7 @@ export function HymnOfferBanner({
   return (
     <>
       <Banner
+        isAnnounced
         icon={BookOpen}
         isError={errorMessage !== undefined}
         title={t('jobs.hymnOffer.title', { title: offer.title })}

@@ -30,8 +30,11 @@ export function JobFailure({ job, draft }: JobFailureProps): ReactElement {
   const dispatch = useAppDispatch();
   const dismissal = useRequest();
   const { error = 'analysis_failed' } = job;
-  const reason = t(`jobs.failures.${error}.message`);
-  const isWorthRetrying = draft !== undefined && error === 'analysis_failed';
+  const reason =
+    error === 'no_notes' && job.source === 'mic'
+      ? t('jobs.failures.no_notes.microphoneMessage')
+      : t(`jobs.failures.${error}.message`);
+  const isRetryable = draft !== undefined && error === 'analysis_failed';
 
   function replaceSource(): void {
     if (draft) {
@@ -52,6 +55,7 @@ export function JobFailure({ job, draft }: JobFailureProps): ReactElement {
 
   return (
     <StateView
+      isError
       icon={TriangleAlert}
       title={t(`jobs.failures.${error}.title`)}
       message={job.refunded ? `${reason} ${t('jobs.refunded')}` : reason}
@@ -59,7 +63,7 @@ export function JobFailure({ job, draft }: JobFailureProps): ReactElement {
       {dismissal.errorMessage !== undefined && (
         <Banner isError message={dismissal.errorMessage} />
       )}
-      {isWorthRetrying ? (
+      {isRetryable ? (
         <Button
           label={t('common.retry')}
           isBusy={dismissal.isPending}
@@ -73,7 +77,7 @@ export function JobFailure({ job, draft }: JobFailureProps): ReactElement {
           />
           <Button
             variant="secondary"
-            label={t(draft ? 'jobs.keepDraft' : 'common.done')}
+            label={t(draft ? `jobs.reopenDraft.${job.source}` : 'common.done')}
             isBusy={dismissal.isPending}
             onPress={() => dismissal.run(closeJob)}
           />

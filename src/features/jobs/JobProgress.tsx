@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { selectIsOnline } from '../../sync/statusSlice';
 import { useAppSelector } from '../../sync/storeHooks';
 import { Banner } from '../../ui/Banner';
+import { LargeTitle } from '../../ui/LargeTitle';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { IconTile } from '../../ui/Tile';
@@ -21,7 +22,7 @@ import {
   type Transcription,
 } from './transcriptionProgress';
 
-function getAdviceKey(stage: Stage): 'waiting' | 'uploading' | 'running' {
+function getHintKey(stage: Stage): 'waiting' | 'uploading' | 'running' {
   if (isWaiting(stage)) {
     return 'waiting';
   }
@@ -34,7 +35,7 @@ export function JobProgress({
   transcription: Transcription;
 }): ReactElement {
   const { t } = useTranslation();
-  const { isNarrow, isShort } = useBreakpoints();
+  const { isTall } = useBreakpoints();
   const { stage, fraction, draft, job } = transcription;
   const isOnline = useAppSelector(selectIsOnline);
   const heading = t(`jobs.stages.${stage}`);
@@ -45,22 +46,17 @@ export function JobProgress({
       {isRunning(stage) && !isOnline && (
         <Banner icon={CloudOff} message={t('jobs.offline')} />
       )}
-      <View style={styles.status}>
+      <View style={[styles.status, !isTall && styles.compactStatus]}>
         {isRunning(stage) ? (
-          <MovingWaveform height={isNarrow || isShort ? 56 : 120} />
+          <MovingWaveform height={isTall ? 120 : 56} />
         ) : (
           <View style={styles.tile}>
             <IconTile icon={STAGE_ICONS[stage]} />
           </View>
         )}
-        <Text
-          role="heading"
-          variant="heading"
-          maxFontScale={1.4}
-          align="center"
-        >
+        <LargeTitle size={24} align="center">
           {heading}
-        </Text>
+        </LargeTitle>
         {isRunning(stage) && (
           <ProgressBar
             height={8}
@@ -70,7 +66,7 @@ export function JobProgress({
         )}
         {stage !== 'done' && (
           <Text color="textSecondary" align="center">
-            {t(`jobs.advice.${getAdviceKey(stage)}`)}
+            {t(`jobs.hints.${getHintKey(stage)}`)}
           </Text>
         )}
       </View>
@@ -87,5 +83,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
   },
+  compactStatus: { gap: spacing.sm, paddingHorizontal: spacing.sm },
   tile: { alignItems: 'center' },
 });

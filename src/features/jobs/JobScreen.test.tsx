@@ -65,3 +65,21 @@ test('another job that finishes meanwhile is announced', async () => {
   finishJob(store, 'other');
   expect(screen.getByText('“Sunday chorus” is ready')).toBeOnTheScreen();
 });
+
+test('the screen reader speaks a failure', async () => {
+  await openJob({ state: 'failed', error: 'no_audio_track' });
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith(
+    expect.stringContaining('This video has no sound'),
+  );
+});
+
+test.each([
+  ['mic', /Hold the phone closer/],
+  ['upload', /Choose a part/],
+])(
+  'a silent %s job gives the hint for its source',
+  async (source, expectedHint) => {
+    await openJob({ state: 'failed', error: 'no_notes', source });
+    expect(screen.getByText(expectedHint)).toBeOnTheScreen();
+  },
+);

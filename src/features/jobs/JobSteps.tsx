@@ -9,6 +9,7 @@ import { Icon } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import { useTheme } from '../../ui/theme';
 import { sizes, spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { isWaiting, type Stage } from './transcriptionProgress';
 
 const FILE_STEPS = ['upload', 'queue', 'analysis', 'result'] as const;
@@ -68,9 +69,10 @@ export function JobSteps({
   isLink: boolean;
 }): ReactElement {
   const { t } = useTranslation();
+  const { isTall } = useBreakpoints();
   const steps = isLink ? LINK_STEPS : FILE_STEPS;
   return (
-    <Card style={styles.steps}>
+    <Card style={isTall ? styles.steps : styles.compactSteps}>
       {steps.map((step, index) => {
         const state = getStepState(steps, index, stage);
         const name = t(`jobs.steps.${step}`);
@@ -79,14 +81,15 @@ export function JobSteps({
             key={step}
             accessible
             aria-label={t(`jobs.stepStates.${state}`, { step: name })}
-            style={styles.step}
+            style={isTall ? styles.step : styles.compactStep}
           >
             <StepMarker state={state} isPaused={isWaiting(stage)} />
             <Text
-              variant="bodyStrong"
+              variant={isTall ? 'bodyStrong' : 'small'}
+              maxFontScale={1.4}
               color={state === 'pending' ? 'textSecondary' : 'textPrimary'}
             >
-              {name}
+              {state === 'finished' ? t(`jobs.finishedSteps.${step}`) : name}
             </Text>
           </View>
         );
@@ -98,5 +101,12 @@ export function JobSteps({
 const styles = StyleSheet.create({
   steps: { gap: 18, padding: spacing.lg },
   step: { flexDirection: 'row', alignItems: 'center', gap: spacing.margin },
+  compactSteps: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: spacing.gap,
+  },
+  compactStep: { flex: 1, alignItems: 'center', gap: spacing.xs },
   spinner: { width: sizes.icon, height: sizes.icon },
 });

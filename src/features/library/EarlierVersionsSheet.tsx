@@ -17,11 +17,10 @@ import { ConfirmSheet } from '../../ui/ConfirmSheet';
 import { ListRow } from '../../ui/ListRow';
 import { ErrorState, LoadingState } from '../../ui/StateView';
 import { useShowToast } from '../../ui/Toast';
+import type { DialogProps } from '../../ui/useDialogs';
 
-interface EarlierVersionsSheetProps {
+interface EarlierVersionsSheetProps extends DialogProps {
   sheetId: string;
-  isVisible: boolean;
-  onClose: () => void;
 }
 
 /** Lists the versions of a sheet that lost a merge, and restores one after confirmation. */
@@ -88,6 +87,7 @@ export function EarlierVersionsSheet({
               isCompact
               variant="secondary"
               label={t('library.versions.restore')}
+              accessibilityHint={formatFields(version)}
               onPress={() => {
                 setChosenVersion(version);
                 setIsConfirming(true);

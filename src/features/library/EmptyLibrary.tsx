@@ -9,20 +9,54 @@ import { useTranslation } from 'react-i18next';
 import { selectIsAwaitingFirstSync } from '../../sync/sheets/sheetSelectors';
 import { useAppSelector } from '../../sync/storeHooks';
 import { Button } from '../../ui/Button';
+import type { IconComponent } from '../../ui/Icon';
 import { StateView } from '../../ui/StateView';
+import {
+  isRunning,
+  isWaiting,
+  selectTranscriptions,
+} from '../jobs/transcriptionProgress';
 import { FirstSync } from './FirstSync';
 import type { LibrarySearch } from './libraryItems';
 
-const EMPTY_FILTERS = {
-  choir: { textKey: 'noChoirSheets', icon: UsersRound, tab: 'Choir' },
-  hymns: { textKey: 'noHymns', icon: BookOpen, tab: 'Hymns' },
-} as const;
+interface TabSuggestionProps {
+  textKey: 'noChoirSheets' | 'noHymns' | 'firstSheet';
+  icon?: IconComponent;
+  tab: 'Choir' | 'Hymns';
+}
+
+function TabSuggestion({
+  textKey,
+  icon,
+  tab,
+}: TabSuggestionProps): ReactElement {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <StateView
+      icon={icon}
+      title={t(`library.${textKey}.title`)}
+      message={t(`library.${textKey}.message`)}
+    >
+      <Button
+        variant="secondary"
+        label={t(`library.${textKey}.action`)}
+        onPress={() => navigation.navigate('Tabs', { screen: tab })}
+      />
+    </StateView>
+  );
+}
 
 /** Explains why the list has no sheets, and offers the next step. */
 export function EmptyLibrary({ query, filter }: LibrarySearch): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isAwaitingSync = useAppSelector(selectIsAwaitingFirstSync);
+  const isTranscribing = useAppSelector(state =>
+    selectTranscriptions(state).some(
+      ({ stage }) => isRunning(stage) || isWaiting(stage),
+    ),
+  );
 
   if (query.trim() !== '') {
     return (
@@ -36,21 +70,16 @@ export function EmptyLibrary({ query, filter }: LibrarySearch): ReactElement {
   if (isAwaitingSync) {
     return <FirstSync />;
   }
-  if (filter === 'choir' || filter === 'hymns') {
-    const { textKey, icon, tab } = EMPTY_FILTERS[filter];
+  if (filter === 'choir') {
     return (
-      <StateView
-        icon={icon}
-        title={t(`library.${textKey}.title`)}
-        message={t(`library.${textKey}.message`)}
-      >
-        <Button
-          variant="secondary"
-          label={t(`library.${textKey}.action`)}
-          onPress={() => navigation.navigate('Tabs', { screen: tab })}
-        />
-      </StateView>
+      <TabSuggestion textKey="noChoirSheets" icon={UsersRound} tab="Choir" />
     );
+  }
+  if (filter === 'hymns') {
+    return <TabSuggestion textKey="noHymns" icon={BookOpen} tab="Hymns" />;
+  }
+  if (isTranscribing) {
+    return <TabSuggestion textKey="firstSheet" tab="Hymns" />;
   }
   return (
     <StateView

@@ -2,7 +2,8 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppSelector } from '../../sync/storeHooks';
-import { ErrorState, LoadingState } from '../../ui/StateView';
+import { ErrorState } from '../../ui/StateView';
+import { SkeletonRows } from './SkeletonRows';
 import { useRefresh } from './useRefresh';
 
 /** Replaces an empty list of sheets until the first sync has succeeded. */
@@ -13,7 +14,7 @@ export function FirstSync(): ReactElement {
     status.isOnline ? status.syncErrorCode : 'offline',
   );
   if (isRefreshing || !errorCode) {
-    return <LoadingState message={t('library.loading')} />;
+    return <SkeletonRows label={t('library.loading')} />;
   }
   return (
     <ErrorState

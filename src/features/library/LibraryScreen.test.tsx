@@ -2,9 +2,18 @@ import { act, screen } from '@testing-library/react-native';
 import { buildSheet } from '../../music/testing/buildScore';
 import { clearSession } from '../../sync/session/sessionActions';
 import { createSheet } from '../../sync/sheets/sheetActions';
-import { startSignedInDevice } from '../../sync/testing/mockServer';
+import { syncSheets } from '../../sync/sheets/syncSheets';
+import {
+  buildJob,
+  buildPage,
+  mockServer,
+  startSignedInDevice,
+} from '../../sync/testing/mockServer';
 import { createDraft } from '../../sync/transcriptions/draftActions';
-import { changeDraft } from '../../sync/transcriptions/transcriptionsSlice';
+import {
+  changeDraft,
+  storeJob,
+} from '../../sync/transcriptions/transcriptionsSlice';
 import { EmptyScreen, renderScreens } from '../testing/renderScreens';
 import { LibraryScreen } from './LibraryScreen';
 
@@ -33,4 +42,13 @@ test('a recording that the queue refused says so', async () => {
   device.dispatch(changeDraft({ id, refusal: 'weekly_quota_exhausted' }));
   await renderScreens({ device, screens, routes: [{ name: 'Library' }] });
   expect(screen.getByText(/Couldn’t be sent/)).toBeOnTheScreen();
+});
+
+test('an empty library with a running job says that a sheet is coming', async () => {
+  const device = await startSignedInDevice();
+  mockServer({ 'GET /sheets': () => buildPage() });
+  await device.dispatch(syncSheets());
+  device.dispatch(storeJob(buildJob({ state: 'analysing' })));
+  await renderScreens({ device, screens, routes: [{ name: 'Library' }] });
+  expect(screen.getByText('Your first sheet is on its way')).toBeOnTheScreen();
 });

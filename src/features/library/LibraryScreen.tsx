@@ -1,13 +1,14 @@
 import Search from 'lucide-react-native/icons/search';
-import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../sync/session/useSession';
+import { Button } from '../../ui/Button';
 import { Chip, ChipRow } from '../../ui/Chip';
 import { Header } from '../../ui/Header';
 import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { SearchField } from '../../ui/SearchField';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { DeleteSheetDialog } from './DeleteSheetDialog';
 import { LIBRARY_FILTERS, type LibraryFilter } from './libraryItems';
 import { LibraryList } from './LibraryList';
@@ -15,6 +16,7 @@ import { useLibraryEntries } from './useLibraryEntries';
 
 function UserLibrary(): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useBreakpoints();
   const entries = useLibraryEntries();
   /** Null while the search field is closed. */
   const [query, setQuery] = useState<string | null>(null);
@@ -23,19 +25,31 @@ function UserLibrary(): ReactElement {
   const isSearching = query !== null;
   const hasControls = entries.length > 0 || isSearching || filter !== 'all';
 
-  const searchButton = hasControls && (
+  const searchButton = isSearching ? (
+    <Button
+      isCompact
+      variant="plain"
+      label={t('library.closeSearch')}
+      onPress={() => setQuery(null)}
+    />
+  ) : (
     <IconButton
-      icon={isSearching ? X : Search}
+      icon={Search}
       color="primary"
-      label={t(isSearching ? 'library.closeSearch' : 'library.search')}
-      onPress={() => setQuery(isSearching ? null : '')}
+      label={t('library.search')}
+      onPress={() => setQuery('')}
     />
   );
 
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={t('library.title')} actions={searchButton} />}
+      header={
+        <Header
+          title={t('library.title')}
+          actions={hasControls && searchButton}
+        />
+      }
     >
       {isSearching && (
         <SearchField
@@ -50,7 +64,12 @@ function UserLibrary(): ReactElement {
           {LIBRARY_FILTERS.map(name => (
             <Chip
               key={name}
-              label={t(`library.filters.${name}`)}
+              aria-label={t(`library.filters.${name}`)}
+              label={t(
+                `library.filters.${
+                  name === 'choir' && isNarrow ? 'choirShort' : name
+                }`,
+              )}
               isSelected={name === filter}
               onPress={() => setFilter(name)}
             />

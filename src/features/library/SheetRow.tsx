@@ -98,7 +98,9 @@ export function SheetRow({
   const availability = t(
     isCached ? 'library.row.availableOffline' : 'library.row.notDownloaded',
   );
-  const lineCount = isNarrow ? 2 : 1;
+  // A narrow row leaves the origin to its icon.
+  const visibleDetails =
+    isNarrow && !entry.isRecoveredCopy ? details.slice(-2) : details;
 
   return (
     <Card
@@ -112,12 +114,13 @@ export function SheetRow({
     >
       <KeyTile musicKey={entry.key} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={lineCount}>
+        <Text variant="bodyStrong" numberOfLines={2}>
           {title}
         </Text>
         <SolfaLine
           size={15}
           maxFontScale={1.5}
+          style={styles.solfa}
           solfa={entry.openingSolfa[naming] ?? entry.openingSolfa.standard}
         />
         <View style={styles.details}>
@@ -126,10 +129,10 @@ export function SheetRow({
             variant="caption"
             color={color}
             maxFontScale={1.5}
-            numberOfLines={lineCount}
+            numberOfLines={2}
             style={styles.texts}
           >
-            {details.join(' · ')}
+            {visibleDetails.join(' · ')}
           </Text>
         </View>
       </View>
@@ -150,6 +153,7 @@ const styles = StyleSheet.create({
     padding: spacing.gap,
   },
   texts: { flex: 1 },
+  solfa: { letterSpacing: 0.5 },
   details: {
     flexDirection: 'row',
     alignItems: 'center',

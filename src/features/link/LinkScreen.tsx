@@ -21,19 +21,20 @@ import { IconButton } from '../../ui/IconButton';
 import { Screen } from '../../ui/Screen';
 import { Text } from '../../ui/Text';
 import { TextField } from '../../ui/TextField';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { ForChoirSwitch } from '../new-sheet/ForChoirSwitch';
 import { extractLink } from './links';
 import { OtherSourcesBanner } from './OtherSourcesBanner';
-import { useLinkReader, type LinkProblem } from './useLinkReader';
+import { useLinkReader, type LinkErrorCode } from './useLinkReader';
 
-function ProblemBanner({
-  problem,
+function LinkErrorBanner({
+  errorCode,
 }: {
-  problem?: LinkProblem;
+  errorCode?: LinkErrorCode;
 }): ReactElement | null {
   const { t } = useTranslation();
   const isOnline = useAppSelector(selectIsOnline);
-  switch (problem) {
+  switch (errorCode) {
     case undefined:
     case 'not_a_link':
       return isOnline ? null : (
@@ -46,14 +47,14 @@ function ProblemBanner({
         <OtherSourcesBanner
           title={t('errors.link_unreadable')}
           message={t(
-            problem === 'link_unreadable'
+            errorCode === 'link_unreadable'
               ? 'link.unreadable'
               : 'link.unsupported',
           )}
         />
       );
     default:
-      return <Banner isError message={t(`errors.${problem}`)} />;
+      return <Banner isError message={t(`errors.${errorCode}`)} />;
   }
 }
 
@@ -82,13 +83,14 @@ export function LinkScreen(): ReactElement {
   const navigation = useNavigation();
   const { clipboard } = useServices();
   const choir = useSession().account?.choir;
+  const { isTall } = useBreakpoints();
   const reader = useLinkReader();
   const [text, setText] = useState('');
   const [forChoir, setForChoir] = useState(false);
 
   function enterText(nextText: string): void {
     setText(nextText);
-    reader.clearProblem();
+    reader.clearError();
   }
 
   function submitText(submittedText: string): void {
@@ -132,14 +134,16 @@ export function LinkScreen(): ReactElement {
       }
       footer={footer}
     >
-      <ProblemBanner problem={reader.problem} />
+      <LinkErrorBanner errorCode={reader.errorCode} />
       <Card>
-        <CardHeading title={t('link.heading')} message={t('link.message')} />
+        {(isTall || !reader.errorCode) && (
+          <CardHeading title={t('link.heading')} message={t('link.message')} />
+        )}
         <TextField
           label={t('link.label')}
           placeholder={t('link.placeholder')}
           error={
-            reader.problem === 'not_a_link' ? t('link.notALink') : undefined
+            reader.errorCode === 'not_a_link' ? t('link.notALink') : undefined
           }
           value={text}
           readOnly={reader.isReading}

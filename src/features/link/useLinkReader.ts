@@ -11,14 +11,14 @@ import { createDraft } from '../../sync/transcriptions/draftActions';
 import { useRequireAllowance } from '../new-sheet/useRequireAllowance';
 import { extractLink, isLinkSupported } from './links';
 
-export type LinkProblem = AppErrorCode | 'not_a_link' | 'unsupported_host';
+export type LinkErrorCode = AppErrorCode | 'not_a_link' | 'unsupported_host';
 
 interface LinkReader {
   /** Undefined until the server has listed them. */
   hosts?: LinkHost[];
   isReading: boolean;
-  problem?: LinkProblem;
-  clearProblem(): void;
+  errorCode?: LinkErrorCode;
+  clearError(): void;
   /** Checks the host, then sign-in and the allowance, and only then has the link fetched. */
   readLink(text: string, forChoir: boolean): Promise<void>;
 }
@@ -30,7 +30,7 @@ export function useLinkReader(): LinkReader {
   const hostsQuery = useListLinkHostsQuery();
   const [previewLink] = usePreviewLinkMutation();
   const [isReading, setIsReading] = useState(false);
-  const [problem, setProblem] = useState<LinkProblem>();
+  const [errorCode, setErrorCode] = useState<LinkErrorCode>();
 
   async function openPreview(url: string, forChoir: boolean): Promise<void> {
     const preview = await previewLink({ url, forChoir }).unwrap();
@@ -50,7 +50,7 @@ export function useLinkReader(): LinkReader {
 
   async function readLink(text: string, forChoir: boolean): Promise<void> {
     const link = extractLink(text);
-    setProblem(link ? undefined : 'not_a_link');
+    setErrorCode(link ? undefined : 'not_a_link');
     if (!link || isReading) {
       return;
     }
@@ -59,12 +59,12 @@ export function useLinkReader(): LinkReader {
       const { hosts } =
         hostsQuery.data ?? (await hostsQuery.refetch().unwrap());
       if (!isLinkSupported(link, hosts)) {
-        setProblem('unsupported_host');
+        setErrorCode('unsupported_host');
       } else if (await requireAllowance({ source: 'link', forChoir })) {
         await openPreview(link.url, forChoir);
       }
     } catch (error) {
-      setProblem(getErrorCode(error));
+      setErrorCode(getErrorCode(error));
     }
     setIsReading(false);
   }
@@ -72,8 +72,8 @@ export function useLinkReader(): LinkReader {
   return {
     hosts: hostsQuery.data?.hosts,
     isReading,
-    problem,
-    clearProblem: () => setProblem(undefined),
+    errorCode,
+    clearError: () => setErrorCode(undefined),
     readLink,
   };
 }

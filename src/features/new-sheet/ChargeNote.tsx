@@ -13,7 +13,12 @@ export function ChargeNote({ draft }: { draft: Draft }): ReactElement | null {
     return null;
   }
   return (
-    <Text variant="caption" color="textSecondary" align="center">
+    <Text
+      variant="caption"
+      color="textSecondary"
+      maxFontScale={1.4}
+      align="center"
+    >
       {t(`newSheet.preview.charges.${source}`, {
         count: account?.transcriptionsLeft ?? 0,
       })}

@@ -2,12 +2,11 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { JobSource } from '../../api/endpoints.generated';
 import { ConfirmSheet } from '../../ui/ConfirmSheet';
+import type { DialogProps } from '../../ui/useDialogs';
 
-interface DiscardDraftSheetProps {
-  isVisible: boolean;
+interface DiscardDraftSheetProps extends DialogProps {
   source: JobSource;
   onConfirm: () => void;
-  onClose: () => void;
 }
 
 export function DiscardDraftSheet({

@@ -12,6 +12,7 @@ import { RoundButton } from '../../ui/RoundButton';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
 import { useAnnouncement } from '../../ui/useAnnouncement';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { Waveform } from '../../ui/Waveform';
 import { getBarHeight, resampleLevels } from '../record/levels';
 import type { ExcerptRange } from './excerptRange';
@@ -29,6 +30,7 @@ export function ExcerptPlayer({
   levels,
 }: ExcerptPlayerProps): ReactElement {
   const { t } = useTranslation();
+  const { isTall } = useBreakpoints();
   const { files, mediaPlayback: MediaPlayback } = useServices();
   const { excerptStartSec: startSec, excerptEndSec: endSec } = range;
   const [status, setStatus] = useState<'stopped' | 'playing' | 'failed'>(
@@ -55,7 +57,7 @@ export function ExcerptPlayer({
       {levels && (
         <View style={styles.waveform}>
           <Waveform
-            height={120}
+            height={isTall ? 120 : 56}
             highlightedFraction={isPlaying ? fraction : 1}
             getBarHeights={barCount =>
               resampleLevels(levels, barCount).map(getBarHeight)
@@ -73,7 +75,10 @@ export function ExcerptPlayer({
           onPress={isPlaying ? stopPlaying : startPlaying}
         />
         <View style={styles.progress}>
-          <ProgressBar fraction={fraction} label={t('jobs.progress')} />
+          <ProgressBar
+            fraction={fraction}
+            label={t('newSheet.preview.position')}
+          />
           <View style={styles.times}>
             <Text variant="caption" color="textSecondary" maxFontScale={1.5}>
               {formatDuration(positionSec)}

@@ -35,9 +35,9 @@ const OTHER_SOURCES = [
 function RecordCard(): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { isNarrow, isShort } = useBreakpoints();
+  const { isNarrow, isShort, isTall } = useBreakpoints();
   return (
-    <Card style={styles.recordCard}>
+    <Card style={isTall && styles.recordCard}>
       <View style={styles.texts}>
         <CardHeading
           title={t('newSheet.heading')}
@@ -46,7 +46,10 @@ function RecordCard(): ReactElement {
       </View>
       {!isShort && (
         <>
-          <Waveform height={66} getBarHeights={getIllustrationHeights} />
+          <Waveform
+            height={isTall ? 66 : 36}
+            getBarHeights={getIllustrationHeights}
+          />
           <SolfaLine
             aria-hidden
             solfa={ILLUSTRATION_SOLFA}

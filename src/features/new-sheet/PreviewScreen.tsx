@@ -85,13 +85,16 @@ function DraftPreview({ draft }: { draft: Draft }): ReactElement {
     />
   );
   const footer = (
-    <Button
-      icon={AudioLines}
-      label={t('newSheet.preview.transcribe')}
-      disabled={draft.title.trim() === ''}
-      isBusy={submission.isPending}
-      onPress={() => submission.run(transcribeDraft)}
-    />
+    <>
+      <ChargeNote draft={draft} />
+      <Button
+        icon={AudioLines}
+        label={t('newSheet.preview.transcribe')}
+        disabled={draft.title.trim() === ''}
+        isBusy={submission.isPending}
+        onPress={() => submission.run(transcribeDraft)}
+      />
+    </>
   );
 
   return (
@@ -119,7 +122,6 @@ function DraftPreview({ draft }: { draft: Draft }): ReactElement {
         )}
       </Card>
       <DraftForm options={draft} onChange={changeOptions} />
-      <ChargeNote draft={draft} />
       <DiscardDraftSheet
         isVisible={isDiscarding}
         source={draft.source}

@@ -1,8 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../i18n/formatDuration';
 import { Stepper } from '../../ui/Stepper';
 import { Text } from '../../ui/Text';
+import { spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { moveEnd, moveStart, type ExcerptRange } from './excerptRange';
 import { Timeline } from './Timeline';
 
@@ -26,6 +29,7 @@ export function RangeChooser({
   onChange,
 }: RangeChooserProps): ReactElement {
   const { t } = useTranslation();
+  const { isWide } = useBreakpoints();
   // A drag is stored once, when the finger lifts.
   const [draggedRange, setDraggedRange] = useState<ExcerptRange>();
   const shownRange = draggedRange ?? range;
@@ -45,29 +49,42 @@ export function RangeChooser({
           }}
         />
       )}
-      {EDGES.map(({ name, property, moveEdge }) => {
-        const label = t(`newSheet.preview.range.${name}`);
-        const stepEdge = (direction: number): ExcerptRange =>
-          moveEdge(range, direction * STEP_SEC, durationSec ?? Infinity);
-        return (
-          <Stepper
-            key={name}
-            decrementLabel={t(`newSheet.preview.range.${name}Earlier`)}
-            incrementLabel={t(`newSheet.preview.range.${name}Later`)}
-            valueText={`${label}, ${formatDuration(range[property])}`}
-            canDecrement={stepEdge(-1)[property] < range[property]}
-            canIncrement={stepEdge(1)[property] > range[property]}
-            onStep={direction => onChange(stepEdge(direction))}
-          >
-            <Text variant="caption" color="textSecondary" maxFontScale={1.5}>
-              {label}
-            </Text>
-            <Text variant="heading" maxFontScale={1.5}>
-              {formatDuration(shownRange[property])}
-            </Text>
-          </Stepper>
-        );
-      })}
+      <View style={[styles.edges, isWide && styles.row]}>
+        {EDGES.map(({ name, property, moveEdge }) => {
+          const label = t(`newSheet.preview.range.${name}`);
+          const stepEdge = (direction: number): ExcerptRange =>
+            moveEdge(range, direction * STEP_SEC, durationSec ?? Infinity);
+          return (
+            <View key={name} style={isWide && styles.column}>
+              <Stepper
+                decrementLabel={t(`newSheet.preview.range.${name}Earlier`)}
+                incrementLabel={t(`newSheet.preview.range.${name}Later`)}
+                valueText={`${label}, ${formatDuration(range[property])}`}
+                canDecrement={stepEdge(-1)[property] < range[property]}
+                canIncrement={stepEdge(1)[property] > range[property]}
+                onStep={direction => onChange(stepEdge(direction))}
+              >
+                <Text
+                  variant="caption"
+                  color="textSecondary"
+                  maxFontScale={1.5}
+                >
+                  {label}
+                </Text>
+                <Text variant="heading" maxFontScale={1.5}>
+                  {formatDuration(shownRange[property])}
+                </Text>
+              </Stepper>
+            </View>
+          );
+        })}
+      </View>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  edges: { gap: spacing.gap },
+  row: { flexDirection: 'row', gap: spacing.xl },
+  column: { flex: 1 },
+});

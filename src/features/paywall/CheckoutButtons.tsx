@@ -22,8 +22,9 @@ export function CheckoutButtons({
   onClose,
 }: CheckoutButtonsProps): ReactElement {
   const { t } = useTranslation();
-  const { isWaiting, step } = checkout;
-  if (isWaiting) {
+  const { unsettledOutcome, step } = checkout;
+  const closeButton = { label: t('paywall.comeBackLater'), onPress: onClose };
+  if (unsettledOutcome) {
     return (
       <ButtonPair
         main={{
@@ -31,21 +32,25 @@ export function CheckoutButtons({
           isBusy: step === 'check',
           onPress: checkout.checkPayment,
         }}
-        alternative={{ label: t('paywall.comeBackLater'), onPress: onClose }}
+        alternative={closeButton}
+      />
+    );
+  }
+  if (availability === 'unavailable') {
+    return (
+      <ButtonPair
+        main={{ label: t('common.retry'), onPress: onReload }}
+        alternative={closeButton}
       />
     );
   }
   return (
     <ButtonPair
-      main={
-        availability === 'unavailable'
-          ? { label: t('common.retry'), onPress: onReload }
-          : {
-              label: t(`paywall.offers.${offer}.action`),
-              isBusy: availability === 'loading' || step === 'buy',
-              onPress: () => checkout.buyOffer(offer),
-            }
-      }
+      main={{
+        label: t(`paywall.offers.${offer}.action`),
+        isBusy: availability === 'loading' || step === 'buy',
+        onPress: () => checkout.buyOffer(offer),
+      }}
       alternative={{
         label: t('paywall.restore'),
         isBusy: step === 'restore',

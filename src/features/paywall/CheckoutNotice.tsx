@@ -25,6 +25,7 @@ export function CheckoutNotice({
   }
   return (
     <Banner
+      isAnnounced
       isError={outcome === 'refused' || outcome === 'timedOut'}
       icon={ICONS[outcome]}
       title={t(`paywall.outcomes.${outcome}.title`)}

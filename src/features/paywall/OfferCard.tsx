@@ -26,9 +26,9 @@ export function OfferCard({
 }: OfferCardProps): ReactElement {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { isNarrow, isWide } = useBreakpoints();
+  const { isNarrow, isShort, isWide } = useBreakpoints();
   // On a small screen, the list would push the other offers out of view.
-  const showsBenefits = offer !== 'song' && !isNarrow && (isSelected || isWide);
+  const showsBenefits = !isNarrow && !isShort && (isSelected || isWide);
   return (
     <Card
       role="radio"

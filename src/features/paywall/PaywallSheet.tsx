@@ -8,6 +8,7 @@ import type { Product } from '../../services/billing';
 import { useSession } from '../../sync/session/useSession';
 import { Banner } from '../../ui/Banner';
 import { BottomSheet } from '../../ui/BottomSheet';
+import { useChangeAnnouncement } from '../../ui/useAnnouncement';
 import type { DialogProps } from '../../ui/useDialogs';
 import { CheckoutButtons, type Availability } from './CheckoutButtons';
 import { CheckoutNotice } from './CheckoutNotice';
@@ -74,21 +75,33 @@ function OffersSheet({
   const availability = getAvailability(products, selectedOffer);
   const storeOutcome =
     availability === 'unavailable' ? availability : undefined;
+  const { unsettledOutcome, errorMessage } = checkout;
+  // Once the user has paid, the state of the payment replaces the offer.
+  const textKey = unsettledOutcome
+    ? (`paywall.outcomes.${unsettledOutcome}` as const)
+    : (`paywall.reasons.${reason}` as const);
+  const outcome = unsettledOutcome
+    ? undefined
+    : checkout.outcome ?? storeOutcome;
+  const title = t(`${textKey}.title`);
+  useChangeAnnouncement(title);
   return (
     <BottomSheet
       isVisible={isVisible}
-      title={t(`paywall.reasons.${reason}.title`)}
-      message={t(`paywall.reasons.${reason}.message`)}
+      title={title}
+      message={t(`${textKey}.message`)}
       onClose={onClose}
       footer={
         <>
-          <ScrollView style={{ maxHeight }}>
-            {checkout.errorMessage ? (
-              <Banner isError message={checkout.errorMessage} />
-            ) : (
-              <CheckoutNotice outcome={checkout.outcome ?? storeOutcome} />
-            )}
-          </ScrollView>
+          {(errorMessage ?? outcome) !== undefined && (
+            <ScrollView style={{ maxHeight }}>
+              {errorMessage ? (
+                <Banner isError message={errorMessage} />
+              ) : (
+                <CheckoutNotice outcome={outcome} />
+              )}
+            </ScrollView>
+          )}
           <CheckoutButtons
             checkout={checkout}
             offer={selectedOffer}
@@ -99,7 +112,7 @@ function OffersSheet({
         </>
       }
     >
-      {!checkout.isWaiting && (
+      {!unsettledOutcome && (
         <>
           <ChoirHint reason={reason} account={account} />
           <OfferList

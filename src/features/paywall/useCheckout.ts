@@ -20,8 +20,8 @@ export interface Checkout {
   step?: CheckoutStep;
   /** How the latest step ended. */
   outcome?: CheckoutOutcome;
-  /** A payment is pending or undelivered, so buying again could charge the user twice. */
-  isWaiting: boolean;
+  /** Set while buying again could charge the user twice. */
+  unsettledOutcome?: 'pending' | 'undelivered';
   errorMessage?: string;
   buyOffer(offer: Offer): void;
   /** Looks for a payment that has completed or become deliverable. */
@@ -63,10 +63,11 @@ export function useCheckout(accountId: string, offers: Offer[]): Checkout {
   }
 
   const isUndelivered = hasPaid && step !== 'buy';
+  const pendingOutcome = outcome === 'pending' ? outcome : undefined;
   return {
     step,
-    outcome: isUndelivered ? 'undelivered' : outcome,
-    isWaiting: isUndelivered || outcome === 'pending',
+    outcome,
+    unsettledOutcome: isUndelivered ? 'undelivered' : pendingOutcome,
     errorMessage: request.errorMessage,
     buyOffer: offer => runStep('buy', () => buyOffer(offer)),
     checkPayment: () =>

@@ -5,22 +5,22 @@ import { Card } from '../../ui/Card';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
-import { getLevelVerdict } from './levels';
+import { getLevelRating } from './levels';
 import { LEVELS_PER_SEC } from './take';
 
-/** The verdict looks back two seconds. */
-const VERDICT_LEVEL_COUNT = 2 * LEVELS_PER_SEC;
-const VERDICT_COLORS = {
+/** The rating looks back two seconds. */
+const RATING_LEVEL_COUNT = 2 * LEVELS_PER_SEC;
+const RATING_COLORS = {
   quiet: 'primary',
   good: 'success',
   loud: 'danger',
 } as const;
 
-/** Shows no verdict while `levels` is empty. */
+/** Shows no rating while `levels` is empty. */
 export function LevelMeter({ levels }: { levels: number[] }): ReactElement {
   const { t } = useTranslation();
-  const verdict = getLevelVerdict(levels.slice(-VERDICT_LEVEL_COUNT));
-  const color = VERDICT_COLORS[verdict];
+  const rating = getLevelRating(levels.slice(-RATING_LEVEL_COUNT));
+  const color = RATING_COLORS[rating];
   return (
     <Card style={styles.meter}>
       <View style={styles.labels}>
@@ -29,7 +29,7 @@ export function LevelMeter({ levels }: { levels: number[] }): ReactElement {
         </Text>
         {levels.length > 0 && (
           <Text variant="label" color={color}>
-            {t(`record.verdicts.${verdict}`)}
+            {t(`record.ratings.${rating}`)}
           </Text>
         )}
       </View>

@@ -30,6 +30,7 @@ function PermissionRefused({ onRetry }: { onRetry: () => void }): ReactElement {
   const { microphone } = useServices();
   return (
     <StateView
+      isError
       icon={MicOff}
       title={t('record.permission.title')}
       message={t('record.permission.message')}
@@ -50,7 +51,7 @@ export function RecordScreen(): ReactElement {
   const { isShort } = useBreakpoints();
   const [state, recorder] = useTakeRecorder();
   const [separateParts, setSeparateParts] = useState(false);
-  const { status, problem, draftId } = state;
+  const { status, errorCode, draftId } = state;
   useKeptDraftToast(draftId);
 
   useEffect(() => {
@@ -74,7 +75,7 @@ export function RecordScreen(): ReactElement {
       onBack={navigation.goBack}
     />
   );
-  if (problem === 'permission') {
+  if (errorCode === 'permission') {
     return (
       <Screen header={header}>
         <PermissionRefused onRetry={() => recorder.startRecording()} />
@@ -88,11 +89,12 @@ export function RecordScreen(): ReactElement {
         <RecordDock recorder={recorder} hasStarted={status !== 'ready'} />
       }
     >
-      {(problem || status === 'paused') && (
+      {(errorCode || status === 'paused') && (
         <Banner
-          isError={problem !== null}
+          isAnnounced
+          isError={errorCode !== null}
           message={t(
-            problem ? `record.problems.${problem}` : 'record.interrupted',
+            errorCode ? `record.errors.${errorCode}` : 'record.interrupted',
           )}
         >
           {status === 'paused' && (

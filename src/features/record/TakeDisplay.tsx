@@ -1,16 +1,16 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { formatDuration } from '../../i18n/formatDuration';
 import { MAX_EXCERPT_SEC } from '../../sync/transcriptions/draft';
+import { CardLabel } from '../../ui/CardLabel';
 import { ColorDot } from '../../ui/ColorDot';
 import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { Waveform } from '../../ui/Waveform';
 import { getBarHeight } from './levels';
 import type { RecorderState } from './takeRecorder';
-
-const TALL_WINDOW_HEIGHT = 720;
 
 /** The timer and the latest seconds of sound. */
 export function TakeDisplay({
@@ -19,23 +19,18 @@ export function TakeDisplay({
   levels,
 }: RecorderState): ReactElement {
   const { t } = useTranslation();
-  const { height, fontScale } = useWindowDimensions();
-  const isTall = height / fontScale >= TALL_WINDOW_HEIGHT;
+  const { isTall } = useBreakpoints();
   const isRecording = status === 'recording';
+  const waveformHeight = isTall ? 160 : 64;
   return (
     <View style={styles.display}>
       <View style={styles.timer}>
         <View style={styles.status}>
           {isRecording && <ColorDot color="danger" />}
-          <Text
-            variant="title"
-            size={12}
-            maxFontScale={1.5}
+          <CardLabel
             color={isRecording ? 'danger' : 'textSecondary'}
-            style={styles.statusText}
-          >
-            {t(`record.statuses.${status}`)}
-          </Text>
+            label={t(`record.statuses.${status}`)}
+          />
         </View>
         <Text
           role="timer"
@@ -50,10 +45,26 @@ export function TakeDisplay({
           {t('record.limit', { time: formatDuration(MAX_EXCERPT_SEC) })}
         </Text>
       </View>
-      <Waveform
-        height={isTall ? 160 : 64}
-        getBarHeights={barCount => levels.slice(-barCount).map(getBarHeight)}
-      />
+      {status === 'ready' ? (
+        <View style={[styles.instructions, { minHeight: waveformHeight }]}>
+          <Text variant="bodyStrong" maxFontScale={1.4} align="center">
+            {t('record.instruction')}
+          </Text>
+          <Text
+            variant="caption"
+            color="textSecondary"
+            maxFontScale={1.4}
+            align="center"
+          >
+            {t('record.tip')}
+          </Text>
+        </View>
+      ) : (
+        <Waveform
+          height={waveformHeight}
+          getBarHeights={barCount => levels.slice(-barCount).map(getBarHeight)}
+        />
+      )}
     </View>
   );
 }
@@ -61,12 +72,13 @@ export function TakeDisplay({
 const styles = StyleSheet.create({
   display: {
     flexGrow: 1,
+    flexShrink: 1,
     justifyContent: 'space-evenly',
     gap: spacing.sm,
     paddingHorizontal: spacing.sm,
   },
   timer: { alignItems: 'center' },
   status: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  statusText: { letterSpacing: 1, textTransform: 'uppercase' },
+  instructions: { justifyContent: 'center', gap: 2 },
   time: { fontVariant: ['tabular-nums'] },
 });

@@ -1,4 +1,4 @@
-import { getLevelVerdict, getPeakLevel, resampleLevels } from './levels';
+import { getLevelRating, getPeakLevel, resampleLevels } from './levels';
 
 const getLevel = peak => getPeakLevel(Int16Array.of(0, -peak, 1));
 
@@ -15,11 +15,11 @@ test.each([
   [8000, 'good'],
   [32767, 'loud'],
 ])('a peak of %d is %s', (peak, expected) => {
-  expect(getLevelVerdict([getLevel(peak)])).toBe(expected);
+  expect(getLevelRating([getLevel(peak)])).toBe(expected);
 });
 
 test('a breath after singing is not too quiet', () => {
-  expect(getLevelVerdict([getLevel(8000), getLevel(10)])).toBe('good');
+  expect(getLevelRating([getLevel(8000), getLevel(10)])).toBe('good');
 });
 
 test('averages a long take into fewer bars', () => {

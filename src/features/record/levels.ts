@@ -3,7 +3,7 @@ const METER_RANGE_DB = 60;
 const QUIET_DBFS = -36;
 const LOUD_DBFS = -1;
 
-type LevelVerdict = 'quiet' | 'good' | 'loud';
+type LevelRating = 'quiet' | 'good' | 'loud';
 
 function convertDbfsToLevel(dbfs: number): number {
   return Math.max(0, 1 + dbfs / METER_RANGE_DB);
@@ -18,8 +18,8 @@ export function getPeakLevel(samples: Int16Array): number {
   return convertDbfsToLevel(20 * Math.log10(peak / FULL_SCALE));
 }
 
-/** Judges by the loudest of `recentLevels`, so that a breath is not reported as too quiet. */
-export function getLevelVerdict(recentLevels: number[]): LevelVerdict {
+/** Rates the loudest of `recentLevels`, so that a breath is not reported as too quiet. */
+export function getLevelRating(recentLevels: number[]): LevelRating {
   const peakLevel = Math.max(0, ...recentLevels);
   if (peakLevel < convertDbfsToLevel(QUIET_DBFS)) {
     return 'quiet';

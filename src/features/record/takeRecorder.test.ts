@@ -53,13 +53,13 @@ function readWavDurationSec({ files }) {
 test('reports a refused permission', async () => {
   microphone.requestPermission = async () => false;
   await recorder.startRecording();
-  expect(state).toMatchObject({ status: 'ready', problem: 'permission' });
+  expect(state).toMatchObject({ status: 'ready', errorCode: 'permission' });
 });
 
 test('reports a microphone that does not open', async () => {
   microphone.startCapture = () => Promise.reject(new Error('Input busy'));
   await recorder.startRecording();
-  expect(state.problem).toBe('microphone');
+  expect(state.errorCode).toBe('microphone');
 });
 
 describe('while recording', () => {
@@ -103,7 +103,7 @@ describe('while recording', () => {
   test('refuses a take shorter than a second', async () => {
     await feedSamples(0.5);
     await recorder.finishRecording();
-    expect(state).toMatchObject({ status: 'ready', problem: 'tooShort' });
+    expect(state).toMatchObject({ status: 'ready', errorCode: 'tooShort' });
   });
 
   test('discarding deletes the file', async () => {
@@ -121,6 +121,6 @@ describe('while recording', () => {
   test('full storage pauses the take', async () => {
     device.files.writeRange = () => Promise.reject(new Error('Disk full'));
     await feedSamples(2);
-    expect(state).toMatchObject({ status: 'paused', problem: 'storage' });
+    expect(state).toMatchObject({ status: 'paused', errorCode: 'storage' });
   });
 });

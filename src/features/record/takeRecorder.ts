@@ -4,7 +4,7 @@ import type { Take } from './take';
 
 export interface RecorderState {
   status: 'ready' | 'recording' | 'paused' | 'finished';
-  problem: 'permission' | 'microphone' | 'storage' | 'tooShort' | null;
+  errorCode: 'permission' | 'microphone' | 'storage' | 'tooShort' | null;
   durationSec: number;
   levels: number[];
   /** Set once the take is long enough to have been saved. */
@@ -13,7 +13,7 @@ export interface RecorderState {
 
 export const INITIAL_RECORDER_STATE: RecorderState = {
   status: 'ready',
-  problem: null,
+  errorCode: null,
   durationSec: 0,
   levels: [],
   draftId: null,
@@ -43,7 +43,7 @@ export class TakeRecorder {
     return this.mutex.runExclusive(async () => {
       if (this.state.status === 'ready' || this.state.status === 'paused') {
         await this.startCapture().catch(() =>
-          this.updateState({ problem: 'microphone' }),
+          this.updateState({ errorCode: 'microphone' }),
         );
       }
     });
@@ -66,7 +66,7 @@ export class TakeRecorder {
       if (this.state.draftId) {
         this.updateState({ status: 'finished' });
       } else {
-        await this.resetTake(this.state.problem ?? 'tooShort');
+        await this.resetTake(this.state.errorCode ?? 'tooShort');
       }
     });
   }
@@ -81,14 +81,14 @@ export class TakeRecorder {
   private async startCapture(): Promise<void> {
     const { microphone } = this.options;
     if (!(await microphone.requestPermission())) {
-      this.updateState({ problem: 'permission' });
+      this.updateState({ errorCode: 'permission' });
       return;
     }
     this.capture = await microphone.startCapture({
       onSamples: samples => this.handleSamples(samples),
       onInterrupted: () => this.pauseRecording(),
     });
-    this.updateState({ status: 'recording', problem: null });
+    this.updateState({ status: 'recording', errorCode: null });
   }
 
   private async stopCapture(): Promise<void> {
@@ -119,15 +119,17 @@ export class TakeRecorder {
     try {
       this.updateState({ draftId: await this.take.saveDraft() });
     } catch {
-      this.updateState({ problem: 'storage' });
+      this.updateState({ errorCode: 'storage' });
       void this.pauseRecording();
     }
   }
 
-  private async resetTake(problem: RecorderState['problem']): Promise<void> {
+  private async resetTake(
+    errorCode: RecorderState['errorCode'],
+  ): Promise<void> {
     await this.take.discardDraft();
     this.take = this.options.createTake();
-    this.updateState({ ...INITIAL_RECORDER_STATE, problem });
+    this.updateState({ ...INITIAL_RECORDER_STATE, errorCode });
   }
 
   private updateState(changes: Partial<RecorderState>): void {

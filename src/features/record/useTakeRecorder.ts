@@ -34,12 +34,12 @@ export function useTakeRecorder(): [RecorderState, TakeRecorder] {
 
   // Android's permission dialog also backgrounds the app, so only a running recording reacts.
   const isForeground = useAppSelector(({ status }) => status.isForeground);
-  const isRecordingUnseen = state.status === 'recording' && !isForeground;
+  const isRecordingInBackground = state.status === 'recording' && !isForeground;
   useEffect(() => {
-    if (isRecordingUnseen) {
+    if (isRecordingInBackground) {
       void recorder.pauseRecording();
     }
-  }, [isRecordingUnseen, recorder]);
+  }, [isRecordingInBackground, recorder]);
 
   useKeepAwake(state.status === 'recording');
   return [state, recorder];

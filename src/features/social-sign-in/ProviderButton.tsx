@@ -2,13 +2,24 @@ import appleLogo from '@iconify-icons/logos/apple';
 import googleLogo from '@iconify-icons/logos/google-icon';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator, StyleSheet, Text, View } from 'react-native';
+import {
+  ActivityIndicator,
+  StyleSheet,
+  Text,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { SvgXml } from 'react-native-svg';
+import { clamp } from '../../music/arithmetic';
 import type { IdentityProvider } from '../../services/socialSignIn';
-import { radii, spacing } from '../../ui/tokens';
+import { FIXED_BAR_FONT_SCALE } from '../../ui/Text';
+import { fonts, radii, spacing } from '../../ui/tokens';
 import { Touchable } from '../../ui/Touchable';
 
-const LOGO_SIZE = 20;
+/** Apple requires a title of 43% of the button's height. */
+const TITLE_HEIGHT_RATIO = 0.43;
+/** Gives a button of 44 points. */
+const TITLE_SIZE = 19;
 
 /** The white style of each provider's brand rules. It suits both themes, with equal prominence. */
 const BRANDS = {
@@ -29,24 +40,34 @@ export function ProviderButton({
 }: ProviderButtonProps): ReactElement {
   const { t } = useTranslation();
   const { logo, borderColor, color } = BRANDS[provider];
+  const { fontScale } = useWindowDimensions();
+  const fontSize = TITLE_SIZE * clamp(fontScale, 1, FIXED_BAR_FONT_SCALE);
   return (
     <Touchable
       aria-busy={isBusy}
       onPress={onPress}
-      style={[styles.button, { borderColor }]}
+      style={[
+        styles.button,
+        { borderColor, height: Math.round(fontSize / TITLE_HEIGHT_RATIO) },
+      ]}
     >
       <View aria-hidden>
         {isBusy ? (
           <ActivityIndicator color={color} />
         ) : (
           <SvgXml
-            width={LOGO_SIZE}
-            height={LOGO_SIZE}
+            width={fontSize}
+            height={fontSize}
             xml={`<svg viewBox="0 0 ${logo.width} ${logo.height}">${logo.body}</svg>`}
           />
         )}
       </View>
-      <Text maxFontSizeMultiplier={1.4} style={[styles.label, { color }]}>
+      <Text
+        allowFontScaling={false}
+        adjustsFontSizeToFit
+        numberOfLines={1}
+        style={[styles.label, { color, fontSize }]}
+      >
         {t(`auth.social.${provider}`)}
       </Text>
     </Touchable>
@@ -64,6 +85,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     backgroundColor: '#ffffff',
   },
-  // Apple requires a title of 43% of the button's height, which is 44 points.
-  label: { flexShrink: 1, fontSize: 19, fontWeight: '500' },
+  label: { flexShrink: 1, fontFamily: fonts.semiBold, letterSpacing: -0.4 },
 });

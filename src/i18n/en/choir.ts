@@ -28,6 +28,7 @@ export const choir = {
       message:
         'Join to get the choir’s sheets and learn your part. It’s free for singers.',
     },
+    placeholder: 'XXXX XXXX',
     paste: 'Paste the invite',
     submit: 'Join the choir',
     signIn: 'Sign in and join',
@@ -39,7 +40,7 @@ export const choir = {
   rename: 'Rename the choir',
   menu: 'Choir options',
   loading: 'Fetching your choir…',
-  directedBy: 'Directed by',
+  directedBy: 'Directed by {{name}}',
   namePrompt: {
     message: 'Your choir sees you as “{{name}}”.',
     action: 'Add my name',

@@ -20,12 +20,19 @@ export const jobs = {
     analysis: 'Analysing',
     result: 'Done',
   },
+  finishedSteps: {
+    upload: 'Uploaded',
+    fetch: 'Fetched',
+    queue: 'Queued',
+    analysis: 'Analysed',
+    result: 'Done',
+  },
   stepStates: {
     finished: '{{step}}: finished',
     active: '{{step}}: in progress',
     pending: '{{step}}: to come',
   },
-  advice: {
+  hints: {
     waiting:
       'Your song is saved on this phone. It will be sent as soon as it can be.',
     uploading:
@@ -37,7 +44,9 @@ export const jobs = {
   failures: {
     no_notes: {
       title: 'We couldn’t hear any notes',
-      message: 'Hold the phone closer, and sing or play a clear tune.',
+      message: 'The tune needs to be heard clearly.',
+      microphoneMessage:
+        'Hold the phone closer, and sing or play a clear tune.',
     },
     unreadable_media: {
       title: 'We couldn’t read this file',
@@ -49,7 +58,7 @@ export const jobs = {
     },
     link_unreadable: {
       title: 'This link can’t be read',
-      message: 'Record the song or upload a file instead.',
+      message: 'Try another link, record the song or upload a file.',
     },
     analysis_failed: {
       title: 'We couldn’t finish this one',
@@ -67,7 +76,11 @@ export const jobs = {
     upload: 'Choose another file',
     link: 'Paste another link',
   },
-  keepDraft: 'Go back to this one',
+  reopenDraft: {
+    mic: 'Listen to the recording',
+    upload: 'Check this file',
+    link: 'Try this link again',
+  },
   backToLibrary: 'Go to Library',
   openSheet: 'Open my sheet',
   cancel: 'Cancel transcription',

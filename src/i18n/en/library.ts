@@ -7,6 +7,7 @@ export const library = {
     all: 'All',
     mine: 'Mine',
     choir: 'Shared with choir',
+    choirShort: 'Choir',
     hymns: 'Hymns',
   },
   sections: { thisWeek: 'This week', earlier: 'Earlier' },
@@ -17,6 +18,11 @@ export const library = {
     message: 'Sing a tune or bring in a score, and it will be kept here.',
     record: 'Record',
     import: 'Import',
+  },
+  firstSheet: {
+    title: 'Your first sheet is on its way',
+    message: 'While you wait, find a hymn that you know and read it in solfa.',
+    action: 'Open the hymnbook',
   },
   noMatch: {
     title: 'Nothing found',

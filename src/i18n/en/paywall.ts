@@ -68,6 +68,7 @@ export const paywall = {
     song: {
       name: 'Just one song',
       summary: 'No subscription',
+      benefits: ['No subscription', 'From a recording, file or link'],
       terms: 'Paid once, and kept until you use it.',
       action: 'Buy one song',
     },

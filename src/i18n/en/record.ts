@@ -8,15 +8,17 @@ export const record = {
     paused: 'Paused',
     finished: 'Finished',
   },
+  instruction: 'Tap the microphone to start',
+  tip: 'A quiet room and a steady beat give the best sheet.',
   limit: 'Stops by itself at {{time}}',
   start: 'Start recording',
   stop: 'Stop recording',
   restart: 'Start again',
   resume: 'Carry on',
   level: 'Level',
-  verdicts: { quiet: 'Too quiet', good: 'Just right', loud: 'Too loud' },
+  ratings: { quiet: 'Too quiet', good: 'Just right', loud: 'Too loud' },
   interrupted: 'The recording was interrupted. What you sang is saved.',
-  problems: {
+  errors: {
     microphone:
       'We couldn’t start the microphone. Close any app that is using it and try again.',
     storage: 'We couldn’t save the recording. Free some space on this phone.',
