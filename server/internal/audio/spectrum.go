@@ -10,11 +10,10 @@ import (
 // SpectrumAnalyser computes Hann-windowed power spectra without allocating.
 // It is not safe for concurrent use.
 type SpectrumAnalyser struct {
-	plan     *f32.STFTPlan
-	window   []float32
-	frame    []float32
-	power    []float32
-	spectrum []complex64
+	plan   *f32.STFTPlan
+	window []float32
+	frame  []float32
+	power  []float32
 }
 
 // NewSpectrumAnalyser pads windowLength samples with zeros to fftSize.
@@ -30,11 +29,10 @@ func NewSpectrumAnalyser(windowLength, fftSize int) *SpectrumAnalyser {
 		window[index] = float32(4 * sine * sine / float64(windowLength))
 	}
 	return &SpectrumAnalyser{
-		plan:     plan,
-		window:   window,
-		frame:    make([]float32, fftSize),
-		power:    make([]float32, plan.NumBins()),
-		spectrum: make([]complex64, plan.NumBins()),
+		plan:   plan,
+		window: window,
+		frame:  make([]float32, fftSize),
+		power:  make([]float32, plan.NumBins()),
 	}
 }
 
@@ -49,13 +47,4 @@ func (analyser *SpectrumAnalyser) ComputePower(samples []float32, centre int) []
 	}
 	analyser.plan.STFTPowerInto(analyser.power, analyser.frame, nil, 1, f32.NoPad)
 	return analyser.power
-}
-
-// ComputeAutocorrelation fills correlation, from lag 0, with the inverse transform of power.
-func (analyser *SpectrumAnalyser) ComputeAutocorrelation(correlation, power []float32) {
-	spectrum := analyser.spectrum[:len(power)]
-	for bin, value := range power {
-		spectrum[bin] = complex(value, 0)
-	}
-	analyser.plan.IRFFT(correlation, spectrum)
 }

@@ -13,6 +13,8 @@ const (
 	// The lags cover 63 Hz, under a bass's lowest note, to 3200 Hz, a high whistle.
 	minLag = 5
 	maxLag = 254
+	// A peak at maxLag is interpolated from the lag after it.
+	lagCount = maxLag + 2
 
 	// Rumble below lowCutHz and hiss above highCutHz are faded out of the autocorrelation.
 	lowCutHz  = 120
@@ -45,8 +47,8 @@ type peak struct {
 }
 
 type candidateFinder struct {
-	analyser *audio.SpectrumAnalyser
-	passband []float32
+	correlator *autocorrelator
+	passband   []float32
 	// inverseTaper undoes the decay that the window gives to the autocorrelation.
 	inverseTaper []float32
 	compressed   []float32
@@ -56,11 +58,11 @@ type candidateFinder struct {
 
 func newCandidateFinder(analyser *audio.SpectrumAnalyser) *candidateFinder {
 	finder := &candidateFinder{
-		analyser:     analyser,
+		correlator:   newAutocorrelator(),
 		passband:     slices.Repeat([]float32{1}, binCount),
-		inverseTaper: make([]float32, maxLag+2),
+		inverseTaper: make([]float32, lagCount),
 		compressed:   make([]float32, binCount),
-		correlation:  make([]float32, maxLag+2),
+		correlation:  make([]float32, lagCount),
 	}
 	windowMagnitudes := make([]float32, binCount)
 	f32.Sqrt(windowMagnitudes, analyser.ComputePower(slices.Repeat([]float32{1}, windowLength), windowLength/2))
@@ -80,7 +82,7 @@ func (finder *candidateFinder) correlate(magnitudes []float32) {
 	f32.Sqrt(finder.compressed, magnitudes)
 	f32.Mul(finder.compressed, finder.compressed, magnitudes)
 	f32.Mul(finder.compressed, finder.compressed, finder.passband)
-	finder.analyser.ComputeAutocorrelation(finder.correlation, finder.compressed)
+	finder.correlator.invert(finder.correlation, finder.compressed)
 }
 
 func (finder *candidateFinder) findCandidates(set *candidateSet, magnitudes []float32) {
