@@ -1,9 +1,7 @@
 package audio
 
 import (
-	"bytes"
 	"context"
-	"encoding/binary"
 	"errors"
 	"fmt"
 	"math"
@@ -16,10 +14,7 @@ import (
 // SampleRate is the rate, in hertz, of all decoded and synthesised samples.
 const SampleRate = 16000
 
-const (
-	silencePeakDBFS = -50
-	bytesPerSample  = 2
-)
+const silencePeakDBFS = -50
 
 // The errors of Decode that the media causes. Any other error is the server's.
 var (
@@ -31,20 +26,18 @@ var (
 // Decode returns a window of an audio or video file as mono samples at SampleRate.
 func Decode(ctx context.Context, path string, window Window) ([]float32, error) {
 	// The size limit holds even when the timestamps of the file are false.
-	maxByteCount := int(window.durationSec()*SampleRate) * bytesPerSample
-	var pcm bytes.Buffer
-	pcm.Grow(maxByteCount + bytes.MinRead)
+	maxSampleCount := int(window.durationSec() * SampleRate)
 	arguments := append(buildInputArguments(path, window),
-		"-ar", strconv.Itoa(SampleRate), "-f", "s16le", "-fs", strconv.Itoa(maxByteCount), "-flush_packets", "0", "pipe:1")
-	if err := runFFmpeg(ctx, arguments, nil, &pcm); err != nil {
+		"-ar", strconv.Itoa(SampleRate), "-f", "s16le", "-fs", strconv.Itoa(maxSampleCount*bytesPerSample), "-flush_packets", "0", "pipe:1")
+	writer := sampleWriter{samples: make([]float32, 0, maxSampleCount)}
+	if err := runFFmpeg(ctx, arguments, nil, &writer); err != nil {
 		return nil, classifyDecodeError(err)
 	}
 
-	samples := convertPCM(pcm.Next(maxByteCount))
-	if 20*math.Log10(float64(f32.MaxAbs(samples))) < silencePeakDBFS {
+	if 20*math.Log10(float64(f32.MaxAbs(writer.samples))) < silencePeakDBFS {
 		return nil, ErrSilent
 	}
-	return samples, nil
+	return writer.samples, nil
 }
 
 func classifyDecodeError(err error) error {
@@ -57,12 +50,4 @@ func classifyDecodeError(err error) error {
 	default:
 		return fmt.Errorf("%w: %w", ErrCorrupt, err)
 	}
-}
-
-func convertPCM(pcm []byte) []float32 {
-	samples := make([]float32, len(pcm)/bytesPerSample)
-	for index := range samples {
-		samples[index] = float32(int16(binary.LittleEndian.Uint16(pcm[index*bytesPerSample:]))) / -math.MinInt16
-	}
-	return samples
 }
