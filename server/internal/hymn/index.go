@@ -3,11 +3,12 @@ package hymn
 
 import (
 	_ "embed"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"io/fs"
 	"os"
+
+	"github.com/goccy/go-json"
 )
 
 // DefaultPath is where `npm run hymns:build` writes the fingerprints, relative to the server directory.
