@@ -1,17 +1,18 @@
-// Command priors counts the degrees and rhythms of the training hymns, and writes the counts
-// that the key and rhythm decoders embed. It draws nothing at random.
+// Command priors fits the melody models and counts the rhythms of the training hymns, and writes
+// the files that the key and rhythm decoders embed. Every run gives the same result.
 //
 //	go run ./training/priors
 package main
 
 import (
+	"encoding/binary"
 	"encoding/json"
 	"log"
 	"math"
 	"os"
 
 	"dohray/server/internal/score"
-	"dohray/server/internal/transcribe/key"
+	"dohray/server/internal/transcribe/key/melody"
 	"dohray/server/internal/transcribe/prior"
 	"dohray/server/internal/transcribe/rhythm"
 	"dohray/server/training/corpus"
@@ -22,19 +23,35 @@ func main() {
 	if err != nil {
 		log.Fatal(err)
 	}
-	if err := writeCounts("internal/transcribe/key/counts.generated.json", tunes, key.CountTune); err != nil {
+	if err := writeMelodyModels("internal/transcribe/key/melody/models.f32", tunes); err != nil {
 		log.Fatal(err)
 	}
-	if err := writeCounts("internal/transcribe/rhythm/counts.generated.json", tunes, rhythm.CountTune); err != nil {
+	if err := writeRhythmCounts("internal/transcribe/rhythm/counts.generated.json", tunes); err != nil {
 		log.Fatal(err)
 	}
 }
 
-func writeCounts(path string, tunes []corpus.Tune, countTune func(score.Score) prior.Counts) error {
+func writeMelodyModels(path string, tunes []corpus.Tune) error {
+	scores := make([]score.Score, len(tunes))
+	for index, tune := range tunes {
+		scores[index] = tune.Score
+	}
+	models, err := melody.Train(scores)
+	if err != nil {
+		return err
+	}
+	data, err := binary.Append(nil, binary.LittleEndian, models)
+	if err != nil {
+		return err
+	}
+	return os.WriteFile(path, data, 0o644)
+}
+
+func writeRhythmCounts(path string, tunes []corpus.Tune) error {
 	totals, tuneCount := prior.Counts{}, 0
 	for _, tune := range tunes {
-		if counts := countTune(tune.Score); counts != nil {
-			addTuneCounts(totals, counts)
+		if counts := rhythm.CountTune(tune.Score); counts != nil {
+			totals.AddTune(counts)
 			tuneCount++
 		}
 	}
@@ -49,13 +66,4 @@ func writeCounts(path string, tunes []corpus.Tune, countTune func(score.Score) p
 	}
 	log.Printf("%s: %d of %d tunes", path, tuneCount, len(tunes))
 	return os.WriteFile(path, data, 0o644)
-}
-
-// addTuneCounts adds square roots, because a tune that repeats a figure is little further evidence for it.
-func addTuneCounts(totals, counts prior.Counts) {
-	for context, outcomes := range counts {
-		for outcome, count := range outcomes {
-			totals.Add(context, outcome, math.Sqrt(count))
-		}
-	}
 }

@@ -2,21 +2,24 @@
 package key
 
 import (
-	"cmp"
 	"math"
-	"slices"
 
 	"dohray/server/internal/score"
+	"dohray/server/internal/transcribe/key/melody"
 	"dohray/server/internal/transcribe/performance"
 )
 
-const (
-	maxCandidateCount = 3
-	// The written key is the one in which this many opening notes were performed.
-	openingNoteCount = 12
-	// Notes are not independent evidence, so costs are divided by this before they become confidences.
-	// The parts of a choir are not independent either.
-	confidenceTemperature = 3.5
+// The written key is the one in which this many opening notes were performed.
+const openingNoteCount = 12
+
+var modeProbabilities = [melody.ModeCount]float64{melody.Major: 0.8, melody.Minor: 0.2}
+
+var (
+	// keyPass compares all dohs. Of two that fit equally, a reader prefers the one with fewer accidentals.
+	keyPass = pass{openingBeamWidth: 80, laterBeamWidth: 24, costMargin: 13, accidentalFactor: 0.5, vowelWeight: 1}
+	// notePass reads the notes again in the best doh, knowing the performer and the later notes.
+	// When an accidental and a mistuned note are about equally likely, it writes what was performed.
+	notePass = pass{openingBeamWidth: 10, laterBeamWidth: 10, costMargin: 7, accidentalFactor: 1.5, vowelWeight: 1.5}
 )
 
 // Reading is the written form of performed pitches.
@@ -36,72 +39,50 @@ type Pitch struct {
 
 // Decode reads one to four parts, each with at least one event, in one key and with one drift curve.
 func Decode(parts []performance.Part) Reading {
-	roles := make([]role, len(parts))
+	observations := listObservations(parts)
+	hypotheses := keyPass.searchReadings(listOpenings(observations[0]), observations, len(parts))
+	path := hypotheses[0].TracePath()[1:]
+	writtenDoh := int(math.Round(getOpeningDoh(path)))
+
 	pitches := make([][]Pitch, len(parts))
-	for index, part := range parts {
-		roles[index], pitches[index] = getRole(index, part.Name), make([]Pitch, len(part.Events))
+	for index, state := range rereadNotes(path, observations, len(parts)) {
+		pitches[state.partIndex] = append(pitches[state.partIndex], Pitch{
+			MIDIPitch:      writtenDoh + state.note.Pitch,
+			ErrorSemitones: observations[index].MIDIPitch - state.tuning.doh - float64(state.note.Pitch),
+		})
 	}
-	observations := listObservations(parts, roles)
-	hypotheses := searchReadings(observations, roles)
-	slices.SortStableFunc(hypotheses, func(left, right *hypothesis) int { return cmp.Compare(left.Cost, right.Cost) })
-
-	path := hypotheses[0].TracePath()
-	writtenDoh := int(math.Round(path[min(openingNoteCount, len(path))-1].tuning.doh))
-	for index, observation := range observations {
-		pitch := int(path[index].pitches[observation.partIndex])
-		pitches[observation.partIndex][observation.eventIndex] = Pitch{
-			MIDIPitch:      writtenDoh + pitch,
-			ErrorSemitones: observation.midiPitch - path[index].tuning.doh - float64(pitch),
-		}
-	}
-	temperature := confidenceTemperature * math.Sqrt(float64(len(parts)))
-	return Reading{Candidates: listCandidates(hypotheses, writtenDoh, temperature), Pitches: pitches}
+	return Reading{Candidates: listCandidates(hypotheses, writtenDoh, len(parts)), Pitches: pitches}
 }
 
-func listObservations(parts []performance.Part, roles []role) []observation {
-	var observations []observation
-	for partIndex, part := range parts {
-		for eventIndex, event := range part.Events {
-			observations = append(observations, observation{
-				partIndex: partIndex, eventIndex: eventIndex, role: roles[partIndex],
-				onsetSec: event.OnsetSec, midiPitch: event.MIDIPitch,
-				errorVariance: computeNoteVariance(event.DurationSec()),
-			})
+// listOpenings lets the first note be any degree of either mode, by either kind of performer.
+func listOpenings(first *observation) []*hypothesis {
+	var openings []*hypothesis
+	for mode := range melody.ModeCount {
+		for _, intonation := range intonations {
+			for degree := range melody.DegreeCount {
+				opening := state{mode: mode, tuning: newTuning(intonation, first.MIDIPitch-float64(degree))}
+				openings = append(openings, &hypothesis{State: opening, Cost: -math.Log(modeProbabilities[mode] * intonation.probability)})
+			}
 		}
 	}
-	slices.SortStableFunc(observations, func(left, right observation) int { return cmp.Compare(left.onsetSec, right.onsetSec) })
-	return observations
+	return openings
 }
 
-// listCandidates turns the cheapest hypothesis of each doh into a key. hypotheses is sorted by
-// ascending cost, and the first is written with writtenDoh.
-func listCandidates(hypotheses []*hypothesis, writtenDoh int, temperature float64) []score.KeyCandidate {
-	var candidates []score.KeyCandidate
-	var isListed [degreeCount]bool
-	best, bestDoh, totalWeight := hypotheses[0], computeMeanDoh(hypotheses[0]), 0.0
-	for _, hypothesis := range hypotheses {
-		doh := getDegree(writtenDoh + int(math.Round(computeMeanDoh(hypothesis)-bestDoh)))
-		if isListed[doh] {
-			continue
-		}
-		isListed[doh] = true
-		candidate := score.KeyCandidate{Tonic: doh, Mode: hypothesis.State.scale.mode, Confidence: math.Exp((best.Cost - hypothesis.Cost) / temperature)}
-		if candidate.Mode == score.Minor {
-			candidate.Tonic = getDegree(doh + lahDegree)
-		}
-		totalWeight += candidate.Confidence
-		candidates = append(candidates, candidate)
-	}
-	for index := range candidates {
-		candidates[index].Confidence /= totalWeight
-	}
-	return candidates[:min(maxCandidateCount, len(candidates))]
+func getOpeningDoh(path []state) float64 {
+	return path[min(openingNoteCount, len(path))-1].tuning.doh
 }
 
-func computeMeanDoh(hypothesis *hypothesis) float64 {
-	sum, count := 0.0, 0.0
-	for ; hypothesis != nil; hypothesis = hypothesis.Parent {
-		sum, count = sum+hypothesis.State.tuning.doh, count+1
+// rereadNotes runs notePass with what path, which has a state for each observation, knew only at its end.
+func rereadNotes(path []state, observations []*observation, partCount int) []state {
+	pitchesByPart := make([][]int, partCount)
+	for _, state := range path {
+		pitchesByPart[state.partIndex] = append(pitchesByPart[state.partIndex], state.note.Pitch)
 	}
-	return sum / count
+	for _, observation := range observations {
+		observation.laterNames.addLaterNotes(observation.vowel, pitchesByPart[observation.partIndex][observation.eventIndex+1:])
+	}
+	last := path[len(path)-1]
+	opening := state{mode: last.mode, tuning: newTuning(last.tuning.intonation, getOpeningDoh(path))}
+	opening.tuning.errorScale = last.tuning.errorScale
+	return notePass.searchReadings([]*hypothesis{{State: opening}}, observations, partCount)[0].TracePath()[1:]
 }

@@ -1,6 +1,7 @@
 package key_test
 
 import (
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -53,6 +54,25 @@ func TestAccurateAccidentalsSurvive(t *testing.T) {
 	assertPitches(t, chromaticTune, decode(chromaticTune, getNoError).Pitches[0])
 }
 
+func TestMinorTuneKeepsItsLeadingNote(t *testing.T) {
+	const tuneInAMinor = "A3 B3 C4 B3 A3 G#3 A3*2 E4 E4 F4 E4 D4 C4 B3*2 C4 D4 E4 A3 B3 G#3 A3*2"
+
+	reading := decode(tuneInAMinor, func(index int) float64 { return 0.2 * float64(index%3-1) })
+
+	assert.Equal(t, score.Key{Tonic: 9, Mode: score.Minor}, score.Key{Tonic: reading.Candidates[0].Tonic, Mode: reading.Candidates[0].Mode})
+	assertPitches(t, tuneInAMinor, reading.Pitches[0])
+}
+
+func TestAccurateNoteBeforeARareLeapIsKept(t *testing.T) {
+	const tune = "C4 E4 G4 E4 F4 E4 D4 B3*4 G4 F4 E4 D4 C4*4"
+
+	assertPitches(t, tune, decode(tune, func(index int) float64 { return 0.1 * float64(index%3-1) }).Pitches[0])
+}
+
+func TestSingleNoteKeepsItsPitch(t *testing.T) {
+	assertPitches(t, "F4", decode("F4", getNoError).Pitches[0])
+}
+
 func TestCompleteTuneHasAConfidentKey(t *testing.T) {
 	best := decode(tuneInC, getNoError).Candidates[0]
 
@@ -78,4 +98,11 @@ func TestBassDecidesTheKeyOfAnAmbiguousSoprano(t *testing.T) {
 	})
 
 	assert.Equal(t, 5, reading.Candidates[0].Tonic)
+}
+
+func BenchmarkDecode(b *testing.B) {
+	events := singNames(strings.Repeat(tuneInC+" ", 18))
+	for b.Loop() {
+		key.Decode([]performance.Part{{Name: score.Melody, Events: events}})
+	}
 }

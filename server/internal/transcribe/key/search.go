@@ -1,107 +1,113 @@
 package key
 
 import (
+	"cmp"
 	"math"
+	"slices"
 
 	"dohray/server/internal/transcribe/beam"
+	"dohray/server/internal/transcribe/key/melody"
 )
 
 const (
-	// The beam narrows after the opening notes, by which most dohs have been ruled out.
-	openingBeamWidth = 150
-	laterBeamWidth   = 40
-	wideBeamCount    = 60
-	beamCostMargin   = 16
+	// The beam narrows after this many notes of each part, by which most dohs have been ruled out.
+	wideBeamCount = 60
 
 	maxPartCount = 4
 	// Hypotheses merge when their dohs agree within about this many semitones.
 	dohMergeSemitones = 0.3
 )
 
-// observation is a performed note of any part.
-type observation struct {
-	partIndex, eventIndex int
-	role                  role
-	onsetSec, midiPitch   float64
-	errorVariance         float64
+// pass holds the settings of one beam search over all observations.
+type pass struct {
+	openingBeamWidth, laterBeamWidth int
+	costMargin                       float64
+	// accidentalFactor multiplies the probability of each note outside the scale.
+	accidentalFactor float64
+	// vowelWeight is the exponent of the evidence from vowels.
+	vowelWeight float64
 }
 
-// state is the reading of one observation.
+// state is the reading of one observation. An opening state precedes the first observation.
 type state struct {
-	scale  *scale
-	tuning tuning
+	mode      melody.Mode
+	partIndex int8
 	// pitches holds each part's latest written pitch, in semitones above doh.
 	pitches [maxPartCount]int8
-	motions [maxPartCount]motion
+	note    melody.Note
+	tuning  tuning
 }
 
 type hypothesis = beam.Hypothesis[state]
 
-// searchReadings returns the surviving readings of the observations, with the cost of their endings.
-func searchReadings(observations []observation, roles []role) []*hypothesis {
-	search := beam.NewSearch[state](openingBeamWidth, beamCostMargin*math.Sqrt(float64(len(roles))))
-	hypotheses := listOpenings(observations[0])
-	for index, observation := range observations[1:] {
-		if index == wideBeamCount*len(roles) {
-			search.Width = laterBeamWidth
+// searchReadings returns the surviving readings of the observations, sorted by ascending cost.
+func (pass pass) searchReadings(openings []*hypothesis, observations []*observation, partCount int) []*hypothesis {
+	search := beam.NewSearch[state](pass.openingBeamWidth, pass.costMargin*math.Sqrt(float64(partCount)))
+	hypotheses, lastObservations := openings, make([]*observation, partCount)
+	for index, observation := range observations {
+		if index == wideBeamCount*partCount {
+			search.Width = pass.laterBeamWidth
 		}
 		for _, parent := range hypotheses {
-			extend(search, parent, observation, len(roles))
+			pass.extend(search, parent, observation, partCount)
 		}
-		hypotheses = search.FinishStep()
+		hypotheses, lastObservations[observation.partIndex] = search.FinishStep(), observation
 	}
 	for _, hypothesis := range hypotheses {
-		for partIndex, role := range roles {
-			hypothesis.Cost += hypothesis.State.scale.lines[role].lastCosts[getDegree(int(hypothesis.State.pitches[partIndex]))]
+		for _, last := range lastObservations {
+			degree := melody.GetDegree(int(hypothesis.State.pitches[last.partIndex]))
+			hypothesis.Cost -= math.Log(float64(last.model.Last[hypothesis.State.mode][degree]))
 		}
 	}
+	slices.SortStableFunc(hypotheses, func(left, right *hypothesis) int { return cmp.Compare(left.Cost, right.Cost) })
 	return hypotheses
 }
 
-func listOpenings(first observation) []*hypothesis {
-	var openings []*hypothesis
-	for _, scale := range getScales() {
-		for degree, cost := range scale.lines[first.role].firstCosts {
-			opening := state{scale: scale, tuning: newTuning(first.midiPitch-float64(degree), first.errorVariance)}
-			opening.pitches[first.partIndex] = int8(degree)
-			openings = append(openings, &hypothesis{State: opening, Cost: scale.cost + cost})
-		}
+// extend offers the beam the written pitches that are near the observation.
+func (pass pass) extend(search *beam.Search[state], parent *hypothesis, observation *observation, partCount int) {
+	mode, tuning := parent.State.mode, &parent.State.tuning
+	latest := findLatestNote(parent, observation)
+	var intervals melody.Distribution
+	if latest != nil {
+		height := tuning.doh + float64(latest.Pitch) - observation.meanMIDIPitch
+		intervals = observation.model.Predict(melody.Context{Mode: mode, Latest: latest, HeightSemitones: height, NextLength: observation.length})
 	}
-	return openings
-}
+	names := observation.laterNames
+	names.addEarlierNotes(observation.vowel, latest)
 
-// extend offers the beam the three written pitches that are nearest to the observation.
-func extend(search *beam.Search[state], parent *hypothesis, observation observation, partCount int) {
-	var continuations continuations
-	if partCount == 1 {
-		continuations = findContinuations(parent)
-	}
-	nearest := int(math.Round(observation.midiPitch - parent.State.tuning.doh))
-	for pitch := nearest - 1; pitch <= nearest+1; pitch++ {
+	nearest := int(math.Round(observation.MIDIPitch - tuning.doh))
+	for pitch := nearest - tuning.intonation.maxError; pitch <= nearest+tuning.intonation.maxError; pitch++ {
+		interval, probability := 0, float64(observation.model.First[mode][melody.GetDegree(pitch)])
+		if latest != nil {
+			interval = pitch - latest.Pitch
+			probability = intervals.GetProbability(interval)
+		}
+		if melody.IsAccidental(pitch) {
+			probability *= pass.accidentalFactor
+		}
 		next := parent.State
-		interval, melodyCost := next.moveTo(observation, pitch)
+		next.partIndex, next.pitches[observation.partIndex] = int8(observation.partIndex), int8(pitch)
+		next.note = melody.Note{Pitch: pitch, Length: observation.length, Previous: latest}
 		next.tuning.predict(interval, partCount)
-		errorCost := next.tuning.correct(observation.midiPitch-float64(pitch), observation.errorVariance)
-		cost := parent.Cost + continuations.adjustCost(melodyCost, interval) + errorCost
+		probability *= next.tuning.correct(observation.MIDIPitch-float64(pitch), observation.DurationSec())
+		cost := parent.Cost - math.Log(probability) + pass.vowelWeight*names.computeCost(pitch)
 		search.Add(next.computeMergeKey(), hypothesis{State: next, Cost: cost, Parent: parent})
 	}
 }
 
-// moveTo sets the written pitch of the observation's part, and returns the interval and its cost.
-func (state *state) moveTo(observation observation, pitch int) (interval int, cost float64) {
-	line, partIndex := &state.scale.lines[observation.role], observation.partIndex
-	cost = line.firstCosts[getDegree(pitch)]
-	if observation.eventIndex > 0 {
-		previous := int(state.pitches[partIndex])
-		interval = pitch - previous
-		cost = line.intervalCosts[getDegree(previous)][state.motions[partIndex]][getIntervalIndex(interval)]
+// findLatestNote returns the note before observation in its part, or nil.
+func findLatestNote(hypothesis *hypothesis, observation *observation) *melody.Note {
+	if observation.eventIndex == 0 {
+		return nil
 	}
-	state.pitches[partIndex], state.motions[partIndex] = int8(pitch), classifyMotion(interval)
-	return interval, cost
+	for int(hypothesis.State.partIndex) != observation.partIndex {
+		hypothesis = hypothesis.Parent
+	}
+	return &hypothesis.State.note
 }
 
 func (state *state) computeMergeKey() int {
-	key := int(math.Floor(state.tuning.doh/dohMergeSemitones))<<2 | state.scale.index
+	key := int(math.Floor(state.tuning.doh/dohMergeSemitones))<<2 | state.tuning.intonation.index<<1 | int(state.mode)
 	for _, pitch := range state.pitches {
 		key = key<<8 | int(uint8(pitch))
 	}

@@ -1,26 +1,59 @@
 package key
 
-import "dohray/server/internal/transcribe/prior"
+import (
+	"math"
 
-// Standard deviations of a typical amateur's intonation, in semitones.
-const (
-	// noteErrorSemitones affects one note only.
-	noteErrorSemitones = 0.15
-	// shortNoteErrorSemitoneSec, divided by the note's duration, adds to that error.
-	shortNoteErrorSemitoneSec = 0.06
-	// A misjudged interval displaces the next few notes too, and a wide interval more so.
-	intervalErrorSemitones = 0.12
-	intervalErrorRatio     = 0.04
-	// driftSemitones moves doh for good, between two notes of a part.
-	driftSemitones = 0.08
+	"dohray/server/internal/transcribe/prior"
 )
 
-// displacementDecay is the share of a displacement that is left at the next note.
-const displacementDecay = 0.6
+// intonation holds the standard deviations, in semitones, of one kind of performer's errors.
+type intonation struct {
+	// index is the position in intonations.
+	index       int
+	probability float64
+	// A misjudged interval displaces the next few notes too, and a wide interval more so.
+	intervalError, intervalErrorRatio float64
+	// drift moves doh for good, between two notes of a part.
+	drift  float64
+	errors prior.StudentT
+	// maxError limits the distance between the written pitch and the rounded performed one.
+	maxError int
+}
+
+// intonations has a performer who knows the tune and so keeps accidentals, and one who guesses
+// at intervals and whose notes between the degrees are more often mistakes.
+var intonations = []*intonation{
+	{
+		index: 0, probability: 0.8, errors: prior.NewStudentT(15), maxError: 1,
+		intervalError: 0.05, drift: 0.04,
+	},
+	{
+		index: 1, probability: 0.2, errors: prior.NewStudentT(7), maxError: 2,
+		intervalError: 0.22, intervalErrorRatio: 0.04, drift: 0.1,
+	},
+}
+
+const (
+	// noteErrorSemitones affects one note only.
+	noteErrorSemitones = 0.18
+	// shortNoteErrorSemitoneSec, divided by the note's duration, adds to that error.
+	shortNoteErrorSemitoneSec = 0.04
+	// Even an accurate performer has some notes that are wrong or wrongly measured.
+	outlierProbability    = 0.005
+	outlierErrorSemitones = 0.5
+	// displacementDecay is the share of a displacement that is left at the next note.
+	displacementDecay = 0.6
+	// A wider interval is sung no worse, and is often an octave.
+	hardestInterval = 9
+	// Openings are a semitone apart, and a singer is still finding the key on the first note.
+	openingDohErrorSemitones     = 0.3
+	openingDisplacementSemitones = 0.3
+)
 
 // tuning is a Kalman filter over the performer's doh, as a fractional MIDI pitch, and over
 // the present displacement from it.
 type tuning struct {
+	intonation                                    *intonation
 	doh, displacement                             float64
 	dohVariance, covariance, displacementVariance float64
 	errorScale                                    prior.ErrorScale
@@ -30,13 +63,11 @@ func square(value float64) float64 {
 	return value * value
 }
 
-func computeNoteVariance(durationSec float64) float64 {
-	return square(noteErrorSemitones) + square(shortNoteErrorSemitoneSec/durationSec)
-}
-
-// newTuning doubles the first note's error, because a singer is still finding the key.
-func newTuning(doh, noteVariance float64) tuning {
-	return tuning{doh: doh, dohVariance: 4 * noteVariance}
+func newTuning(intonation *intonation, doh float64) tuning {
+	return tuning{
+		intonation: intonation, doh: doh,
+		dohVariance: square(openingDohErrorSemitones), displacementVariance: square(openingDisplacementSemitones),
+	}
 }
 
 // predict advances the filter over a written interval. The parts of a choir hold each other
@@ -46,18 +77,20 @@ func (tuning *tuning) predict(interval, partCount int) {
 	if partCount > 1 {
 		decay = 0
 	}
+	intonation, size := tuning.intonation, min(hardestInterval, math.Abs(float64(interval)))
 	tuning.displacement *= decay
 	tuning.covariance *= decay
 	tuning.displacementVariance *= square(decay)
-	tuning.displacementVariance += square(intervalErrorSemitones) + square(intervalErrorRatio*float64(interval))
-	tuning.dohVariance += square(driftSemitones / float64(partCount))
+	tuning.displacementVariance += square(intonation.intervalError) + square(intonation.intervalErrorRatio*size)
+	tuning.dohVariance += square(intonation.drift / float64(partCount))
 }
 
-// correct updates the filter with the doh that one note implies, and returns the cost of that note's error.
-func (tuning *tuning) correct(impliedDoh, noteVariance float64) float64 {
-	deviation := impliedDoh - tuning.doh - tuning.displacement
+// correct updates the filter with the doh that one note implies, and returns the probability
+// density of that note's error.
+func (tuning *tuning) correct(impliedDoh, durationSec float64) float64 {
+	intonation, deviation := tuning.intonation, impliedDoh-tuning.doh-tuning.displacement
 	dohShare, displacementShare := tuning.dohVariance+tuning.covariance, tuning.displacementVariance+tuning.covariance
-	typicalVariance := dohShare + displacementShare + noteVariance
+	typicalVariance := dohShare + displacementShare + square(noteErrorSemitones) + square(shortNoteErrorSemitoneSec/durationSec)
 	variance := typicalVariance * tuning.errorScale.Value()
 	weight := min(1, prior.ComputeInlierWeight(deviation, variance)) / typicalVariance
 
@@ -67,5 +100,6 @@ func (tuning *tuning) correct(impliedDoh, noteVariance float64) float64 {
 	tuning.covariance -= weight * dohShare * displacementShare
 	tuning.displacementVariance -= weight * square(displacementShare)
 	tuning.errorScale = tuning.errorScale.AddError(deviation, typicalVariance)
-	return prior.ComputeErrorCost(deviation, variance)
+	return (1-outlierProbability)*intonation.errors.ComputeDensity(deviation, variance) +
+		outlierProbability*intonation.errors.ComputeDensity(deviation, square(outlierErrorSemitones))
 }

@@ -17,7 +17,12 @@ type NoteEvent struct {
 	// MelismaProbability is the probability that the note continues the previous note's
 	// syllable. Zero means that the detector does not estimate it.
 	MelismaProbability float64 `json:"-"`
+	// Vowel is zero when the detector does not measure it.
+	Vowel Vowel `json:"-"`
 }
+
+// Vowel holds a note's levels in wide bands from 400 Hz to 3.8 kHz, in decibels above their mean.
+type Vowel [7]float32
 
 // DurationSec returns the sounding length of the note.
 func (event NoteEvent) DurationSec() float64 {

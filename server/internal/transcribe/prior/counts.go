@@ -28,6 +28,16 @@ func (counts Counts) Add(context string, outcome int, weight float64) {
 	counts[context][outcome] += weight
 }
 
+// AddTune adds the square roots of one tune's counts, because a tune that repeats a figure is
+// little further evidence for it.
+func (counts Counts) AddTune(tuneCounts Counts) {
+	for context, outcomes := range tuneCounts {
+		for outcome, count := range outcomes {
+			counts.Add(context, outcome, math.Sqrt(count))
+		}
+	}
+}
+
 // Estimate returns the probability of each outcome in context. The distribution fallback,
 // which need not be normalised, counts as fallbackWeight further occurrences.
 func (counts Counts) Estimate(context string, fallback []float64, fallbackWeight float64) []float64 {
