@@ -5,21 +5,8 @@ import (
 	"slices"
 )
 
-// Silence of this length is certainly a breath.
-const breathSec = 0.3
-
-// Costs are negative natural logarithms of probabilities.
+// The costs of a recording that stops before the text does, or goes on after it.
 const (
-	// No acoustic evidence for or against a melisma is trusted beyond this probability.
-	minCueProbability = 0.03
-	// sharedNoteCost puts a second syllable under one note, because an onset was missed.
-	sharedNoteCost = 5
-	// The costs of a breath elsewhere than between lines, and of no breath between lines.
-	breathInLineCost    = 1.5
-	breathInWordCost    = 3
-	breathInMelismaCost = 4
-	unbrokenLinesCost   = 1.5
-	// The costs of a recording that stops before the text does, or goes on after it.
 	stopAfterStanzaCost = 1
 	stopAfterLineCost   = 3
 	stopInLineCost      = 7
@@ -60,7 +47,8 @@ func fillAlignmentCells(syllables []syllable, cues []cue) [][]alignmentCell {
 				previous = syllables[sungCount-1]
 			}
 			startCost := cue.computeSyllableCost(previous)
-			for syllableCount, cost := range [...]float64{cue.computeMelismaCost(), startCost, startCost + sharedNoteCost} {
+			sharingCost := cue.computeSharingCost(syllables[min(sungCount, len(syllables)-1)])
+			for syllableCount, cost := range [...]float64{cue.computeMelismaCost(), startCost, startCost + sharingCost} {
 				nextCount := sungCount + syllableCount
 				if nextCount > 0 && nextCount <= len(syllables) && cell.cost+cost < cells[noteIndex+1][nextCount].cost {
 					cells[noteIndex+1][nextCount] = alignmentCell{cell.cost + cost, syllableCount}
@@ -107,27 +95,5 @@ func computeStopCost(syllables []syllable, sungCount int) float64 {
 		return stopInLineCost
 	default:
 		return math.Inf(1)
-	}
-}
-
-func (cue cue) getBreathShare() float64 {
-	share := min(1, cue.silenceBeforeSec/breathSec)
-	return share * share
-}
-
-func (cue cue) computeMelismaCost() float64 {
-	return -math.Log(max(minCueProbability, cue.melismaProbability)) + cue.getBreathShare()*breathInMelismaCost
-}
-
-// computeSyllableCost returns the cost of starting the syllable after previous on this note.
-func (cue cue) computeSyllableCost(previous syllable) float64 {
-	cost := -math.Log(max(minCueProbability, 1-cue.melismaProbability))
-	switch {
-	case previous.endsLine:
-		return cost + (1-cue.getBreathShare())*unbrokenLinesCost
-	case previous.endsWord():
-		return cost + cue.getBreathShare()*breathInLineCost
-	default:
-		return cost + cue.getBreathShare()*breathInWordCost
 	}
 }

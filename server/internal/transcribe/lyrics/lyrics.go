@@ -8,12 +8,8 @@ import (
 	"dohray/server/internal/transcribe/performance"
 )
 
-const (
-	// A stored onset is rounded to a millisecond.
-	onsetToleranceSec = 0.001
-	// A longer run of notes without a new syllable is humming or legato playing.
-	maxMelismaNoteCount = 5
-)
+// A longer run of notes without a new syllable is humming or legato playing.
+const maxMelismaNoteCount = 5
 
 // Melody is the first part of a transcribed score, with the evidence for where syllables start.
 type Melody struct {
@@ -22,29 +18,10 @@ type Melody struct {
 	cues   []cue
 }
 
-// cue describes how one sound of the melody began.
-type cue struct {
-	onsetSec           float64
-	silenceBeforeSec   float64
-	melismaProbability float64
-}
-
 // NewMelody pairs a score with the events from which its first part was written.
 func NewMelody(written score.Score, events []performance.NoteEvent) Melody {
-	melody := Melody{score: written, sounds: score.ListSounds(written.Parts[0].Notes)}
-	index := 0
-	for _, sound := range melody.sounds {
-		for events[index].OnsetSec < *sound.RecordingSec-onsetToleranceSec {
-			index++
-		}
-		cue := cue{onsetSec: events[index].OnsetSec, silenceBeforeSec: breathSec}
-		if index > 0 {
-			cue.silenceBeforeSec = events[index].OnsetSec - events[index-1].OffsetSec
-			cue.melismaProbability = events[index].MelismaProbability
-		}
-		melody.cues = append(melody.cues, cue)
-	}
-	return melody
+	sounds := score.ListSounds(written.Parts[0].Notes)
+	return Melody{score: written, sounds: sounds, cues: listCues(sounds, events)}
 }
 
 // MarkSlurs returns the score without words, with a slur over each audible melisma.

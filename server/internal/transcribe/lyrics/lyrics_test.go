@@ -41,7 +41,9 @@ func TestSetText(t *testing.T) {
 		"one syllable per note":        {"C4 D4 E4 C4", "Ho-ly, ho-ly", "Ho-|ly,|ho-|ly/"},
 		"audible melisma":              {"C4 D4~ E4 F4 G4*2", "A-maz-ing grace", "A-|maz-~|_|ing|grace/"},
 		"line starts after the breath": {"C4 D4*3, E4 C4*3", "Sing\nto God", "Sing~|_/|to|God/"},
-		"missed onset":                 {"C4*4, E4 D4 C4*2", "Je-sus\nis the Lord", "Jesus/|is|the|Lord/"},
+		"missed onset":                 {"C4*4, E4 D4 C4*2", "Je-sus\nis the Lord", "Je-|sus/|is|the|Lord/"},
+		"elision under a short note":   {"C4, E4 D4 C4", "Heav-en\nis my home", "Heaven/|is|my|home/"},
+		"missed onset within a line":   {"C4 D4*2 E4 F4 G4*3, E4 D4 C4*2", "Praise the name of Je-sus\nev-er-more", "Praise|the|name|of|Je-|sus/|ev-|er-|more/"},
 		"text for the first line only": {"C4 D4 E4*2, F4 E4 D4 C4", "Praise the Lord", "Praise|the|Lord/|_|_|_|_"},
 		"separate punctuation":         {"C4 D4 E4*2", "Chan-tez ! Oui", "Chan-|tez !|Oui/"},
 		"combining marks":              {"C4 D4 E4*2", "Ọ-lọ́-run", "Ọ-|lọ́-|run/"},
@@ -52,6 +54,22 @@ func TestSetText(t *testing.T) {
 			assert.Equal(t, test.expected, formatUnderlay(createMelody(test.melody).SetText(test.text)))
 		})
 	}
+}
+
+func TestSecondHalfOfASplitNoteIsUncertain(t *testing.T) {
+	sounds := score.ListSounds(createMelody("C4*4, E4 D4 C4*2").SetText("Je-sus\nis the Lord").Parts[0].Notes)
+
+	assert.Less(t, *sounds[1].Confidence, 0.5)
+}
+
+func TestSplitNoteKeepsItsPitchAndTotalLength(t *testing.T) {
+	melody := createMelody("C4*4, E4 D4 C4*2")
+	whole := score.ListSounds(melody.MarkSlurs().Parts[0].Notes)[0]
+
+	sounds := score.ListSounds(melody.SetText("Je-sus\nis the Lord").Parts[0].Notes)
+
+	assert.Equal(t, whole.MIDIPitch, sounds[1].MIDIPitch)
+	assert.Equal(t, whole.DurationTicks, sounds[0].DurationTicks+sounds[1].DurationTicks)
 }
 
 func TestUnsungStanzasAreKept(t *testing.T) {

@@ -2,7 +2,6 @@ package lyrics
 
 import (
 	"regexp"
-	"slices"
 	"strings"
 
 	"dohray/server/internal/score"
@@ -68,17 +67,18 @@ func (melody Melody) SetText(text string) score.Score {
 	if len(syllables) == 0 {
 		return melody.MarkSlurs()
 	}
-	sounds := slices.Clone(melody.sounds)
+	var sounds []score.Sound
 	sungCounts := alignSyllables(syllables, melody.cues)
 	previousCount := 0
 	for index, sungCount := range sungCounts {
-		sounds[index].Syllable = joinSyllables(syllables[previousCount:sungCount])
-		sounds[index].Slur = index+1 < len(sungCounts) && sungCounts[index+1] == sungCount
-		sounds[index].LineEnd = !sounds[index].Slur && syllables[sungCount-1].endsLine
+		sounds = append(sounds, melody.setSyllables(index, syllables[previousCount:sungCount])...)
+		last := &sounds[len(sounds)-1]
+		last.Slur = index+1 < len(sungCounts) && sungCounts[index+1] == sungCount
+		last.LineEnd = !last.Slur && syllables[sungCount-1].endsLine
 		previousCount = sungCount
 	}
 
-	result := melody.replaceSounds(sounds)
+	result := melody.replaceSounds(append(sounds, melody.sounds[len(sungCounts):]...))
 	if previousCount < len(syllables) {
 		result.ExtraVerses = strings.Split(joinSyllables(syllables[previousCount:]), "\n\n")
 	}
