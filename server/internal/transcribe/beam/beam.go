@@ -46,9 +46,14 @@ func NewSearch[State any](width int, costMargin float64) *Search[State] {
 	return &Search[State]{Width: width, costMargin: costMargin, bestCost: math.Inf(1), indexByKey: map[int]int{}}
 }
 
+// GetCostLimit returns the cost that a candidate must stay under to survive the current step.
+func (search *Search[State]) GetCostLimit() float64 {
+	return search.bestCost + search.costMargin
+}
+
 // Accepts reports whether a candidate of this cost can still survive the current step.
 func (search *Search[State]) Accepts(cost float64) bool {
-	return cost < search.bestCost+search.costMargin
+	return cost < search.GetCostLimit()
 }
 
 // Add offers a candidate. Of those with one mergeKey, only the cheapest is kept.

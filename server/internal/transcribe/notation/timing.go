@@ -35,7 +35,7 @@ func decodeTiming(parts []performance.Part) timing {
 	for index, chord := range chords {
 		onsets[index] = chord.Onset
 	}
-	return timing{rhythm.Decode(onsets, len(parts)), chords}
+	return timing{rhythm.Decode(onsets), chords}
 }
 
 func (timing timing) getChord(positionIndex int) *chord {
@@ -70,14 +70,14 @@ func (timing timing) belongsToNextChord(event partEvent, positionIndex int) bool
 	return !next.hasPartOf(event) && next.TimeSec-event.entrySec < event.entrySec-previous.TimeSec
 }
 
-// appendOrMerge joins two events at one position into one, which has the pitch of the longer.
+// appendOrMerge joins two events at one position into one, which has the pitch and vowel of the longer.
 func appendOrMerge(line []timedEvent, event timedEvent) []timedEvent {
 	if len(line) == 0 || line[len(line)-1].positionIndex < event.positionIndex {
 		return append(line, event)
 	}
 	last := &line[len(line)-1]
 	if event.DurationSec() > last.DurationSec() {
-		last.MIDIPitch = event.MIDIPitch
+		last.MIDIPitch, last.Vowel = event.MIDIPitch, event.Vowel
 	}
 	last.OffsetSec = event.OffsetSec
 	return line

@@ -1,23 +1,12 @@
 package prior
 
-import "math"
-
 const (
 	// A performer's errors follow a Student-t distribution with these degrees of freedom.
 	degreesOfFreedom = 5
-	// The cost of a zero error at unit variance under that distribution.
-	zeroErrorCost = 0.9686
 	// The typical performer counts as this many observed errors in an ErrorScale.
 	typicalErrorCount = 4
 	minErrorScale     = 0.1
 )
-
-// ComputeErrorCost returns the cost of a performer's error in pitch or time.
-func ComputeErrorCost(deviation, variance float64) float64 {
-	tail := 1 + deviation*deviation/(variance*degreesOfFreedom)
-	// The exponent 3 is (degreesOfFreedom + 1) / 2.
-	return zeroErrorCost + math.Log(math.Sqrt(variance)*tail*tail*tail)
-}
 
 // ComputeInlierWeight is near 1 for a typical error and falls towards 0 for an outlier.
 func ComputeInlierWeight(deviation, variance float64) float64 {

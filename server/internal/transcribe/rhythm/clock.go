@@ -5,17 +5,20 @@ import "dohray/server/internal/transcribe/prior"
 // Standard deviations of a typical amateur's timing.
 const (
 	// onsetJitterSec displaces one onset and leaves the pulse where it was.
-	onsetJitterSec = 0.025
+	onsetJitterSec = 0.017
 	// lengthErrorRatio stretches one note, and so shifts every later onset.
-	lengthErrorRatio = 0.07
+	lengthErrorRatio = 0.1
 	// tempoChangeRatio is the relative change of tempo over one second.
-	tempoChangeRatio = 0.015
+	tempoChangeRatio = 0.008
 	// openingTempoErrorRatio is the uncertainty of each opening tempo that the search tries.
 	openingTempoErrorRatio = 0.12
 )
 
 // minStepSec keeps the tempo finite whatever the onsets are.
 const minStepSec = 0.01
+
+// timingErrors has heavy tails, so that one misplaced onset does not decide a reading.
+var timingErrors = prior.NewStudentT(5)
 
 // clock is a Kalman filter over the performer's pulse: the time of the latest onset and the tempo.
 type clock struct {
@@ -42,13 +45,20 @@ func (clock clock) predict(steps float64) clock {
 	return clock
 }
 
-func (clock clock) getTypicalVariance(onset *Onset) float64 {
+// delay postpones the predicted onset by delaySec, with a standard deviation of spreadSec.
+func (clock clock) delay(delaySec, spreadSec float64) clock {
+	clock.timeSec += delaySec
+	clock.timeVariance += square(spreadSec) / clock.errorScale.Value()
+	return clock
+}
+
+func (clock *clock) getTypicalVariance(onset *Onset) float64 {
 	return clock.timeVariance + square(onsetJitterSec) + square(onset.SpreadSec)
 }
 
-// computeOnsetCost returns the cost of the distance from the predicted time to onset.
-func (clock clock) computeOnsetCost(onset *Onset) float64 {
-	return prior.ComputeErrorCost(onset.TimeSec-clock.timeSec, clock.getTypicalVariance(onset)*clock.errorScale.Value())
+// computeOnsetDensity returns the probability density of onset's time under the predicted clock.
+func (clock *clock) computeOnsetDensity(onset *Onset) float64 {
+	return timingErrors.ComputeDensity(onset.TimeSec-clock.timeSec, clock.getTypicalVariance(onset)*clock.errorScale.Value())
 }
 
 // correct moves the predicted clock towards an observed onset. An outlier shifts the pulse

@@ -20,32 +20,83 @@ var rewritingByTimeSig = map[string]rewriting{
 	"6/8": {compound, 1}, "6/4": {compound, 0.5}, "12/8": {compound, 1},
 }
 
-// CountTune counts the lengths between the onsets of a tune's melody, for the embedded priors.
+// CountTune counts the lengths, phrase ends and contours of a tune's melody, for the embedded priors.
 // It returns nil for a tune without one regular metre.
 func CountTune(tune score.Score) prior.Counts {
 	rewriting, isKnown := rewritingByTimeSig[tune.TimeSig]
 	if !isKnown || !tune.HasRegularBars() {
 		return nil
 	}
-	metre := rewriting.metre
-	convertToSteps := func(tick int) int {
-		return int(math.Round(float64(tick+tune.GetOpeningOffsetTicks()) * rewriting.lengthScale / ticksPerStep))
-	}
+	return rewriting.countMelody(score.ListSounds(tune.Parts[0].Notes), tune.GetOpeningOffsetTicks())
+}
 
-	counts := prior.Counts{}
-	melody := score.ListSounds(tune.Parts[0].Notes)
-	position, previousLength := convertToSteps(melody[0].StartTick)%metre.barSteps, 0
-	counts.Add(metre.timeSig+" first", position, 1)
-	for index := 1; index < len(melody); index++ {
-		length := convertToSteps(melody[index].StartTick) - convertToSteps(melody[index-1].StartTick)
-		if metre.isWritable(position, length) {
-			counts.Add(formatPositionContext(metre, position), length, 1)
-			counts.Add(formatLengthContext(metre, position, previousLength), length, 1)
-		}
-		position, previousLength = (position+length)%metre.barSteps, length
-	}
-	counts.Add(metre.timeSig+" last", position, 1)
+func (rewriting rewriting) countMelody(melody []score.Sound, offsetTicks int) prior.Counts {
+	counts, path := prior.Counts{}, rewriting.createPath(melody, offsetTicks)
+	countLengths(counts, rewriting.metre, path)
+	countContours(counts, rewriting.metre, path, melody)
 	return counts
+}
+
+// createPath returns the states of the correct reading of melody, which starts offsetTicks into a bar.
+func (rewriting rewriting) createPath(melody []score.Sound, offsetTicks int) []state {
+	path := make([]state, len(melody))
+	var current state
+	for index, sound := range melody {
+		step := int(math.Round(float64(sound.StartTick+offsetTicks) * rewriting.lengthScale / ticksPerStep))
+		current.step, current.length = step, step-current.step
+		if index == 0 || melody[index-1].LineEnd || melody[index-1].Fermata {
+			current.phraseStartStep = step
+		}
+		path[index] = current
+	}
+	return path
+}
+
+func countLengths(counts prior.Counts, metre metre, path []state) {
+	counts.Add(formatOpeningContext(metre), path[0].step%metre.barSteps, 1)
+	for index, next := range path[1:] {
+		current := &path[index]
+		position, role := current.step%metre.barSteps, next.getPreviousRole()
+		if !metre.isWritable(position, next.length) {
+			continue
+		}
+		counts.Add(formatRoleContext(metre, position), int(role), 1)
+		counts.Add(formatPhraseRoleContext(metre, current.getPhrasePosition(metre)), int(role), 1)
+		if role == cadenceNote {
+			counts.Add(formatCadenceContext(metre, position), next.length, 1)
+		} else {
+			counts.Add(formatPositionContext(metre, position), next.length, 1)
+			counts.Add(formatLengthContext(metre, position, current.getContextLength()), next.length, 1)
+		}
+	}
+}
+
+func countContours(counts prior.Counts, metre metre, path []state, melody []score.Sound) {
+	pitches := make([]float64, len(melody))
+	for index, sound := range melody {
+		pitches[index] = float64(sound.MIDIPitch)
+	}
+	for start, contour := range listContours(pitches) {
+		for offset := range contourNoteCount {
+			counts.Add(formatContourContext(offset, metre.getStress(path[start+offset].step)), contour, 1)
+		}
+	}
+}
+
+func formatOpeningContext(metre metre) string {
+	return metre.timeSig + " first"
+}
+
+func formatRoleContext(metre metre, position int) string {
+	return fmt.Sprintf("%s role at %d", metre.timeSig, position)
+}
+
+func formatPhraseRoleContext(metre metre, phrasePosition int) string {
+	return fmt.Sprintf("%s role in phrase at %d", metre.timeSig, phrasePosition)
+}
+
+func formatCadenceContext(metre metre, position int) string {
+	return fmt.Sprintf("%s cadence at %d", metre.timeSig, position)
 }
 
 func formatPositionContext(metre metre, position int) string {
@@ -53,5 +104,9 @@ func formatPositionContext(metre metre, position int) string {
 }
 
 func formatLengthContext(metre metre, position, previousLength int) string {
-	return fmt.Sprintf("%s at %d after %d", metre.timeSig, position, min(previousLength, maxContextLengthSteps))
+	return fmt.Sprintf("%s at %d after %d", metre.timeSig, position, previousLength)
+}
+
+func formatContourContext(offset int, stress stress) string {
+	return fmt.Sprintf("contour with stress %d on note %d", stress, offset)
 }

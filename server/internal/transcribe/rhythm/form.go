@@ -1,83 +1,87 @@
 package rhythm
 
-import "math"
-
-// A tune tends to repeat what it did a few bars earlier, and to breathe every two or four bars.
-
-// repetitions gives the probability that a note is as long as the one barCount bars before it.
-var repetitions = [...]struct {
-	barCount    int
-	probability float64
-}{{1, 0.08}, {2, 0.2}, {4, 0.28}, {8, 0.18}}
-
-// These costs are relative to chance.
+// A tune tends to repeat the rhythm of a few bars earlier. These are the weights of copying the
+// note 1, 2, 4 or 8 bars back, against a weight of 1 for following the style.
 const (
-	// repeatedPitchCost applies to a note whose pitch one of those earlier notes has.
-	repeatedPitchCost  = -0.5
-	samePitchSemitones = 0.7
-
-	evenBarsPhraseCost   = -1.8
-	oneBarPhraseCost     = -0.8
-	oddBarsPhraseCost    = 0.3
-	partialBarPhraseCost = 1.2
-	// offBeatCadenceCost applies to a phrase that ends off the beat or on a short note.
-	offBeatCadenceCost = 2
+	oneBarWeight    = 0.25
+	twoBarsWeight   = 0.5
+	fourBarsWeight  = 0.85
+	eightBarsWeight = 0.55
+	// otherPhraseFactor applies when that note is at another position in its phrase.
+	otherPhraseFactor = 0.35
 )
 
-// precedents describes the notes that started 1, 2, 4 and 8 bars before an onset.
-type precedents struct {
-	// lengths is indexed like repetitions, and is 0 where no note started.
-	lengths [len(repetitions)]int
-	// noveltyProbability is the probability of following none of them.
-	noveltyProbability float64
-	pitchCost          float64
+// A phrase tends to fill whole bars, so that the next one has the same pickup.
+// A cadence that does so is this many times as likely as the counts say.
+const wholeBarsFactor = 4.5
+
+// precedent is an earlier note that the next may copy. Its weight is 0 when no note started there.
+type precedent struct {
+	length int
+	role   role
+	weight float64
 }
 
-func findPrecedents(latest *hypothesis, metre metre) precedents {
-	result := precedents{noveltyProbability: 1}
-	distance, earlier := latest.State.length, latest
-	for index, repetition := range repetitions {
-		for distance < repetition.barCount*metre.barSteps && earlier.Parent != nil {
-			earlier = earlier.Parent
-			distance += earlier.State.length
-		}
-		if distance != repetition.barCount*metre.barSteps {
-			continue
-		}
-		result.lengths[index] = earlier.State.length
-		result.noveltyProbability -= repetition.probability
-		if math.Abs(earlier.Parent.State.midiPitch-latest.State.midiPitch) < samePitchSemitones {
-			result.pitchCost = repeatedPitchCost
-		}
+// expectation is the probability distribution of the moves from one hypothesis. It sums to 1 in
+// every style, which makes the costs of different metres comparable.
+type expectation struct {
+	// styleProbabilities is indexed by role and length.
+	styleProbabilities    [roleCount][]float64
+	styleWeights          [roleCount]float64
+	precedents            [4]precedent
+	totalWeight           float64
+	phraseSteps, barSteps int
+}
+
+func createExpectation(latest *hypothesis, style *style) expectation {
+	current, metre := &latest.State, style.metre
+	lengths := &style.lengths[current.step%metre.barSteps]
+	result := expectation{
+		styleProbabilities: [...][]float64{innerNote: lengths.inner[current.getContextLength()], cadenceNote: lengths.cadence},
+		precedents:         findPrecedents(latest, metre),
+		totalWeight:        1,
+		phraseSteps:        current.getPhraseSteps(),
+		barSteps:           metre.barSteps,
 	}
+	for _, precedent := range result.precedents {
+		result.totalWeight += precedent.weight
+	}
+	cadenceSum := 1.0
+	for length := metre.barSteps - result.phraseSteps%metre.barSteps; length <= maxLengthSteps; length += metre.barSteps {
+		cadenceSum += (wholeBarsFactor - 1) * lengths.cadence[length]
+	}
+	cadenceProbability := style.cadenceProbabilities[current.getPhrasePosition(metre)]
+	result.styleWeights = [...]float64{innerNote: 1 - cadenceProbability, cadenceNote: cadenceProbability / cadenceSum}
 	return result
 }
 
-// computeCost mixes the style's probability of a length with that of repeating a precedent.
-func (precedents *precedents) computeCost(choice lengthChoice) float64 {
-	probability := precedents.noveltyProbability * choice.probability
-	for index, length := range precedents.lengths {
-		if length == choice.steps {
-			probability += repetitions[index].probability
+func findPrecedents(latest *hypothesis, metre metre) (precedents [4]precedent) {
+	// The state that ends a note holds its length and role.
+	end := latest
+	for index, weight := range [...]float64{oneBarWeight, twoBarsWeight, fourBarsWeight, eightBarsWeight} {
+		startStep := latest.State.step - metre.barSteps<<index
+		for end.Parent != nil && end.Parent.State.step > startStep {
+			end = end.Parent
+		}
+		if end.Parent != nil && end.Parent.State.step == startStep {
+			if end.Parent.State.getPhraseSteps() != latest.State.getPhraseSteps() {
+				weight *= otherPhraseFactor
+			}
+			precedents[index] = precedent{end.State.length, end.State.getPreviousRole(), weight}
 		}
 	}
-	return precedents.pitchCost - math.Log(probability)
+	return precedents
 }
 
-// computeCadenceCost returns the cost of a breath after a phrase whose last note has this position and length.
-func computeCadenceCost(position, length, phraseSteps int, metre metre) float64 {
-	cost := 0.0
-	if metre.getLevel(position) > beatLevel || length < quarterSteps {
-		cost = offBeatCadenceCost
+func (expectation *expectation) getProbability(length int, role role) float64 {
+	weight := expectation.styleWeights[role] * expectation.styleProbabilities[role][length]
+	if role == cadenceNote && (expectation.phraseSteps+length)%expectation.barSteps == 0 {
+		weight *= wholeBarsFactor
 	}
-	switch {
-	case phraseSteps%(2*metre.barSteps) == 0:
-		return cost + evenBarsPhraseCost
-	case phraseSteps == metre.barSteps:
-		return cost + oneBarPhraseCost
-	case phraseSteps%metre.barSteps == 0:
-		return cost + oddBarsPhraseCost
-	default:
-		return cost + partialBarPhraseCost
+	for _, precedent := range &expectation.precedents {
+		if precedent.length == length && precedent.role == role {
+			weight += precedent.weight
+		}
 	}
+	return weight / expectation.totalWeight
 }

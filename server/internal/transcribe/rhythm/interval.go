@@ -5,32 +5,41 @@ import (
 	"slices"
 )
 
-// A note is free when the pulse stops on it: at a breath, a fermata or a hesitation,
-// or because a long note is cut short.
 const (
-	freeNoteProbability         = 0.02
-	freeBeforeBreathProbability = 0.15
-	// A free note is lengthened by about this time, or shortened by about this share of its length.
-	typicalLengtheningSec = 0.8
-	typicalShortening     = 0.2
-	shorteningProbability = 0.3
-	// shortFreeNoteCost applies to a free note that is written shorter than a quarter.
-	shortFreeNoteCost = 2
-
 	// Silence of this length is certainly a breath.
-	breathSec = 0.3
-	// A phrase ends at a silence of minCadenceSilenceSec after a note that is longer than usual.
-	minCadenceSilenceSec = 0.15
-	minCadenceRatio      = 1.3
+	breathSec = 0.4
+
+	// The pulse stops after a legato note, or after a breath, with these probabilities.
+	hesitationProbability  = 0.009
+	breathPauseProbability = 0.08
+	// It then stops for about minPauseSec plus pauseShare of the silence.
+	minPauseSec = 0.2
+	pauseShare  = 0.4
+
+	// cadenceShare of all notes end a phrase.
+	cadenceShare = 0.17
+	// A legato note ends a phrase with this weight, against 1 for a note before a breath.
+	legatoCadenceWeight   = 0.015
+	maxCadenceProbability = 0.85
+
+	// spuriousOnsetCost stands in for the costs of length and timing that a skipped onset avoids.
+	spuriousOnsetCost = 1.0
+	// spuriousWeight multiplies the log odds that an onset is real.
+	spuriousWeight = 1.35
 )
 
 // interval is the time from one onset to the next.
 type interval struct {
-	end        Onset
-	endIndex   int
-	endsPhrase bool
-	// freeCost and steadyCost are the costs of the note being free and of its keeping the pulse.
-	freeCost, steadyCost float64
+	end      Onset
+	endIndex int
+	// stressCosts applies when the end is written, and spuriousCost when it is skipped.
+	stressCosts  [stressCount]float64
+	spuriousCost float64
+	// roleLikelihoods holds the relative likelihood of the silence after the note.
+	roleLikelihoods                   [roleCount]float64
+	pauseProbability, typicalPauseSec float64
+	// medianSec is the median of all intervals.
+	medianSec float64
 }
 
 // findMedianIntervalSec counts the last note up to its release.
@@ -46,30 +55,37 @@ func findMedianIntervalSec(onsets []Onset) float64 {
 	return durations[(len(durations)-1)/2]
 }
 
-func listIntervals(onsets []Onset, medianIntervalSec float64) []interval {
+func listIntervals(onsets []Onset, medianSec float64) []interval {
 	intervals := make([]interval, len(onsets)-1)
-	for index := range intervals {
-		durationSec := onsets[index+1].TimeSec - onsets[index].TimeSec
-		silenceSec := max(0, onsets[index+1].TimeSec-onsets[index].ReleaseSec)
-		freeProbability := freeNoteProbability + square(min(1, silenceSec/breathSec))*freeBeforeBreathProbability
+	stressCosts := computeStressCosts(onsets)
+	breaths, meanBreath := make([]float64, len(intervals)), 0.0
+	for index, end := range onsets[1:] {
+		silenceSec := max(0, end.TimeSec-onsets[index].ReleaseSec)
+		breaths[index] = square(min(1, silenceSec/breathSec))
+		meanBreath += breaths[index] / float64(len(breaths))
 		intervals[index] = interval{
-			end:        onsets[index+1],
-			endIndex:   index + 1,
-			endsPhrase: silenceSec > minCadenceSilenceSec && durationSec > minCadenceRatio*medianIntervalSec,
-			freeCost:   -math.Log(freeProbability),
-			steadyCost: -math.Log(1 - freeProbability),
+			end:              end,
+			endIndex:         index + 1,
+			stressCosts:      stressCosts[index+1],
+			spuriousCost:     computeSpuriousCost(end.SpuriousProbability) + stressCosts[index+1][weakStress],
+			pauseProbability: hesitationProbability + breaths[index]*breathPauseProbability,
+			typicalPauseSec:  minPauseSec + pauseShare*silenceSec,
+			medianSec:        medianSec,
 		}
+	}
+	for index, breath := range breaths {
+		intervals[index].roleLikelihoods = computeRoleLikelihoods(breath, meanBreath)
 	}
 	return intervals
 }
 
-// computeFreeCost returns the cost of a free note that outlasts writtenSec by excessSec, which may be negative.
-func computeFreeCost(excessSec, writtenSec float64) float64 {
-	if excessSec > 0 {
-		// A Lomax distribution, whose long tail admits a silence of any length.
-		tail := 1 + excessSec/typicalLengtheningSec/2
-		return math.Log(tail * tail * tail * typicalLengtheningSec / (1 - shorteningProbability))
-	}
-	spreadSec := typicalShortening * writtenSec
-	return -excessSec/spreadSec + math.Log(spreadSec/shorteningProbability)
+func computeSpuriousCost(probability float64) float64 {
+	return spuriousOnsetCost + spuriousWeight*math.Log((1-probability)/probability)
+}
+
+// computeRoleLikelihoods compares breath, from 0 to 1, with the performance's mean. A silence says
+// little when every note is detached, and its absence says little when an organ fills every gap.
+func computeRoleLikelihoods(breath, meanBreath float64) [roleCount]float64 {
+	probability := min(maxCadenceProbability, cadenceShare*(legatoCadenceWeight+breath)/(legatoCadenceWeight+meanBreath))
+	return [...]float64{innerNote: (1 - probability) / (1 - cadenceShare), cadenceNote: probability / cadenceShare}
 }

@@ -59,6 +59,32 @@ func (metre metre) getLevel(position int) level {
 	}
 }
 
+// stress classifies a position by the melodic contours that are typical of it.
+type stress int
+
+const (
+	downbeatStress stress = iota
+	// midBarStress is on the third beat of 4/4 and the second of 6/8.
+	midBarStress
+	// weakStress is on any other quarter note of simple time or eighth note of compound time.
+	weakStress
+	offBeatStress
+	stressCount
+)
+
+func (metre metre) getStress(step int) stress {
+	switch level := metre.getLevel(step); {
+	case level == barLevel:
+		return downbeatStress
+	case level == beatLevel && 2*step%metre.barSteps == 0:
+		return midBarStress
+	case level == beatLevel || level == eighthLevel && metre == compound:
+		return weakStress
+	default:
+		return offBeatStress
+	}
+}
+
 // isWritable excludes the lengths that a musician would not write from this position.
 func (metre metre) isWritable(position, length int) bool {
 	start, end := metre.getLevel(position), metre.getLevel(position+length)
@@ -76,20 +102,18 @@ func (metre metre) isWritable(position, length int) bool {
 	}
 }
 
-var onsetWeightByLevel = [...]float64{barLevel: 2, beatLevel: 1, eighthLevel: 0.5, sixteenthLevel: 0.08, tripletLevel: 0.2}
+var onsetWeightByLevel = [...]float64{barLevel: 2, beatLevel: 1, eighthLevel: 0.5, sixteenthLevel: 0.08, tripletLevel: 0.35}
 
-const (
-	typicalLengthSteps  = 9
-	lengthSpreadOctaves = 1.3
-)
+// lengthSpreadOctaves is the standard deviation of the base-2 logarithm of a generic length.
+const lengthSpreadOctaves = 1.8
 
 // computeGenericWeights weighs each length from a position without reference to any repertoire.
 // syncopationWeight applies for each beat that an off-beat note is held across.
-func (metre metre) computeGenericWeights(position int, syncopationWeight float64) []float64 {
+func (metre metre) computeGenericWeights(position int, typicalSteps, syncopationWeight float64) []float64 {
 	weights := make([]float64, maxLengthSteps+1)
 	for length := range weights {
 		if metre.isWritable(position, length) {
-			distance := math.Log2(float64(length)/typicalLengthSteps) / lengthSpreadOctaves
+			distance := math.Log2(float64(length)/typicalSteps) / lengthSpreadOctaves
 			weights[length] = onsetWeightByLevel[metre.getLevel(position+length)] * math.Exp(-distance*distance/2)
 			if offset := position % metre.beatSteps; offset > 0 {
 				crossedBeatCount := (offset + length - 1) / metre.beatSteps

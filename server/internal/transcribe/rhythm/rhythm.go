@@ -6,8 +6,8 @@ import (
 	"slices"
 )
 
-// A style is abandoned when its best hypothesis falls this far behind another style's.
-const styleCostMargin = 30
+// A hypothesis is abandoned when it falls this far behind the best of any style.
+const styleCostMargin = 14.0
 
 // Onset is a moment at which one or more notes start.
 type Onset struct {
@@ -45,23 +45,22 @@ type Rhythm struct {
 	Positions []Position
 }
 
-// Decode returns the most probable rhythm of at least one onset, merged from partCount parts.
-// Times must strictly increase.
-func Decode(onsets []Onset, partCount int) Rhythm {
+// Decode returns the most probable rhythm of at least one onset. Times must strictly increase.
+func Decode(onsets []Onset) Rhythm {
 	medianIntervalSec := findMedianIntervalSec(onsets)
 	var searches []*search
 	for _, style := range getStyles() {
-		searches = append(searches, startSearch(style, onsets[0], estimateTempo(medianIntervalSec), partCount))
+		searches = append(searches, startSearch(style, onsets[0], estimateTempo(medianIntervalSec)))
 	}
+	maxCost := math.Inf(1)
 	for _, interval := range listIntervals(onsets, medianIntervalSec) {
 		lowestCost := math.Inf(1)
 		for _, search := range searches {
-			search.advance(&interval)
+			search.advance(&interval, maxCost)
 			lowestCost = min(lowestCost, search.hypotheses[0].Cost)
 		}
-		searches = slices.DeleteFunc(searches, func(search *search) bool {
-			return search.hypotheses[0].Cost > lowestCost+styleCostMargin
-		})
+		maxCost = lowestCost + styleCostMargin
+		searches = slices.DeleteFunc(searches, func(search *search) bool { return search.hypotheses[0].Cost > maxCost })
 	}
 
 	var best Rhythm
@@ -76,11 +75,11 @@ func Decode(onsets []Onset, partCount int) Rhythm {
 
 func createRhythm(metre metre, path []state) Rhythm {
 	positions := make([]Position, len(path))
-	step, stepSecSum := path[0].position, 0.0
+	stepSecSum := 0.0
 	for index, state := range path {
-		step += state.length
+		tick := (state.step - state.anticipation) * ticksPerStep
 		stepSecSum += state.clock.stepSec
-		positions[index] = Position{state.onsetIndex, step * ticksPerStep, state.clock.stepSec / ticksPerStep, state.followsFreeNote}
+		positions[index] = Position{state.onsetIndex, tick, state.clock.stepSec / ticksPerStep, state.timing != steadyTiming}
 	}
 	quarterSec := quarterSteps * stepSecSum / float64(len(path))
 	return Rhythm{

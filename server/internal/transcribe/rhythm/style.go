@@ -13,92 +13,155 @@ import (
 //go:embed counts.generated.json
 var countsJSON []byte
 
+var getCounts = sync.OnceValue(func() prior.Counts { return prior.MustParseCounts(countsJSON) })
+
 const (
-	// Previous lengths from this one up share one context.
-	maxContextLengthSteps = 3 * quarterSteps
 	// Each distribution falls back on a less specific one, which counts as this many occurrences.
-	genericWeight  = 30
-	positionWeight = 10
-	edgeWeight     = 10
+	innerFallbackWeight   = 30.0
+	contextFallbackWeight = 4.0
+	phraseFallbackWeight  = 10.0
+
+	// The fallback lengths centre on these.
+	typicalInnerSteps   = 8.0
+	typicalCadenceSteps = 24.0
+	// A note at a position that no hymn uses ends a phrase with this probability.
+	fallbackCadenceProbability = 0.03
+	// This share of the cadences ignore the length of the phrase, since singers also breathe within a line.
+	freePhrasingShare = 0.2
+	// weakEndingCost applies when the last note starts on a weak beat or between beats.
+	weakEndingCost = 1.5
+
+	// A chorus starts a note an eighth ahead of beats 1 and 3, or of beats 2 and 4, with these probabilities.
+	strongAnticipationProbability = 0.22
+	weakAnticipationProbability   = 0.1
+
+	// These shares of the lengths follow computeGenericWeights instead of the counts.
+	hymnGenericShare   = 0.05
+	chorusGenericShare = 0.35
+
+	// Compound time gets less than its share of the hymns, because its finer beat also fits
+	// uneven singing in simple time.
+	quadrupleProbability = 0.6
+	tripleProbability    = 0.2
+	compoundProbability  = 0.01
+	chorusProbability    = 0.1
 )
 
 // idiom says how far a style departs from the hymns.
 type idiom struct {
-	// genericShare of the lengths follow computeGenericWeights instead of the counts.
 	genericShare      float64
 	syncopationWeight float64
+	anticipatesBeats  bool
 }
 
-var (
-	hymnIdiom   = idiom{genericShare: 0.12, syncopationWeight: 0.3}
-	chorusIdiom = idiom{genericShare: 0.6, syncopationWeight: 0.9}
-)
-
-// style is a metre with the costs of its rhythms.
+// style is a metre with the probabilities of its rhythms.
 type style struct {
 	metre metre
-	cost  float64
-	// firstCosts and lastCosts are indexed by the position of the first and the last onset.
-	firstCosts, lastCosts []float64
-	// choices is indexed by position and previous length.
-	choices [][maxContextLengthSteps + 1][]lengthChoice
+	idiom idiom
+	// openingCosts is indexed by the position of the first onset, and includes the cost of the style.
+	openingCosts []float64
+	// lengths is indexed by position.
+	lengths []lengthModel
+	// cadenceProbabilities is indexed by state.getPhrasePosition.
+	cadenceProbabilities []float64
 }
 
-// lengthChoice is one written length that can follow an onset.
-type lengthChoice struct {
-	steps       int
-	probability float64
+// lengthModel describes the notes that start at one position.
+type lengthModel struct {
+	// writable lists the possible lengths in ascending order.
+	writable []int
+	// inner holds probabilities by previous length and length, and cadence by length.
+	inner   [maxContextLengthSteps + 1][]float64
+	cadence []float64
 }
 
-// getStyles gives compound time less than its share of the hymns, because its finer beat
-// also fits uneven singing in simple time.
-var getStyles = sync.OnceValue(func() []*style {
-	counts := prior.MustParseCounts(countsJSON)
+var getStyles = sync.OnceValue(createStyles)
+
+func createStyles() []*style {
+	hymn := idiom{genericShare: hymnGenericShare, syncopationWeight: 0.25}
+	chorus := idiom{genericShare: chorusGenericShare, syncopationWeight: 0.65, anticipatesBeats: true}
 	return []*style{
-		createStyle(quadruple, hymnIdiom, counts, 0.6),
-		createStyle(triple, hymnIdiom, counts, 0.27),
-		createStyle(compound, hymnIdiom, counts, 0.01),
-		createStyle(quadruple, chorusIdiom, counts, 0.12),
+		createStyle(quadruple, hymn, quadrupleProbability),
+		createStyle(triple, hymn, tripleProbability),
+		createStyle(compound, hymn, compoundProbability),
+		createStyle(quadruple, chorus, chorusProbability),
 	}
-})
+}
 
-func createStyle(metre metre, idiom idiom, counts prior.Counts, probability float64) *style {
-	choices := make([][maxContextLengthSteps + 1][]lengthChoice, metre.barSteps)
+func createStyle(metre metre, idiom idiom, probability float64) *style {
+	lengths := make([]lengthModel, metre.barSteps)
 	onsetWeights := make([]float64, metre.barSteps)
-	for position := range choices {
+	for position := range lengths {
 		if level := metre.getLevel(position); level != offGrid {
-			onsetWeights[position] = onsetWeightByLevel[level] * onsetWeightByLevel[level]
-			choices[position] = estimateChoices(metre, idiom, counts, position)
+			onsetWeights[position] = square(onsetWeightByLevel[level])
+			lengths[position] = estimateLengths(metre, idiom, position)
 		}
 	}
-	return &style{
-		metre:      metre,
-		cost:       -math.Log(probability),
-		firstCosts: prior.ConvertToCosts(counts.Estimate(metre.timeSig+" first", onsetWeights, edgeWeight)),
-		lastCosts:  prior.ConvertToCosts(counts.Estimate(metre.timeSig+" last", onsetWeights, edgeWeight)),
-		choices:    choices,
+	openingCosts := prior.ConvertToCosts(getCounts().Estimate(formatOpeningContext(metre), onsetWeights, phraseFallbackWeight))
+	for position := range openingCosts {
+		openingCosts[position] -= math.Log(probability)
 	}
+	return &style{metre, idiom, openingCosts, lengths, estimateCadenceProbabilities(metre)}
 }
 
-func estimateChoices(metre metre, idiom idiom, counts prior.Counts, position int) (choices [maxContextLengthSteps + 1][]lengthChoice) {
-	generic := prior.Normalise(metre.computeGenericWeights(position, idiom.syncopationWeight))
-	atPosition := counts.Estimate(formatPositionContext(metre, position), generic, genericWeight)
-	fallback := listChoices(prior.Blend(atPosition, generic, idiom.genericShare))
-	for previousLength := range choices {
-		choices[previousLength] = fallback
-		if context := formatLengthContext(metre, position, previousLength); counts[context] != nil {
-			choices[previousLength] = listChoices(prior.Blend(counts.Estimate(context, atPosition, positionWeight), generic, idiom.genericShare))
-		}
-	}
-	return choices
-}
-
-func listChoices(probabilities []float64) []lengthChoice {
-	var choices []lengthChoice
-	for steps, probability := range probabilities {
+func estimateLengths(metre metre, idiom idiom, position int) lengthModel {
+	counts := getCounts()
+	generic := prior.Normalise(metre.computeGenericWeights(position, typicalInnerSteps, idiom.syncopationWeight))
+	genericCadence := metre.computeGenericWeights(position, typicalCadenceSteps, idiom.syncopationWeight)
+	model := lengthModel{cadence: counts.Estimate(formatCadenceContext(metre, position), genericCadence, phraseFallbackWeight)}
+	for length, probability := range generic {
 		if probability > 0 {
-			choices = append(choices, lengthChoice{steps, probability})
+			model.writable = append(model.writable, length)
 		}
 	}
-	return choices
+	atPosition := counts.Estimate(formatPositionContext(metre, position), generic, innerFallbackWeight)
+	fallback := prior.Blend(atPosition, generic, idiom.genericShare)
+	for previousLength := range model.inner {
+		model.inner[previousLength] = fallback
+		if context := formatLengthContext(metre, position, previousLength); counts[context] != nil {
+			model.inner[previousLength] = prior.Blend(counts.Estimate(context, atPosition, contextFallbackWeight), generic, idiom.genericShare)
+		}
+	}
+	return model
+}
+
+func estimateCadenceProbabilities(metre metre) []float64 {
+	counts := getCounts()
+	fallback := []float64{innerNote: 1 - fallbackCadenceProbability, cadenceNote: fallbackCadenceProbability}
+	probabilities := make([]float64, 2*phraseContextBarCount*metre.barSteps)
+	for position := range metre.barSteps {
+		if metre.getLevel(position) == offGrid {
+			continue
+		}
+		inBar := counts.Estimate(formatRoleContext(metre, position), fallback, contextFallbackWeight)
+		for phrasePosition := position; phrasePosition < len(probabilities); phrasePosition += metre.barSteps {
+			inPhrase := counts.Estimate(formatPhraseRoleContext(metre, phrasePosition), inBar, contextFallbackWeight)
+			probabilities[phrasePosition] = prior.Blend(inPhrase, inBar, freePhrasingShare)[cadenceNote]
+		}
+	}
+	return probabilities
+}
+
+// getAnticipationProbability applies to the onset that comes length steps after current.
+func (style *style) getAnticipationProbability(current *state, length int) float64 {
+	if !style.idiom.anticipatesBeats || length%eighthSteps != 0 || current.getWrittenLength(length, eighthSteps) == 0 {
+		return 0
+	}
+	switch style.metre.getStress(current.step + length) {
+	case downbeatStress, midBarStress:
+		return strongAnticipationProbability
+	case weakStress:
+		return weakAnticipationProbability
+	default:
+		return 0
+	}
+}
+
+// computeEndingCost returns the cost of last being the last onset, and so a cadence.
+func (style *style) computeEndingCost(last *state) float64 {
+	cost := -math.Log(style.cadenceProbabilities[last.getPhrasePosition(style.metre)])
+	if style.metre.getStress(last.step) >= weakStress {
+		cost += weakEndingCost
+	}
+	return cost
 }
