@@ -19,7 +19,13 @@ type frame struct {
 
 // Detect returns the notes in samples, which are at audio.SampleRate.
 func Detect(samples []float32) []performance.NoteEvent {
-	frames := analyseFrames(samples)
+	track, features := ComputeFeatures(samples)
+	events := findNotes(joinFrames(track, features, getNetwork().predict(features)))
+	addVowels(events, features)
+	return events
+}
+
+func findNotes(frames []frame) []performance.NoteEvent {
 	segments := mergeWeakSegments(frames, splitAtOnsets(frames))
 	if !hasClearPitch(frames, segments) {
 		return nil
@@ -38,9 +44,7 @@ func Detect(samples []float32) []performance.NoteEvent {
 	return events
 }
 
-func analyseFrames(samples []float32) []frame {
-	track, features := ComputeFeatures(samples)
-	outputs := getNetwork().predict(features)
+func joinFrames(track []pitch.Frame, features, outputs []float32) []frame {
 	frames := make([]frame, len(track))
 	for index := range frames {
 		featureRow, outputRow := features[index*FeatureCount:], outputs[index*outputCount:]
