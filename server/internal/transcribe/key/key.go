@@ -16,7 +16,7 @@ var modeProbabilities = [melody.ModeCount]float64{melody.Major: 0.8, melody.Mino
 
 var (
 	// keyPass compares all dohs. Of two that fit equally, a reader prefers the one with fewer accidentals.
-	keyPass = pass{openingBeamWidth: 80, laterBeamWidth: 24, costMargin: 13, accidentalFactor: 0.5, vowelWeight: 1}
+	keyPass = pass{openingBeamWidth: 150, laterBeamWidth: 24, costMargin: 13, accidentalFactor: 0.5, vowelWeight: 1}
 	// notePass reads the notes again in the best doh, knowing the performer and the later notes.
 	// When an accidental and a mistuned note are about equally likely, it writes what was performed.
 	notePass = pass{openingBeamWidth: 10, laterBeamWidth: 10, costMargin: 7, accidentalFactor: 1.5, vowelWeight: 1.5}

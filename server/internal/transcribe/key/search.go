@@ -83,7 +83,7 @@ func (pass pass) extend(search *beam.Search[state], parent *hypothesis, observat
 			probability = intervals.GetProbability(interval)
 		}
 		if melody.IsAccidental(pitch) {
-			probability *= pass.accidentalFactor
+			probability *= pass.accidentalFactor * tuning.intonation.accidentalFactor
 		}
 		next := parent.State
 		next.partIndex, next.pitches[observation.partIndex] = int8(observation.partIndex), int8(pitch)

@@ -11,6 +11,8 @@ type intonation struct {
 	// index is the position in intonations.
 	index       int
 	probability float64
+	// shortNoteErrorSec, divided by a note's duration, adds to noteErrorSemitones.
+	shortNoteErrorSec float64
 	// A misjudged interval displaces the next few notes too, and a wide interval more so.
 	intervalError, intervalErrorRatio float64
 	// drift moves doh for good, between two notes of a part.
@@ -18,26 +20,26 @@ type intonation struct {
 	errors prior.StudentT
 	// maxError limits the distance between the written pitch and the rounded performed one.
 	maxError int
+	// accidentalFactor multiplies the probability of each note outside the scale.
+	accidentalFactor float64
 }
 
 // intonations has a performer who knows the tune and so keeps accidentals, and one who guesses
 // at intervals and whose notes between the degrees are more often mistakes.
 var intonations = []*intonation{
 	{
-		index: 0, probability: 0.8, errors: prior.NewStudentT(15), maxError: 1,
-		intervalError: 0.05, drift: 0.04,
+		index: 0, probability: 0.8, errors: prior.NewStudentT(15), maxError: 1, accidentalFactor: 1,
+		shortNoteErrorSec: 0.04, intervalError: 0.05, drift: 0.04,
 	},
 	{
-		index: 1, probability: 0.2, errors: prior.NewStudentT(7), maxError: 2,
-		intervalError: 0.22, intervalErrorRatio: 0.04, drift: 0.1,
+		index: 1, probability: 0.2, errors: prior.NewStudentT(5), maxError: 2, accidentalFactor: 0.5,
+		shortNoteErrorSec: 0.06, intervalError: 0.18, intervalErrorRatio: 0.05, drift: 0.13,
 	},
 }
 
 const (
 	// noteErrorSemitones affects one note only.
 	noteErrorSemitones = 0.18
-	// shortNoteErrorSemitoneSec, divided by the note's duration, adds to that error.
-	shortNoteErrorSemitoneSec = 0.04
 	// Even an accurate performer has some notes that are wrong or wrongly measured.
 	outlierProbability    = 0.005
 	outlierErrorSemitones = 0.5
@@ -90,7 +92,7 @@ func (tuning *tuning) predict(interval, partCount int) {
 func (tuning *tuning) correct(impliedDoh, durationSec float64) float64 {
 	intonation, deviation := tuning.intonation, impliedDoh-tuning.doh-tuning.displacement
 	dohShare, displacementShare := tuning.dohVariance+tuning.covariance, tuning.displacementVariance+tuning.covariance
-	typicalVariance := dohShare + displacementShare + square(noteErrorSemitones) + square(shortNoteErrorSemitoneSec/durationSec)
+	typicalVariance := dohShare + displacementShare + square(noteErrorSemitones) + square(intonation.shortNoteErrorSec/durationSec)
 	variance := typicalVariance * tuning.errorScale.Value()
 	weight := min(1, prior.ComputeInlierWeight(deviation, variance)) / typicalVariance
 
