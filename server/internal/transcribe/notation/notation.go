@@ -39,6 +39,7 @@ func CreateScore(parts []performance.Part) score.Score {
 		Bars:          timing.createBars(soundsByPart),
 	}
 	for index, part := range parts {
+		extendLastSound(soundsByPart[index], result.Bars)
 		result.Parts = append(result.Parts, score.Part{Name: part.Name, Notes: score.FillBars(soundsByPart[index], result.Bars)})
 	}
 	return result

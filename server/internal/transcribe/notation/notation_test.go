@@ -41,6 +41,8 @@ func TestRhythmIsWrittenAsAMusicianWould(t *testing.T) {
 	tests := map[string]struct{ melody, timeSig, expected string }{
 		"breaths are absorbed":          {"C4 D4 E4*2, E4 D4 C4*2,", "4/4", "1 1 2 | 1 1 2"},
 		"long silence is a rest":        {"C4 D4 E4 F4 G4*2 R*2 G4 F4 E4 D4 C4*4", "4/4", "1 1 1 1 | 2 R2 | 1 1 1 1 | 4"},
+		"long note keeps its breath":    {"C4 D4 E4 F4 G4*3 R G4 F4 E4 D4 C4*4", "4/4", "1 1 1 1 | 4 | 1 1 1 1 | 4"},
+		"last note fills its bar":       {"C4 D4 E4 F4 G4*4, G4 F4 E4 D4 C4*2", "4/4", "1 1 1 1 | 4 | 1 1 1 1 | 4"},
 		"dotted notes":                  {"C4*3/2 D4/2 E4 E4 D4*3/4 C4/4 D4 E4*2", "4/4", "1.5 0.5 1 1 | 0.75 0.25 1 2"},
 		"triplet":                       {"C4 E4/3 F4/3 G4/3 E4*2, D4 D4 C4*2,", "4/4", "1 0.33 0.33 0.33 2 | 1 1 2"},
 		"last bar completes the pickup": {"G3 C4*2 E4 D4*2 B3 C4*2 D4 C4*2,", "3/4", "1 | 2 1 | 2 1 | 2 1 | 2"},

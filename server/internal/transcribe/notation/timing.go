@@ -13,6 +13,9 @@ const (
 	breathAllowanceSec = 0.3
 	// A shorter silence is never written as a rest.
 	minRestSec = 0.6
+	// A longer one is still a breath while it takes under this share of a long note, and under this time.
+	maxBreathShare = 0.45
+	maxBreathSec   = 1.6
 	// A free note that sounds this many times its written length carries a fermata.
 	minFermataRatio = 1.4
 )
@@ -103,12 +106,18 @@ func (timing timing) createSound(line []timedEvent, index int) score.Sound {
 	}
 	next := timing.Positions[line[index+1].positionIndex]
 	fullTicks := next.Tick - start.Tick
-	if line[index+1].OnsetSec-event.OffsetSec < minRestSec || fullTicks-sound.DurationTicks < timing.BeatTicks {
+	if endsWithBreath(event.NoteEvent, line[index+1].OnsetSec) || fullTicks-sound.DurationTicks < timing.BeatTicks {
 		sound.DurationTicks = fullTicks
 		sound.Fermata = next.FollowsFreeNote && fullTicks >= score.TicksPerQuarter &&
 			event.DurationSec() > minFermataRatio*float64(fullTicks)*start.TickSec
 	}
 	return sound
+}
+
+// endsWithBreath reports whether any silence between event and nextOnsetSec is too short for a rest.
+func endsWithBreath(event performance.NoteEvent, nextOnsetSec float64) bool {
+	longNoteAllowanceSec := min(maxBreathSec, maxBreathShare*(nextOnsetSec-event.OnsetSec))
+	return nextOnsetSec-event.OffsetSec < max(minRestSec, longNoteAllowanceSec)
 }
 
 // findReleaseTick returns the beat nearest to the end of event.
@@ -151,4 +160,15 @@ func (timing timing) createBars(soundsByPart [][]score.Sound) []score.Bar {
 		bars = append(bars, score.Bar{Number: bars[0].Number + len(bars), DurationBeats: score.ConvertTicksToBeats(barTicks)})
 	}
 	return bars
+}
+
+// extendLastSound holds the last of sounds to the end of bars, unless that would more than double its length.
+func extendLastSound(sounds []score.Sound, bars []score.Bar) {
+	endTick := 0
+	for _, bar := range bars {
+		endTick += score.ConvertBeatsToTicks(bar.DurationBeats)
+	}
+	if last := &sounds[len(sounds)-1]; endTick-last.EndTick() <= last.DurationTicks {
+		last.DurationTicks = endTick - last.StartTick
+	}
 }
