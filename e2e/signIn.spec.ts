@@ -51,6 +51,17 @@ test('a code is pasted from a copied sentence', async ({ page, context }) => {
   await expect(page.getByText('No sheets yet')).toBeVisible();
 });
 
+test('a code still works after the app was ended while the email was read', async ({
+  page,
+}) => {
+  const email = await openCodeScreen(page);
+  await startFirstRun(page, 'Sign in');
+  await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await pressButton(page, 'I already have a code');
+  await getCodeField(page).fill(await readMailedCode(email));
+  await expect(page.getByText('No sheets yet')).toBeVisible();
+});
+
 test('a new code is offered after the wait', async ({ page }) => {
   await page.clock.install();
   await openCodeScreen(page);

@@ -7,10 +7,10 @@ test('onboarding and sign-in', async ({ page, captureScreen }) => {
   await captureScreen('onboarding');
 
   await pressButton(page, 'Sign in');
-  await captureScreen('sign-in');
-
   const email = createEmail();
   await page.getByRole('textbox', { name: 'Email address' }).fill(email);
+  await captureScreen('sign-in');
+
   await pressButton(page, 'Send my code');
   const codeField = page.getByRole('textbox', { name: 'Six-digit code' });
   await codeField.fill('481');

@@ -30,6 +30,8 @@ export function SignInScreen(): ReactElement {
   const [emailText, setEmailText] = useState(session.account?.email ?? '');
   const [errorCode, setErrorCode] = useState<AppErrorCode>();
   const [requestSignInCode, { isLoading }] = useRequestSignInCodeMutation();
+  const email = emailText.trim();
+  const hasEmail = EMAIL_PATTERN.test(email);
 
   // The session comes from a provider, or from a code that was still being checked when the user went back.
   useFocusEffect(
@@ -41,8 +43,7 @@ export function SignInScreen(): ReactElement {
   );
 
   async function sendCode(): Promise<void> {
-    const email = emailText.trim();
-    if (!EMAIL_PATTERN.test(email)) {
+    if (!hasEmail) {
       setErrorCode('email_invalid');
       return;
     }
@@ -53,6 +54,11 @@ export function SignInScreen(): ReactElement {
     } catch (error) {
       setErrorCode(getErrorCode(error));
     }
+  }
+
+  /** A phone that is short of memory ends the app while the user reads the email. */
+  function enterExistingCode(): void {
+    navigation.navigate('VerifyCode', { email, resendAfterSec: 0 });
   }
 
   return (
@@ -92,8 +98,17 @@ export function SignInScreen(): ReactElement {
             isBusy={isLoading}
             onPress={sendCode}
           />
+          {hasEmail && (
+            <Button
+              isCompact
+              variant="plain"
+              label={t('auth.email.hasCode')}
+              disabled={isLoading}
+              onPress={enterExistingCode}
+            />
+          )}
         </Card>
-        <SocialSignInButtons />
+        <SocialSignInButtons style={isTwoColumn && styles.column} />
       </View>
       <LegalLinks />
     </Screen>

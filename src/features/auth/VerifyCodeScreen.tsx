@@ -128,8 +128,12 @@ export function VerifyCodeScreen({
       <Card>
         <CardHeading title={t('auth.code.title')} />
         <View>
-          <Text color="textSecondary">{t('auth.code.message')}</Text>
-          <Text variant="bodyStrong">{email}</Text>
+          <Text color="textSecondary" maxFontScale={1.5}>
+            {t('auth.code.message')}
+          </Text>
+          <Text variant="bodyStrong" maxFontScale={1.5}>
+            {email}
+          </Text>
         </View>
         <CodeField
           code={code}

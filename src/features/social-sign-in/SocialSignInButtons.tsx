@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 import { callApi } from '../../api/callApi';
 import {
   api,
@@ -23,7 +23,9 @@ import { spacing } from '../../ui/tokens';
 import { ProviderButton } from './ProviderButton';
 
 /** A button for each provider that the server offers. */
-export function SocialSignInButtons(): ReactElement | null {
+export function SocialSignInButtons({
+  style,
+}: Pick<ViewProps, 'style'>): ReactElement | null {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { haptics, socialSignIn } = useServices();
@@ -62,7 +64,7 @@ export function SocialSignInButtons(): ReactElement | null {
     ) : null;
   }
   return (
-    <View style={styles.providers}>
+    <View style={[styles.providers, style]}>
       <Text variant="label" color="textSecondary" align="center">
         {t('auth.social.or')}
       </Text>

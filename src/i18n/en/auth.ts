@@ -29,6 +29,7 @@ export const auth = {
     placeholder: 'you@example.com',
     hint: 'We’ll email you a six-digit code.',
     submit: 'Send my code',
+    hasCode: 'I already have a code',
   },
   social: {
     or: 'or',
