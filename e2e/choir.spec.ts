@@ -246,6 +246,20 @@ test.describe('a member', () => {
     await expect(findInScore(page, 'doh, ray, me, fah')).toBeVisible();
   });
 
+  test('practises their part of a shared sheet without a network', async ({
+    page,
+  }) => {
+    await shareNewSheet(director);
+    await page.getByRole('button', { name: 'Available offline' }).waitFor();
+    await setAirplaneMode(page, true);
+    await restartApp(page);
+    await openSheet(page, 'All people that on earth');
+    await pressButton(page, 'Practice');
+    await chooseOption(page, /^Alto/);
+    await pressButton(page, 'Play');
+    await expect(page.getByRole('button', { name: 'Pause' })).toBeVisible();
+  });
+
   test('keeps the sheets when the plan ends', async ({ page }) => {
     await shareNewSheet(director, ANTHEM);
     await callDevRoute('advance-clock', director, { days: 31 });

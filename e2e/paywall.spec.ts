@@ -87,7 +87,7 @@ test.describe('with no free song left', () => {
     await reachPaywall(page);
     await setPurchaseStatus(page, 'pending');
     await pressButton(page, 'Continue with Pro');
-    await page.getByText('Waiting for your payment').waitFor();
+    await findHeading(page, 'Waiting for your payment').waitFor();
 
     await setAppVisible(page, false);
     await page.evaluate(() => fakeBilling.approvePendingPurchases());

@@ -165,6 +165,15 @@ test.describe('uploading', () => {
     });
   });
 
+  test('an offline guest is told that the song stays until they can sign in', async ({
+    page,
+  }) => {
+    await openApp(page);
+    await setAirplaneMode(page, true);
+    await uploadFile(page, createMediaFile('Anthem.wav', 'sine', 2));
+    await expect(page.getByText('until you can sign in')).toBeVisible();
+  });
+
   test('a file over 200 MB is refused', async ({ page }) => {
     const path = test.info().outputPath('Concert.wav');
     writeFileSync(path, '');

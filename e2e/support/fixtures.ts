@@ -3,13 +3,17 @@ import { test as base, expect, type Page } from '@playwright/test';
 /** Covers the longest transition in the app. */
 const TRANSITION_TIMEOUT_MS = 350;
 
+/** A line of an ARIA snapshot whose role is not followed by a quoted name. */
+const UNNAMED_CONTROL_PATTERN =
+  /^ *- (button|link|progressbar|radio|radiogroup|searchbox|slider|switch|tab|textbox)\b(?! ")/m;
+
 export interface DeviceOptions {
   /** The system text size, where 2 is 200%. */
   fontScale: number;
 }
 
 interface Fixtures {
-  /** Saves the current screen in both themes under build/PROJECT/. */
+  /** Saves the current screen in both themes under build/PROJECT/, and fails if a control has no accessible name. */
   captureScreen: (name: string) => Promise<void>;
 }
 
@@ -37,6 +41,9 @@ export const test = base.extend<DeviceOptions & Fixtures>({
           path: `build/${project.name}/${name}-${colorScheme}.png`,
         });
       }
+      expect(await page.locator('body').ariaSnapshot()).not.toMatch(
+        UNNAMED_CONTROL_PATTERN,
+      );
     });
   },
 });

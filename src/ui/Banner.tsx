@@ -10,7 +10,7 @@ import { radii, spacing } from './tokens';
 import { joinSentences, useAnnouncement } from './useAnnouncement';
 
 /** At normal text size. The buttons wrap below a message that would be narrower. */
-const MIN_MESSAGE_WIDTH = 160;
+const MIN_MESSAGE_WIDTH = 150;
 const MIN_TITLED_MESSAGE_WIDTH = 220;
 
 interface BannerProps {

@@ -12,7 +12,7 @@ export function LargeTitle({ size, ...textProps }: TextProps): ReactElement {
       role="heading"
       variant="display"
       size={isTall ? size : COMPACT_FONT_SIZE}
-      maxFontScale={1.5}
+      maxFontScale={1.65}
       {...textProps}
     />
   );

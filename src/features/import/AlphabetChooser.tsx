@@ -73,5 +73,5 @@ export function AlphabetChooser({
 
 const styles = StyleSheet.create({
   chips: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  chip: { minWidth: '48%' },
+  chip: { minWidth: '40%' },
 });

@@ -75,7 +75,7 @@ test('the screen reader speaks a failure', async () => {
 
 test.each([
   ['mic', /Hold the phone closer/],
-  ['upload', /Choose a part/],
+  ['upload', /needs to be heard clearly/],
 ])(
   'a silent %s job gives the hint for its source',
   async (source, expectedHint) => {

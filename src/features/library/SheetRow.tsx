@@ -41,6 +41,8 @@ interface Caption {
   icon: IconComponent;
   color: ColorName;
   details: string[];
+  /** The details that fit a narrow row. Defaults to all of them. */
+  shortDetails?: string[];
 }
 
 /** A lost edit replaces the usual details, so that its author learns of it without opening the sheet. */
@@ -57,18 +59,21 @@ function getCaption(
     };
   }
   const origin = isOwnSheet(entry, accountId) ? entry.source : 'choir';
-  const details = [
-    t(
-      entry.isRecoveredCopy
-        ? 'library.row.recovered'
-        : `library.row.sources.${origin}`,
-    ),
-    t('library.row.partCounts', { returnObjects: true })[
-      entry.partNames.length - 1
-    ],
-    formatSheetDate(entry.updatedAt, new Date(), t),
+  const originText = t(
+    entry.isRecoveredCopy
+      ? 'library.row.recovered'
+      : `library.row.sources.${origin}`,
+  );
+  const partsText = t('library.row.partCounts', { returnObjects: true })[
+    entry.partNames.length - 1
   ];
-  return { icon: ORIGIN_ICONS[origin], color: 'textSecondary', details };
+  const dateText = formatSheetDate(entry.updatedAt, new Date(), t);
+  return {
+    icon: ORIGIN_ICONS[origin],
+    color: 'textSecondary',
+    details: [originText, partsText, dateText],
+    shortDetails: [originText, dateText],
+  };
 }
 
 interface SheetRowProps extends AccessibilityProps {
@@ -90,7 +95,12 @@ export function SheetRow({
   const accountId = useAppSelector(state => state.account?.id);
 
   const title = entry.title || t('library.row.untitled');
-  const { icon, details, color } = getCaption(entry, accountId, t);
+  const {
+    icon,
+    color,
+    details,
+    shortDetails = details,
+  } = getCaption(entry, accountId, t);
   const keyName = `${t(
     `common.tonicSyllable.${entry.key.mode}`,
   )} ${getTonicName(entry.key)}`;
@@ -98,9 +108,6 @@ export function SheetRow({
   const availability = t(
     isCached ? 'library.row.availableOffline' : 'library.row.notDownloaded',
   );
-  // A narrow row leaves the origin to its icon.
-  const visibleDetails =
-    isNarrow && !entry.isRecoveredCopy ? details.slice(-2) : details;
 
   return (
     <Card
@@ -114,7 +121,7 @@ export function SheetRow({
     >
       <KeyTile musicKey={entry.key} />
       <View style={styles.texts}>
-        <Text variant="bodyStrong" numberOfLines={2}>
+        <Text variant="bodyStrong" numberOfLines={3}>
           {title}
         </Text>
         <SolfaLine
@@ -132,7 +139,7 @@ export function SheetRow({
             numberOfLines={2}
             style={styles.texts}
           >
-            {visibleDetails.join(' · ')}
+            {(isNarrow ? shortDetails : details).join(' · ')}
           </Text>
         </View>
       </View>

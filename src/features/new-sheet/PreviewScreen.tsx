@@ -9,6 +9,7 @@ import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRequest } from '../../api/useRequest';
+import { useSession } from '../../sync/session/useSession';
 import { selectIsOnline } from '../../sync/statusSlice';
 import { useAppDispatch, useAppSelector } from '../../sync/storeHooks';
 import {
@@ -53,6 +54,7 @@ function DraftPreview({ draft }: { draft: Draft }): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
   const isOnline = useAppSelector(selectIsOnline);
+  const { isSignedIn } = useSession();
   const requireAllowance = useRequireAllowance();
   const submission = useRequest();
   const [isDiscarding, setIsDiscarding] = useState(false);
@@ -103,7 +105,14 @@ function DraftPreview({ draft }: { draft: Draft }): ReactElement {
         <Banner isError message={t(`errors.${draft.refusal}`)} />
       )}
       {!isOnline && (
-        <Banner icon={CloudOff} message={t('newSheet.preview.offline')} />
+        <Banner
+          icon={CloudOff}
+          message={t(
+            isSignedIn
+              ? 'newSheet.preview.offline'
+              : 'newSheet.preview.offlineSignedOut',
+          )}
+        />
       )}
       <Card>
         {needsRangeChooser(draft) && (

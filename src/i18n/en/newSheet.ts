@@ -63,7 +63,10 @@ export const newSheet = {
       credit: 'Uses a song you bought.',
     },
     transcribe: 'Transcribe',
-    offline: 'You’re offline. It will be sent when you’re connected again.',
+    offline:
+      'You’re offline. Tap Transcribe, and we’ll send it once you’re connected.',
+    offlineSignedOut:
+      'You’re offline. This song will stay in your library until you can sign in.',
     kept: 'Kept at the top of your library',
     missing: 'This recording is no longer here',
   },

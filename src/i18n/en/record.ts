@@ -9,7 +9,7 @@ export const record = {
     finished: 'Finished',
   },
   instruction: 'Tap the microphone to start',
-  tip: 'A quiet room and a steady beat give the best sheet.',
+  tip: 'A quiet room and a steady beat work best.',
   limit: 'Stops by itself at {{time}}',
   start: 'Start recording',
   stop: 'Stop recording',
