@@ -47,6 +47,10 @@ func TestRhythmIsWrittenAsAMusicianWould(t *testing.T) {
 		"triplet":                       {"C4 E4/3 F4/3 G4/3 E4*2, D4 D4 C4*2,", "4/4", "1 0.33 0.33 0.33 2 | 1 1 2"},
 		"last bar completes the pickup": {"G3 C4*2 E4 D4*2 B3 C4*2 D4 C4*2,", "3/4", "1 | 2 1 | 2 1 | 2 1 | 2"},
 		"compound time":                 {"C4 D4/2 E4 F4/2 G4/2 F4/2 E4/2 D4*3/2, C4 D4/2 E4 D4/2 C4*3,", "6/8", "1 0.5 1 0.5 | 0.5 0.5 0.5 1.5 | 1 0.5 1 0.5 | 3"},
+		"anticipations": {
+			"C4 E4/2 G4*3/2 G4/2 A4*3/2 A4/2 G4*5/2, F4 F4/2 E4*3/2 E4/2 D4*3/2 D4 C4*2,", "4/4",
+			"1 0.5 1.5 0.5 0.5 | 1 0.5 2.5 | 1 0.5 1.5 0.5 0.5 | 1 1 2",
+		},
 		"fermata": {
 			"G4 G4 F#4 E4 D4 G4 A4 B4^, B4 B4 B4 A4 G4 C5 B4 A4^, G4 A4 B4 A4 G4 E4 F#4 G4,", "4/4",
 			"1 | 1 1 1 1 | 1 1 1^ 1 | 1 1 1 1 | 1 1 1^ 1 | 1 1 1 1 | 1 1 1",
@@ -70,6 +74,30 @@ func TestGradualSlowingKeepsTheNoteValues(t *testing.T) {
 	}
 
 	assert.Equal(t, strings.Repeat("1 0.5 0.5 2 | ", 8), formatLengths(writeMelody(events).Parts[0])+" | ")
+}
+
+func TestFermataOnEveryLineDoesNotMakeTripleTime(t *testing.T) {
+	// With its fermata, each line of eight beats lasts about three bars of 3/4.
+	const couplet = "C4 E4 F4 G4 G4 A4 B4 C5^, G4 A4 G4 F4 E4 D4 D4 C4^, "
+
+	written := writeMelody(singer.PerformExactly(strings.Repeat(couplet, 3), 100))
+
+	assert.Equal(t, "4/4", written.TimeSig)
+}
+
+func TestEvenedOutNotesGetTheirFullLengths(t *testing.T) {
+	// Relative to the eighths, every longer note loses about a third of its excess.
+	const line = "C4*5/6 C4/2 D4/2 E4*5/6 D4/2 C4/2 G4*11/4, F4*7/6 E4/2 D4*5/6 E4/2 D4/2 C4*11/4, "
+
+	written := writeMelody(singer.PerformExactly(strings.Repeat(line, 2), 92))
+
+	assert.Equal(t, strings.Repeat("1 0.5 0.5 1 0.5 0.5 | 4 | 1.5 0.5 1 0.5 0.5 | 4 | ", 2), formatLengths(written.Parts[0])+" | ")
+}
+
+func TestRecordingThatStopsInsideAPhraseKeepsItsBarLines(t *testing.T) {
+	written := writeMelody(singer.PerformExactly("C4 E4 G4 E4 F4 A4 G4*2, F4 D4 E4 C4 D4 B3 C4*2, C4 E4/2 F4/2", 100))
+
+	assert.Equal(t, 4.0, written.Bars[0].DurationBeats)
 }
 
 func TestGraceNoteIsNotWritten(t *testing.T) {

@@ -1,6 +1,10 @@
 package rhythm
 
-import "math"
+import (
+	"math"
+
+	"dohray/server/internal/transcribe/beam"
+)
 
 const (
 	// Hypotheses merge when their tempos agree within about this ratio.
@@ -13,14 +17,18 @@ const (
 	minPerformedRatio = 0.42
 	// A move is not timed when it would miss the beam even at this probability density per second.
 	maxTimingDensity = 4.0
-	// barTieCost applies to every note that is tied over a bar line from a weaker position.
-	// Without it, a misplaced bar line would cost little after the first phrase, which later phrases copy.
-	barTieCost = 2.0
+
+	// These apply to every note that is tied over a bar line or a beat from a weaker position, or
+	// ends on a sixteenth. Without them, an awkward figure would be almost free to repeat.
+	barTieCost    = 2.0
+	beatTieCost   = 0.8
+	sixteenthCost = 0.15
 )
 
 // expansion offers the beam the successors of one hypothesis over one interval.
 type expansion struct {
-	*search
+	style       *style
+	beam        *beam.Search[state]
 	parent      *hypothesis
 	interval    *interval
 	expectation expectation
@@ -33,7 +41,8 @@ func (search *search) startExpansion(parent *hypothesis, interval *interval) exp
 	logRelativeTempo := math.Log(60 / (parent.State.clock.stepSec * quarterSteps) / search.expectedTempoBPM)
 	baseCost := parent.Cost + tempoCostPerNote*computeTempoCost(logRelativeTempo)
 	return expansion{
-		search:         search,
+		style:          search.style,
+		beam:           search.beam,
 		parent:         parent,
 		interval:       interval,
 		expectation:    createExpectation(parent, search.style),
@@ -48,6 +57,7 @@ func (expansion *expansion) offerMoves() {
 	current := &expansion.parent.State
 	for _, length := range expansion.listPlausibleLengths() {
 		if current.anticipation > 0 && length%eighthSteps != 0 {
+			// A syncopated note is not tied into sixteenths or triplets.
 			continue
 		}
 		anticipationProbability := expansion.style.getAnticipationProbability(current, length)
@@ -98,10 +108,22 @@ func (expansion *expansion) computePositionCost(length int) float64 {
 	metre := expansion.style.metre
 	position := expansion.parent.State.step % metre.barSteps
 	cost := expansion.interval.stressCosts[metre.getStress(position+length)]
-	if position > 0 && position+length > metre.barSteps {
+	if isTiedOver(metre.barSteps, position, length) {
 		cost += barTieCost
 	}
+	if isTiedOver(metre.beatSteps, position, length) {
+		cost += beatTieCost
+	}
+	if metre.getLevel(position+length) == sixteenthLevel {
+		cost += sixteenthCost
+	}
 	return cost
+}
+
+// isTiedOver reports whether a note starts inside a unit of unitSteps and outlasts it.
+func isTiedOver(unitSteps, position, length int) bool {
+	offset := position % unitSteps
+	return offset > 0 && offset+length > unitSteps
 }
 
 // computeMergeKey packs the values that most affect later costs into 10 bits each.

@@ -3,12 +3,12 @@ package rhythm
 // A tune tends to repeat the rhythm of a few bars earlier. These are the weights of copying the
 // note 1, 2, 4 or 8 bars back, against a weight of 1 for following the style.
 const (
-	oneBarWeight    = 0.25
-	twoBarsWeight   = 0.5
-	fourBarsWeight  = 0.85
-	eightBarsWeight = 0.55
+	oneBarWeight    = 0.22
+	twoBarsWeight   = 0.45
+	fourBarsWeight  = 0.8
+	eightBarsWeight = 0.5
 	// otherPhraseFactor applies when that note is at another position in its phrase.
-	otherPhraseFactor = 0.35
+	otherPhraseFactor = 0.3
 )
 
 // A phrase tends to fill whole bars, so that the next one has the same pickup.

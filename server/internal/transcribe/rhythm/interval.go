@@ -7,7 +7,7 @@ import (
 
 const (
 	// Silence of this length is certainly a breath.
-	breathSec = 0.4
+	breathSec = 0.45
 
 	// The pulse stops after a legato note, or after a breath, with these probabilities.
 	hesitationProbability  = 0.009
@@ -25,7 +25,7 @@ const (
 	// spuriousOnsetCost stands in for the costs of length and timing that a skipped onset avoids.
 	spuriousOnsetCost = 1.0
 	// spuriousWeight multiplies the log odds that an onset is real.
-	spuriousWeight = 1.35
+	spuriousWeight = 1.45
 )
 
 // interval is the time from one onset to the next.

@@ -22,7 +22,7 @@ const (
 	// A fermata adds about fermataSec to a cadence.
 	fermataSec         = 0.85
 	fermataSpreadSec   = 0.5
-	fermataProbability = 0.06
+	fermataProbability = 0.05
 
 	// A cadence repeats habitShare of the earlier cadences' excess with this probability.
 	habitProbability = 0.65
@@ -30,9 +30,11 @@ const (
 	habitSpreadRatio = 0.3
 	// habitAdaptation is the weight of the latest cadence in the running mean of that excess.
 	habitAdaptation = 0.6
+	// A longer excess, such as a break between verses, counts as this much.
+	maxHabitSec = 2.5
 
 	// Some amateurs even out their notes, which moves each length this share towards the median.
-	levellingShare       = 0.33
+	levellingShare       = 0.37
 	levellingProbability = 0.05
 )
 
@@ -112,6 +114,7 @@ func (performer *performer) observe(interval *interval, writtenLength int, role 
 		performer.clock = predicted.restart(interval.end.TimeSec)
 	}
 	if role == cadenceNote {
-		performer.cadenceExcessSec += habitAdaptation * (interval.end.TimeSec - predicted.timeSec - performer.cadenceExcessSec)
+		excessSec := min(maxHabitSec, interval.end.TimeSec-predicted.timeSec)
+		performer.cadenceExcessSec += habitAdaptation * (excessSec - performer.cadenceExcessSec)
 	}
 }

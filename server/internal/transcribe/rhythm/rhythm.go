@@ -31,7 +31,7 @@ type Position struct {
 	Tick int
 	// TickSec is the local tempo, as the duration of one tick.
 	TickSec float64
-	// FollowsFreeNote means that the pulse stopped between the previous onset and this one.
+	// FollowsFreeNote means that the previous note may have been held or cut without regard to the pulse.
 	FollowsFreeNote bool
 }
 

@@ -19,7 +19,8 @@ const (
 	openingTempoStep   = 1.25
 	typicalTempoBPM    = 102.0
 	typicalIntervalSec = 0.6
-	slowTempoExponent  = 0.3
+	// The expected tempo falls with this power of a longer median interval.
+	slowTempoExponent = 0.3
 	// tempoSpread is the standard deviation of the logarithm of the tempo.
 	tempoSpread = 0.23
 	// Every note repeats this share of the tempo's cost, so that the tempo of a long recording does not wander.

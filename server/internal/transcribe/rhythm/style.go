@@ -28,8 +28,10 @@ const (
 	fallbackCadenceProbability = 0.03
 	// This share of the cadences ignore the length of the phrase, since singers also breathe within a line.
 	freePhrasingShare = 0.2
-	// weakEndingCost applies when the last note starts on a weak beat or between beats.
-	weakEndingCost = 1.5
+	// weakEndingFactor applies when the last note starts on a weak beat or between beats.
+	weakEndingFactor = 0.15
+	// A recording that stops early may end on any note.
+	earlyEndingProbability = 0.01
 
 	// A chorus starts a note an eighth ahead of beats 1 and 3, or of beats 2 and 4, with these probabilities.
 	strongAnticipationProbability = 0.22
@@ -157,11 +159,11 @@ func (style *style) getAnticipationProbability(current *state, length int) float
 	}
 }
 
-// computeEndingCost returns the cost of last being the last onset, and so a cadence.
+// computeEndingCost returns the cost of last being the last onset.
 func (style *style) computeEndingCost(last *state) float64 {
-	cost := -math.Log(style.cadenceProbabilities[last.getPhrasePosition(style.metre)])
+	probability := style.cadenceProbabilities[last.getPhrasePosition(style.metre)]
 	if style.metre.getStress(last.step) >= weakStress {
-		cost += weakEndingCost
+		probability *= weakEndingFactor
 	}
-	return cost
+	return -math.Log(probability + earlyEndingProbability)
 }
