@@ -24,8 +24,8 @@ type intonation struct {
 	accidentalFactor float64
 }
 
-// intonations has a performer who knows the tune and so keeps accidentals, and one who guesses
-// at intervals and whose notes between the degrees are more often mistakes.
+// intonations has an accurate performer, and an inaccurate one whose notes outside the scale are
+// more often mistakes than accidentals.
 var intonations = []*intonation{
 	{
 		index: 0, probability: 0.8, errors: prior.NewStudentT(15), maxError: 1, accidentalFactor: 1,

@@ -24,7 +24,7 @@ const (
 	sameNameFactor = 1.5
 
 	// Vowels count when notes in unison match better than notes a tone apart by this log ratio,
-	// over minPairCount pairs of each. Songs with words stay under 0.7, and sung solfa is near 2.
+	// over minPairCount pairs of each. Songs with words are near 0, and sung solfa is near 2.
 	minVowelContrast = 0.8
 	minPairCount     = 15
 	// Above E5, as in whistling, the harmonics are so far apart that the spectrum shows only the pitch.

@@ -14,9 +14,12 @@ const (
 )
 
 // findSplitTick returns where sound would have a second onset: at the bar line, beat or eighth
-// within it that is nearest to its middle, in that order of preference.
+// within it that is nearest to its middle, in that order of preference. A triplet is not split.
 func findSplitTick(written score.Score, sound score.Sound) (tick int, isFound bool) {
-	const eighthTicks = score.TicksPerQuarter / 2
+	const eighthTicks, sixteenthTicks = score.TicksPerQuarter / 2, score.TicksPerQuarter / 4
+	if sound.StartTick%sixteenthTicks != 0 || sound.DurationTicks%sixteenthTicks != 0 {
+		return 0, false
+	}
 	beatTicks := score.TicksPerQuarter
 	if _, denominator := score.ParseTimeSignature(written.TimeSig); denominator == 8 {
 		beatTicks = 3 * eighthTicks

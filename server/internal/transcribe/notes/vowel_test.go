@@ -19,7 +19,8 @@ func detectVowel(t *testing.T, midiPitch, formantHz float64) []float32 {
 	t.Helper()
 	tone, fundamentalHz := synth.CreateSilence(0.6), audio.ConvertMIDIToHz(midiPitch)
 	for harmonicHz := fundamentalHz; harmonicHz < 5000; harmonicHz += fundamentalHz {
-		amplitude := 0.1 / (1 + math.Pow((harmonicHz-formantHz)/500, 2))
+		distance := (harmonicHz - formantHz) / 500
+		amplitude := 0.1 / (1 + distance*distance)
 		for index := range tone {
 			tone[index] += float32(amplitude * math.Sin(2*math.Pi*harmonicHz*float64(index)/audio.SampleRate))
 		}
