@@ -95,9 +95,9 @@ func TestEvenedOutNotesGetTheirFullLengths(t *testing.T) {
 }
 
 func TestRecordingThatStopsInsideAPhraseKeepsItsBarLines(t *testing.T) {
-	written := writeMelody(singer.PerformExactly("C4 E4 G4 E4 F4 A4 G4*2, F4 D4 E4 C4 D4 B3 C4*2, C4 E4/2 F4/2", 100))
+	written := writeMelody(singer.PerformExactly("C4 E4 F4 A4 G4*4, C4 E4 F4 G4 A4*4, A4 G4 F4 E4 D4*4, G4 F4 E4 D4", 100))
 
-	assert.Equal(t, 4.0, written.Bars[0].DurationBeats)
+	assert.Equal(t, strings.Repeat("1 1 1 1 | 4 | ", 3)+"1 1 1 1", formatLengths(written.Parts[0]))
 }
 
 func TestGraceNoteIsNotWritten(t *testing.T) {
