@@ -67,6 +67,14 @@ test('corrects a time signature that the bars contradict', () => {
   expect(hymn.timeSig).toBe('3/4');
 });
 
+test.each([
+  ['6/8', 'C D/ E3/2 | F G/ A3/2 | B c/ c3/2 |]'],
+  ['3/2', 'C2 D2 E2 | F2 G2 A2 | B2 c4 |]'],
+  ['6/4', 'C2 D E3 | F2 G2 A2 | c6 |]'],
+])('writes %s when the beats fall as in %s', (expected, music) => {
+  expect(readScore({ music }).hymns[0].timeSig).toBe(expected);
+});
+
 test('leaves out a score with any other terms', () => {
   const terms = 'music and setting public domain. Words: Copyright 2010';
 

@@ -2,7 +2,11 @@ import fs from 'node:fs';
 import { decodeText } from '../../src/music/importers/decodeText';
 import { importScore } from '../../src/music/importers/importScore';
 import type { TitledScore } from '../../src/music/sheet';
-import { correctTimeSignature, joinSplitBars } from './barRepairs';
+import {
+  correctBeatGrouping,
+  correctTimeSignature,
+  joinSplitBars,
+} from './barRepairs';
 
 export interface SourceFile {
   path: string;
@@ -30,5 +34,5 @@ export function importAbcFile({ path, text }: SourceFile): TitledScore {
   if (warnings.includes('unevenVoices')) {
     throw new Error('the voices disagree about the lengths of the bars');
   }
-  return correctTimeSignature(joinSplitBars(score));
+  return correctBeatGrouping(correctTimeSignature(joinSplitBars(score)));
 }
