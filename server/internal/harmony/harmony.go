@@ -13,6 +13,7 @@ import (
 
 const (
 	maxNoteCount = 4000
+	maxMIDIPitch = 127
 	// sopranoCentrePitch (A♭4) is the middle of a hymn melody's usual range.
 	sopranoCentrePitch = 68
 	// A melody whose mean pitch is within this distance of the centre keeps its octave.
@@ -59,6 +60,12 @@ func moveToSopranoRange(notes []score.Note) []score.Note {
 		return notes
 	}
 	shift := octave * int(math.Round(distance/octave))
+	leavesMIDIRange := func(sound score.Sound) bool {
+		return sound.MIDIPitch+shift < 0 || sound.MIDIPitch+shift > maxMIDIPitch
+	}
+	if slices.ContainsFunc(sounds, leavesMIDIRange) {
+		return notes
+	}
 	moved := slices.Clone(notes)
 	for index, note := range notes {
 		if note.MIDIPitch != nil {

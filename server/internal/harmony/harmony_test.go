@@ -61,6 +61,11 @@ func TestMelodyInALowRangeMovesUpAnOctave(t *testing.T) {
 	assert.Equal(t, singer.MustParseMelody("G4 E4 D4 C4"), score.ListSounds(parts[0].Notes))
 }
 
+func TestMelodyIsNotMovedOutOfTheMIDIRange(t *testing.T) {
+	const melody = "C2 D2 C2 D2 C2 C8 C2"
+	assert.Equal(t, singer.MustParseMelody(melody), score.ListSounds(harmoniseText(t, melody, cMajor)[0].Notes))
+}
+
 func TestBassEndsWithAPerfectCadence(t *testing.T) {
 	for melody, key := range map[string]score.Key{majorMelody: cMajor, "A4 B4 C5 D5 C5*2 B4*2 A4*4": aMinor} {
 		chords := harmonytest.ListChords(harmoniseText(t, melody, key))
