@@ -4,11 +4,16 @@ import (
 	"context"
 	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 
 	"dohray/server/internal/membership"
 )
+
+// renewalGracePeriod keeps a choir active past its plan's expiry while the store
+// has not yet said whether the plan was renewed.
+const renewalGracePeriod = 6 * time.Hour
 
 // SyncPlan makes the choir that the user directs, if any, follow their plan: its
 // sheets are frozen when the plan has ended, and live again when it is renewed.
@@ -26,11 +31,11 @@ func (s *Service) SyncPlan(ctx context.Context, directorID uuid.UUID) error {
 	})
 }
 
-// SyncPlans calls SyncPlan for every choir that needs it.
+// SyncPlans calls SyncPlan for every choir that no answer from a store has updated.
 func (s *Service) SyncPlans(ctx context.Context) error {
 	var directorIDs []uuid.UUID
-	err := s.DB.Query(ctx).Model(&Choir{}).Where("active <> (director_id IN (?))", s.Quota.SelectChoirPlanHolders(ctx)).
-		Pluck("director_id", &directorIDs).Error
+	holderIDs := s.Quota.SelectChoirPlanHolders(ctx, s.Now().Add(-renewalGracePeriod))
+	err := s.DB.Query(ctx).Model(&Choir{}).Where("active <> (director_id IN (?))", holderIDs).Pluck("director_id", &directorIDs).Error
 	if err != nil {
 		return fmt.Errorf("find choirs whose plan changed: %w", err)
 	}

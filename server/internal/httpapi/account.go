@@ -55,7 +55,7 @@ func (s *Server) buildAccount(ctx context.Context, userID uuid.UUID) (Account, e
 		QuotaResetsAt:      status.Week.End,
 		WeeklyLimit:        limit,
 		TranscriptionsUsed: used,
-		TranscriptionsLeft: limit - used,
+		TranscriptionsLeft: status.CountRemainingJobs(),
 		SongCredits:        status.SongCredits,
 		HarmonyTrialUsed:   status.HarmonyTrialDigest != nil,
 		StorageUsedBytes:   overview.StorageUsedBytes,

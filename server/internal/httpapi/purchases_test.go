@@ -23,10 +23,11 @@ type fakeStore struct {
 	buyer       *apitest.Client
 	receipt     billing.Receipt
 	transaction billing.Transaction
+	err         error
 }
 
 func (s *fakeStore) FetchTransaction(context.Context, string, string) (billing.Transaction, error) {
-	return s.transaction, nil
+	return s.transaction, s.err
 }
 
 func (s *fakeStore) ReadNotification(string) (billing.Receipt, error) {
@@ -123,6 +124,30 @@ func TestRenewalIsFoundBeforeTheChoirIsSuspended(t *testing.T) {
 	store.runTask(store.FollowSubscriptions)
 
 	assert.True(t, getCurrentChoir(store.buyer).Active)
+}
+
+func TestStoreOutageAtRenewalDoesNotSuspendTheChoir(t *testing.T) {
+	store := startStore(t, billing.Google, quota.ProductChoir)
+	store.sendReceipt(store.buyer)
+	store.buyer.Require("POST /choirs", httpapi.ChoirDetails{Name: "Choir"})
+	store.err = errors.New("timeout")
+
+	store.advanceClock(30*day + time.Hour)
+	require.ErrorIs(t, store.FollowSubscriptions(t.Context()), store.err)
+
+	assert.True(t, getCurrentChoir(store.buyer).Active)
+}
+
+func TestRefundOfASpentSongDoesNotTakeTheNextOne(t *testing.T) {
+	store := startStore(t, billing.Apple, quota.ProductSong)
+	store.sendReceipt(store.buyer)
+	store.buyer.CreateJob(newLinkRequest(sampleLink))
+	store.notifyRevocation(true)
+	store.transaction.ID, store.transaction.Revoked = "2000", false
+
+	store.sendReceipt(store.buyer)
+
+	assert.Equal(t, 1, store.buyer.GetAccount().SongCredits)
 }
 
 func TestRefundNotificationEndsThePlan(t *testing.T) {

@@ -16,6 +16,8 @@ type charge struct {
 	UserID  uuid.UUID
 	Source  Source
 	WeekEnd time.Time
+	// PurchaseID is the song that a charge from SourceCredit spent.
+	PurchaseID uuid.NullUUID
 }
 
 // ChargeJob records the job's charge, or returns the refusal. The transaction
@@ -35,6 +37,9 @@ func (s *Service) ChargeJob(ctx context.Context, userID, jobID uuid.UUID, kind J
 		return "", fmt.Errorf("store quota week: %w", err)
 	}
 	created := charge{JobID: jobID, UserID: userID, Source: allowance.ChargedFrom, WeekEnd: status.Week.End}
+	if created.Source == SourceCredit {
+		created.PurchaseID = status.nextSongID
+	}
 	if err := s.DB.Query(ctx).Create(&created).Error; err != nil {
 		return "", fmt.Errorf("charge job %s: %w", jobID, err)
 	}

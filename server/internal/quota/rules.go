@@ -5,6 +5,8 @@ package quota
 import (
 	"time"
 
+	"github.com/google/uuid"
+
 	"dohray/server/internal/apierror"
 	"dohray/server/internal/membership"
 )
@@ -77,6 +79,8 @@ type Status struct {
 	FreeUsed    int
 	FairUseUsed int
 	SongCredits int
+	// nextSongID is the oldest purchase among the SongCredits.
+	nextSongID uuid.NullUUID
 	// HarmonyTrialDigest is nil until the trial is used.
 	HarmonyTrialDigest []byte
 }
@@ -101,6 +105,13 @@ func (s Status) GetWeeklyUsage() (used, limit int) {
 		return s.FairUseUsed, FairUseLimit
 	}
 	return s.FreeUsed, FreeWeeklyLimit
+}
+
+// CountRemainingJobs returns how many more of their own jobs the week allows the
+// user. Their jobs for the choir count towards the fair-use cap.
+func (s Status) CountRemainingJobs() int {
+	used, limit := s.GetWeeklyUsage()
+	return min(limit-used, FairUseLimit-s.FairUseUsed)
 }
 
 // DecideJob applies the order of charge: Pro, choir, weekly allowance, song credit.

@@ -56,6 +56,10 @@ func TestReasonForRefusal(t *testing.T) {
 	}
 }
 
+func TestJobsForTheChoirCanUseUpTheFreeAllowance(t *testing.T) {
+	assert.Equal(t, 1, Status{Membership: activeChoir, FairUseUsed: 59}.CountRemainingJobs())
+}
+
 func TestPlanIsTheHighestThatApplies(t *testing.T) {
 	for expected, status := range map[Plan]Status{
 		PlanDirector: {HasChoirPlan: true, SubscriptionExpiresAt: nextMonth},

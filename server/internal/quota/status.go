@@ -22,17 +22,20 @@ type Service struct {
 }
 
 const statusQuery = `
-	SELECT time_zone, week_start, week_end, harmony_trial_digest, bought.*, charged.*
+	SELECT time_zone, week_start, week_end, harmony_trial_digest, subscriptions.*, songs.*, charged.*
 	FROM users,
 	LATERAL (
-		SELECT max(expires_at) FILTER (WHERE expires_at > @now) AS subscription_expires_at,
-			count(*) FILTER (WHERE kind = 'song') AS songs_bought
-		FROM purchases WHERE user_id = users.id AND NOT revoked
-	) AS bought,
+		SELECT max(expires_at) AS subscription_expires_at
+		FROM purchases WHERE user_id = users.id AND NOT revoked AND expires_at > @now
+	) AS subscriptions,
+	LATERAL (
+		SELECT count(*) AS song_credits, (array_agg(id ORDER BY purchased_at))[1] AS next_song_id
+		FROM purchases WHERE user_id = users.id AND NOT revoked AND kind = 'song'
+			AND NOT EXISTS (SELECT FROM charges WHERE purchase_id = purchases.id)
+	) AS songs,
 	LATERAL (
 		SELECT count(*) FILTER (WHERE source = 'weekly' AND charges.week_end = users.week_end) AS free_used,
-			count(*) FILTER (WHERE source <> 'credit' AND charges.week_end = users.week_end) AS fair_use_used,
-			count(*) FILTER (WHERE source = 'credit') AS songs_used
+			count(*) FILTER (WHERE source <> 'credit' AND charges.week_end = users.week_end) AS fair_use_used
 		FROM charges WHERE user_id = users.id
 	) AS charged
 	WHERE id = @user`
@@ -43,8 +46,8 @@ type statusRow struct {
 	WeekEnd               time.Time
 	HarmonyTrialDigest    []byte
 	SubscriptionExpiresAt sql.NullTime
-	SongsBought           int
-	SongsUsed             int
+	SongCredits           int
+	NextSongID            uuid.NullUUID
 	FreeUsed              int
 	FairUseUsed           int
 }
@@ -64,9 +67,9 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (Status, erro
 	status := Status{
 		SubscriptionExpiresAt: row.SubscriptionExpiresAt.Time,
 		Week:                  getCurrentWeek(Week{Start: row.WeekStart, End: row.WeekEnd}, now, zone),
-		// The difference is negative after the store refunds a song that was used.
-		SongCredits:        max(row.SongsBought-row.SongsUsed, 0),
-		HarmonyTrialDigest: row.HarmonyTrialDigest,
+		SongCredits:           row.SongCredits,
+		nextSongID:            row.NextSongID,
+		HarmonyTrialDigest:    row.HarmonyTrialDigest,
 	}
 	if status.Week.End.Equal(row.WeekEnd) {
 		status.FreeUsed, status.FairUseUsed = row.FreeUsed, row.FairUseUsed
@@ -81,13 +84,13 @@ func (s *Service) GetStatus(ctx context.Context, userID uuid.UUID) (Status, erro
 // HasChoirPlan reports whether the user has a current choir subscription.
 func (s *Service) HasChoirPlan(ctx context.Context, userID uuid.UUID) (bool, error) {
 	var count int64
-	err := s.SelectChoirPlanHolders(ctx).Where("user_id = ?", userID).Count(&count).Error
+	err := s.SelectChoirPlanHolders(ctx, s.Now()).Where("user_id = ?", userID).Count(&count).Error
 	return count > 0, err
 }
 
-// SelectChoirPlanHolders returns a query for the ids of users with a current
-// choir subscription.
-func (s *Service) SelectChoirPlanHolders(ctx context.Context) *gorm.DB {
+// SelectChoirPlanHolders returns a query for the ids of users whose choir
+// subscription expires after instant.
+func (s *Service) SelectChoirPlanHolders(ctx context.Context, instant time.Time) *gorm.DB {
 	return s.DB.Query(ctx).Table("purchases").Select("user_id").
-		Where("product_id = ? AND expires_at > ? AND NOT revoked AND user_id IS NOT NULL", ProductChoir, s.Now())
+		Where("product_id = ? AND expires_at > ? AND NOT revoked AND user_id IS NOT NULL", ProductChoir, instant)
 }
