@@ -1,23 +1,13 @@
 package httpapi
 
 import (
-	"bytes"
 	"context"
-	_ "embed" // for go:embed
-	"html/template"
-	"strings"
 
 	"github.com/google/uuid"
 
 	"dohray/server/internal/apierror"
 	"dohray/server/internal/choir"
 	"dohray/server/internal/membership"
-)
-
-var (
-	//go:embed invite.html
-	invitePageSource string
-	invitePage       = template.Must(template.New("invite").Parse(invitePageSource))
 )
 
 // GetCurrentChoir implements GET /choirs/current.
@@ -73,14 +63,6 @@ func (s *Server) CloseChoir(ctx context.Context, request CloseChoirRequestObject
 // RemoveChoirMember implements DELETE /choirs/{choirId}/members/{userId}.
 func (s *Server) RemoveChoirMember(ctx context.Context, request RemoveChoirMemberRequestObject) (RemoveChoirMemberResponseObject, error) {
 	return RemoveChoirMember204Response{}, s.Choirs.RemoveMember(ctx, getUserID(ctx), request.ChoirID, request.UserID)
-}
-
-// GetInvitePage implements GET /join/{inviteCode}. It does not look the code up,
-// so the page cannot be used to guess codes.
-func (s *Server) GetInvitePage(_ context.Context, request GetInvitePageRequestObject) (GetInvitePageResponseObject, error) {
-	var page bytes.Buffer
-	err := invitePage.Execute(&page, strings.ToUpper(request.InviteCode))
-	return GetInvitePage200TextHTMLResponse{Body: &page}, err
 }
 
 // buildChoir returns the caller's choir as they may see it.

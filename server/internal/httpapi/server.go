@@ -15,7 +15,6 @@ import (
 	"github.com/klauspost/compress/gzip"
 
 	"dohray/server/internal/account"
-	"dohray/server/internal/apierror"
 	"dohray/server/internal/auth"
 	"dohray/server/internal/billing"
 	"dohray/server/internal/choir"
@@ -87,22 +86,9 @@ func (s *Server) BuildHandler() (http.Handler, error) {
 		ErrorHandler: func(c *gin.Context, err error, _ int) { writeInvalidRequest(c, err) },
 	})
 
-	compress, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	compress, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false), gzhttp.AllowCompressedRequests(true))
 	if err != nil {
 		return nil, err
 	}
 	return compress(router), nil
-}
-
-// CheckLiveness implements GET /health/live.
-func (s *Server) CheckLiveness(context.Context, CheckLivenessRequestObject) (CheckLivenessResponseObject, error) {
-	return CheckLiveness204Response{}, nil
-}
-
-// CheckReadiness implements GET /health/ready.
-func (s *Server) CheckReadiness(ctx context.Context, _ CheckReadinessRequestObject) (CheckReadinessResponseObject, error) {
-	if err := s.CheckDependencies(ctx); err != nil {
-		return nil, apierror.Wrap(apierror.Unavailable, "a dependency is unreachable", err)
-	}
-	return CheckReadiness204Response{}, nil
 }

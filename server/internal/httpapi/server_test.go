@@ -1,6 +1,7 @@
 package httpapi_test
 
 import (
+	"bytes"
 	"encoding/json"
 	"strconv"
 	"strings"
@@ -65,6 +66,31 @@ func TestResponsesAreCompressed(t *testing.T) {
 	request.Header.Set("Accept-Encoding", "gzip")
 
 	assert.Equal(t, "gzip", client.SendRequest(request).Header.Get("Content-Encoding"))
+}
+
+func TestRequestMayBeCompressed(t *testing.T) {
+	client := startServer(t).signUp()
+
+	client.SendRequest(client.BuildCompressedRequest("PUT /sheets", client.BuildEdit(apitest.NewDocument("Anthem"), 0)))
+
+	assert.Equal(t, []string{"Anthem"}, client.ListTitles())
+}
+
+func TestBodyLimitAppliesAfterDecompression(t *testing.T) {
+	client := startServer(t).connectSignedOut()
+	request := client.BuildCompressedRequest("POST /auth/code", httpapi.SignInCodeRequest{Email: strings.Repeat("x", 200_000)})
+
+	assert.Equal(t, apierror.RequestTooLarge, client.SendRequest(request).Code)
+}
+
+func TestInvalidUnicodeIsStoredAsReplacementCharacters(t *testing.T) {
+	client := startServer(t).signUp()
+	body, err := json.Marshal(client.BuildEdit(apitest.NewDocument("TITLE"), 0))
+	require.NoError(t, err)
+
+	client.Require("PUT /sheets", json.RawMessage(bytes.Replace(body, []byte("TITLE"), []byte(`\ud83d and `+"\xff"), 1)))
+
+	assert.Equal(t, []string{"\ufffd and \ufffd"}, client.ListTitles())
 }
 
 func TestForwardedAddressDoesNotEvadeRateLimits(t *testing.T) {

@@ -1,48 +1,23 @@
 package httpapi
 
 import (
-	"context"
+	"bytes"
 	"fmt"
+	"io"
 	"net/http"
 	"strings"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
-	"github.com/getkin/kin-openapi/routers"
 	"github.com/gin-gonic/gin"
 
-	"dohray/server/api"
 	"dohray/server/internal/apierror"
+	"dohray/server/internal/jsonschema"
 )
-
-// routeKey is a method and a Gin path pattern.
-type routeKey struct {
-	method string
-	path   string
-}
-
-func loadRoutes() (map[routeKey]*routers.Route, error) {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
-	if err == nil {
-		err = document.Validate(context.Background())
-	}
-	if err != nil {
-		return nil, fmt.Errorf("load openapi.yaml: %w", err)
-	}
-	ginSyntax := strings.NewReplacer("{", ":", "}", "")
-	routes := map[routeKey]*routers.Route{}
-	for path, item := range document.Paths.Map() {
-		for method, operation := range item.Operations() {
-			route := &routers.Route{Spec: document, Path: path, PathItem: item, Method: method, Operation: operation}
-			routes[routeKey{method: method, path: ginSyntax.Replace(path)}] = route
-		}
-	}
-	return routes, nil
-}
 
 // checkRequests enforces each operation's security, limits and schemas, in that
 // order, so that the body of an unauthenticated request is never read.
-func (s *Server) checkRequests(routes map[routeKey]*routers.Route) gin.HandlerFunc {
+func (s *Server) checkRequests(routes map[routeKey]route) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		c.Header("Cache-Control", "no-store")
 		route, isKnown := routes[routeKey{method: c.Request.Method, path: c.FullPath()}]
@@ -70,7 +45,7 @@ func (s *Server) authenticateRequest(c *gin.Context, operation *openapi3.Operati
 	return err
 }
 
-func validateRequest(c *gin.Context, route *routers.Route) error {
+func validateRequest(c *gin.Context, route route) error {
 	maxBytes := getMaxBodyBytes(route.Operation.OperationID)
 	if c.Request.ContentLength > maxBytes {
 		return &http.MaxBytesError{Limit: maxBytes}
@@ -81,20 +56,32 @@ func validateRequest(c *gin.Context, route *routers.Route) error {
 	for _, parameter := range c.Params {
 		pathParameters[parameter.Key] = parameter.Value
 	}
-	// KeepValidatedValue makes handlers receive what was validated. A second,
-	// case-insensitive decoding would let "Title" bypass the limits of "title".
-	options := &openapi3filter.Options{
-		AuthenticationFunc:  openapi3filter.NoopAuthenticationFunc,
-		KeepValidatedValue:  true,
-		SkipSettingDefaults: true,
-	}
+	options := &openapi3filter.Options{ExcludeRequestBody: route.bodySchema != nil, SkipSettingDefaults: true}
 	options.WithCustomSchemaErrorFunc(describeSchemaError)
-	return openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
+	err := openapi3filter.ValidateRequest(c.Request.Context(), &openapi3filter.RequestValidationInput{
 		Request:    c.Request,
 		PathParams: pathParameters,
-		Route:      route,
+		Route:      route.Route,
 		Options:    options,
 	})
+	if err != nil || route.bodySchema == nil {
+		return err
+	}
+	return filterJSONBody(c, route.bodySchema)
+}
+
+// filterJSONBody replaces the request's body with what the schema has validated.
+func filterJSONBody(c *gin.Context, schema *jsonschema.Schema) error {
+	if !strings.EqualFold(c.ContentType(), gin.MIMEJSON) {
+		return fmt.Errorf("header Content-Type must be %s", gin.MIMEJSON)
+	}
+	body, err := io.ReadAll(c.Request.Body)
+	if err != nil {
+		return err
+	}
+	body, err = schema.Filter(body)
+	c.Request.Body = io.NopCloser(bytes.NewReader(body))
+	return err
 }
 
 // describeSchemaError omits the offending value, which may be a user's whole sheet.

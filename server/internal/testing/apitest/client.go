@@ -4,6 +4,7 @@ package apitest
 
 import (
 	"bytes"
+	"compress/gzip"
 	"encoding/json"
 	"io"
 	"net/http"
@@ -96,6 +97,19 @@ func (c *Client) BuildRequest(route string, body any) *http.Request {
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
+	return request
+}
+
+// BuildCompressedRequest is like BuildRequest, with the body in gzip as a phone sends a sheet.
+func (c *Client) BuildCompressedRequest(route string, body any) *http.Request {
+	c.t.Helper()
+	var compressed bytes.Buffer
+	writer := gzip.NewWriter(&compressed)
+	require.NoError(c.t, json.NewEncoder(writer).Encode(body))
+	require.NoError(c.t, writer.Close())
+	request := c.BuildRequest(route, compressed.Bytes())
+	request.Header.Set("Content-Type", "application/json")
+	request.Header.Set("Content-Encoding", "gzip")
 	return request
 }
 
