@@ -802,7 +802,7 @@ components:
       type: string
       minLength: 1
       maxLength: 80
-      pattern: '^[^\x00-\x1f]*[^\x00-\x20][^\x00-\x1f]*$'
+      pattern: '^[^\x00-\x1f]*[^\x00-\x20\x85\p{Z}][^\x00-\x1f]*$'
     TimeZone:
       description: An IANA name, such as `Africa/Lagos`.
       type: string
@@ -848,6 +848,7 @@ components:
         - storage_unavailable
         - sheet_read_only
         - sheet_deleted
+        - storage_limit_reached
         - harmony_failed
         - invite_code_invalid
         - choir_full

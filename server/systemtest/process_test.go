@@ -9,11 +9,14 @@ import (
 	"net"
 	"os"
 	"os/exec"
+	"path/filepath"
 	"regexp"
 	"strconv"
+	"strings"
 	"sync/atomic"
 	"syscall"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 	"golang.org/x/sys/unix"
@@ -25,12 +28,16 @@ const (
 	// its port still free.
 	firstPort = 20_000
 	portCount = 10_000
+	// clockTick is the unit of the times in /proc/PID/stat.
+	clockTick = 10 * time.Millisecond
 )
 
 var (
 	portOffset        = rand.IntN(portCount)
 	triedPortCount    atomic.Int64
 	peakMemoryPattern = regexp.MustCompile(`VmHWM:\s*(\d+) kB`)
+	// statPattern captures pid, ppid, and the four fields from utime to cstime.
+	statPattern = regexp.MustCompile(`^(\d+) \(.*\) \S (\d+)(?: \S+){9}((?: \d+){4})`)
 )
 
 func findFreePort() string {
@@ -84,4 +91,32 @@ func (p *process) getPeakMemoryMB() float64 {
 	kilobytes, err := strconv.ParseFloat(string(peakMemoryPattern.FindSubmatch(status)[1]), 64)
 	require.NoError(p.t, err)
 	return kilobytes / 1024
+}
+
+// getCPUTime returns the user and system time of the process and its children.
+func (p *process) getCPUTime() time.Duration {
+	paths, err := filepath.Glob("/proc/[0-9]*/stat")
+	require.NoError(p.t, err)
+	processID := strconv.Itoa(p.command.Process.Pid)
+	var total time.Duration
+	for _, path := range paths {
+		stat, _ := os.ReadFile(path) // A process that has ended matches nothing.
+		match := statPattern.FindStringSubmatch(string(stat))
+		if match == nil || (match[1] != processID && match[2] != processID) {
+			continue
+		}
+		for field := range strings.FieldsSeq(match[3]) {
+			tickCount, err := strconv.Atoi(field)
+			require.NoError(p.t, err)
+			total += time.Duration(tickCount) * clockTick
+		}
+	}
+	return total
+}
+
+// getOwnCPUTime returns the user and system time of the test process alone.
+func getOwnCPUTime(t testing.TB) time.Duration {
+	var usage unix.Rusage
+	require.NoError(t, unix.Getrusage(unix.RUSAGE_SELF, &usage))
+	return time.Duration(usage.Utime.Nano() + usage.Stime.Nano())
 }

@@ -73,8 +73,8 @@ func seedLibraries(b *testing.B, api *apiProcess, libraryCount, librarySize int)
 			INSERT INTO users (id, email, display_name, time_zone, created_at)
 			SELECT gen_random_uuid(), gen_random_uuid(), 'Singer', 'UTC', now() FROM generate_series(1, ?) RETURNING id
 		), new_sheets AS (
-			INSERT INTO sheets (id, owner_id, frozen, content, heading, opening, stamps, downloaded, edited_at)
-			SELECT gen_random_uuid(), new_users.id, frozen, content, heading, opening, stamps, downloaded, edited_at
+			INSERT INTO sheets (id, owner_id, frozen, content, heading, opening, stamps, storage_bytes, downloaded, edited_at)
+			SELECT gen_random_uuid(), new_users.id, frozen, content, heading, opening, stamps, storage_bytes, downloaded, edited_at
 			FROM generate_series(1, ?), new_users, sheets WHERE sheets.id = ? RETURNING id, owner_id
 		), entries AS (
 			INSERT INTO library_entries (user_id, sheet_id, source_id, revision)
@@ -120,7 +120,7 @@ func buildSaveRequest(user seededUser) *http.Request {
 
 func buildEditRequest(client *apitest.Client, document sheet.Document) *http.Request {
 	document.Sheet.Parts[0].Notes[0].Syllable = fmt.Sprint(rand.Uint32())
-	return client.BuildRequest("PUT /sheets", client.BuildEdit(document, 0, "S"))
+	return client.BuildCompressedRequest("PUT /sheets", client.BuildEdit(document, 0, "S"))
 }
 
 var loadClient = &http.Client{Transport: &http.Transport{MaxIdleConnsPerHost: clientCount}, Timeout: time.Minute}
@@ -140,36 +140,60 @@ func timeRequest(b *testing.B, request *http.Request) time.Duration {
 	return time.Since(start)
 }
 
+// getCPUTimes returns the CPU time so far of each party to a request.
+func (a *apiProcess) getCPUTimes() map[string]time.Duration {
+	return map[string]time.Duration{
+		"api":      a.getCPUTime(),
+		"postgres": a.deployment.postgres.getCPUTime(),
+		"redis":    a.deployment.redis.getCPUTime(),
+		"client":   getOwnCPUTime(a.t),
+	}
+}
+
 // measureLoad has clientCount clients make one request for each user. A client
-// waits meanPause on average before each request.
-func measureLoad(b *testing.B, users []seededUser, buildRequest requestBuilder, meanPause time.Duration) {
+// waits meanPause on average before each request. The requests are built
+// beforehand, because a phone does that on its own CPU.
+func measureLoad(b *testing.B, api *apiProcess, users []seededUser, buildRequest requestBuilder, meanPause time.Duration) {
+	requests := make([]*http.Request, len(users))
+	for index, user := range users {
+		requests[index] = buildRequest(user)
+	}
 	latencies := make([]time.Duration, len(users))
+	initialCPUTimes := api.getCPUTimes()
+	b.ResetTimer()
+
 	var startedCount atomic.Int64
 	var clients sync.WaitGroup
 	for range clientCount {
 		clients.Go(func() {
 			for index := startedCount.Add(1) - 1; index < int64(len(users)); index = startedCount.Add(1) - 1 {
 				time.Sleep(rand.N(2*meanPause + 1))
-				latencies[index] = timeRequest(b, buildRequest(users[index]))
+				latencies[index] = timeRequest(b, requests[index])
 			}
 		})
 	}
 	clients.Wait()
+	b.StopTimer()
+
 	slices.Sort(latencies)
 	b.ReportMetric(0, "ns/op")
 	b.ReportMetric(float64(len(users))/b.Elapsed().Seconds(), "requests/s")
 	b.ReportMetric(latencies[len(users)/2].Seconds()*1000, "p50-ms")
 	b.ReportMetric(latencies[len(users)*95/100].Seconds()*1000, "p95-ms")
+	for name, cpuTime := range api.getCPUTimes() {
+		b.ReportMetric((cpuTime-initialCPUTimes[name]).Seconds()*1000/float64(len(users)), name+"-cpu-ms/request")
+	}
 }
 
 func BenchmarkSync(b *testing.B) {
-	users := seedLibraries(b, startDeployment(b).startAPI(), userCount, sheetsPerUser)
+	api := startDeployment(b).startAPI()
+	users := seedLibraries(b, api, userCount, sheetsPerUser)
 	for _, operation := range []struct {
 		name         string
 		buildRequest requestBuilder
 	}{{"list", buildListRequest}, {"pull", buildPullRequest}, {"download", buildDownloadRequest}, {"save", buildSaveRequest}} {
-		b.Run(operation.name+"/every-second", func(b *testing.B) { measureLoad(b, users[:1000], operation.buildRequest, time.Second) })
-		b.Run(operation.name+"/without-pause", func(b *testing.B) { measureLoad(b, users, operation.buildRequest, 0) })
+		b.Run(operation.name+"/every-second", func(b *testing.B) { measureLoad(b, api, users[:1000], operation.buildRequest, time.Second) })
+		b.Run(operation.name+"/without-pause", func(b *testing.B) { measureLoad(b, api, users, operation.buildRequest, 0) })
 	}
 }
 

@@ -475,6 +475,7 @@ export type ErrorCode =
   | 'storage_unavailable'
   | 'sheet_read_only'
   | 'sheet_deleted'
+  | 'storage_limit_reached'
   | 'harmony_failed'
   | 'invite_code_invalid'
   | 'choir_full'

@@ -39,9 +39,10 @@ const (
 	ChunkOutOfOrder    Code = "chunk_out_of_order"
 	StorageUnavailable Code = "storage_unavailable"
 
-	SheetReadOnly Code = "sheet_read_only"
-	SheetDeleted  Code = "sheet_deleted"
-	HarmonyFailed Code = "harmony_failed"
+	SheetReadOnly       Code = "sheet_read_only"
+	SheetDeleted        Code = "sheet_deleted"
+	StorageLimitReached Code = "storage_limit_reached"
+	HarmonyFailed       Code = "harmony_failed"
 
 	InviteCodeInvalid Code = "invite_code_invalid"
 	ChoirFull         Code = "choir_full"

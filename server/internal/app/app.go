@@ -110,7 +110,9 @@ func (a *App) createServices(externals Externals) {
 	users := &user.Service{DB: db, Now: now}
 	quotas := &quota.Service{DB: db, Events: events, Now: now}
 	files := &media.Service{DB: db, Bucket: a.bucket, Now: now}
-	sheets := &sheet.Service{DB: db, Events: events, Media: files, Now: now}
+	sheets := &sheet.Service{
+		DB: db, Events: events, Media: files, Now: now, MaxStorageBytes: sheet.StorageLimitBytes, MaxHistoryRowCount: sheet.HistoryRowLimit,
+	}
 	choirs := &choir.Service{DB: db, Events: events, Quota: quotas, Sheets: sheets, Now: now}
 	jobs := &job.Service{DB: db, Events: events, Queue: a.queue, Media: files, Quota: quotas, Sheets: sheets, Now: now}
 	notices := &push.Service{DB: db, Senders: externals.PushSenders}

@@ -28,7 +28,7 @@ func (a *App) RunWorker(ctx context.Context) error {
 	group, ctx := errgroup.WithContext(ctx)
 	for _, task := range a.listPeriodicTasks() {
 		group.Go(func() error {
-			task.repeat(ctx)
+			task.runRepeatedly(ctx)
 			return nil
 		})
 	}
@@ -52,6 +52,7 @@ func (a *App) listPeriodicTasks() []periodicTask {
 		{"revoke refunded songs", time.Hour, a.API.Billing.RevokeRefundedSongs},
 		{"revoke social identities", time.Hour, a.API.Social.RevokeOrphans},
 		{"purge sheets", time.Hour, a.API.Sheets.PurgeExpired},
+		{"purge failed jobs", time.Hour, a.API.Jobs.PurgeFailed},
 		{"purge sessions", time.Hour, a.API.Sessions.PurgeExpired},
 		{"purge sign-in codes", time.Hour, a.API.Codes.PurgeExpired},
 		{"remove abandoned job files", time.Hour, job.RemoveAbandonedFiles},
@@ -65,7 +66,7 @@ func (a *App) FollowSubscriptions(ctx context.Context) error {
 	return errors.Join(refreshErr, a.API.Choirs.SyncPlans(ctx))
 }
 
-func (t periodicTask) repeat(ctx context.Context) {
+func (t periodicTask) runRepeatedly(ctx context.Context) {
 	for ctx.Err() == nil {
 		runCtx, cancel := context.WithTimeout(ctx, periodicTaskTimeout)
 		if err := t.run(runCtx); err != nil && ctx.Err() == nil {

@@ -14,7 +14,11 @@ import (
 	"dohray/server/internal/event"
 )
 
-const sessionLifetime = 90 * 24 * time.Hour
+const (
+	sessionLifetime = 90 * 24 * time.Hour
+	// MaxSessionCount also limits the devices that each of a user's notices is sent to.
+	MaxSessionCount = 50
+)
 
 // Caller is an authenticated user on one device.
 type Caller struct {
@@ -48,11 +52,16 @@ type Sessions struct {
 	Now    func() time.Time
 }
 
-// Create starts a session for the user.
+// Create starts a session for the user. Past MaxSessionCount, it ends the one that
+// was renewed longest ago.
 func (s *Sessions) Create(ctx context.Context, userID uuid.UUID) (Token, error) {
 	created := session{ID: uuid.New(), UserID: userID, ExpiresAt: s.Now().Add(sessionLifetime)}
 	if err := s.DB.Query(ctx).Create(&created).Error; err != nil {
 		return Token{}, fmt.Errorf("create session: %w", err)
+	}
+	excessIDs := s.DB.Query(ctx).Model(&session{}).Select("id").Where("user_id = ?", userID).Order("expires_at DESC").Offset(MaxSessionCount)
+	if err := s.DB.Query(ctx).Delete(&session{}, "id IN (?)", excessIDs).Error; err != nil {
+		return Token{}, fmt.Errorf("delete excess sessions: %w", err)
 	}
 	return s.signToken(Caller{UserID: userID, SessionID: created.ID}, created.ExpiresAt)
 }
@@ -76,11 +85,11 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (Caller, erro
 		return Caller{}, apierror.Wrap(apierror.Unauthenticated, "the token is missing, invalid or expired", err)
 	}
 	var isActive bool
-	err = s.DB.Query(ctx).Raw(`
+	err = s.DB.RunQuery(ctx, database.ScanInto(&isActive), `
 		SELECT EXISTS (
 			SELECT FROM sessions JOIN users ON users.id = user_id
-			WHERE sessions.id = ? AND deletion_requested_at IS NULL
-		)`, claims.SessionID).Scan(&isActive).Error
+			WHERE sessions.id = $1 AND deletion_requested_at IS NULL
+		)`, claims.SessionID)
 	if err != nil {
 		return Caller{}, apierror.Wrap(apierror.Unavailable, "the session could not be checked", err)
 	}

@@ -2,47 +2,89 @@ package database
 
 import (
 	"context"
+	"database/sql"
+	"slices"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 )
 
 // RowLock locks the selected rows until the transaction ends, without blocking
 // foreign-key checks. To avoid deadlocks, transactions lock in this order:
-// purchase, user, job, choir, sheets by id, libraries.
+// purchase, user, job, choir, sheets by id, owner's storage, choir's storage, libraries.
 var RowLock = clause.Locking{Strength: "NO KEY UPDATE"}
 
 type transactionKey struct{}
 
 type transaction struct {
-	gorm        *gorm.DB
-	commitHooks []func(context.Context)
+	connection *sql.Conn
+	// queue holds the statements that have not been sent yet.
+	queue       pgx.Batch
+	queueErr    error
+	commitHooks []commitHook
 }
 
-// Query starts a statement, inside the transaction of ctx if it has one.
+type commitHook struct {
+	key any
+	run func(context.Context)
+}
+
+// getTransaction returns nil if ctx has none.
+func getTransaction(ctx context.Context) *transaction {
+	current, _ := ctx.Value(transactionKey{}).(*transaction)
+	return current
+}
+
+// Query starts a GORM statement, inside the transaction of ctx if it has one.
 func (db *DB) Query(ctx context.Context) *gorm.DB {
-	if current, ok := ctx.Value(transactionKey{}).(*transaction); ok {
-		return current.gorm
+	session := db.gorm.WithContext(ctx)
+	if current := getTransaction(ctx); current != nil {
+		session.Statement.ConnPool = current.connection
+		session.Error = current.flushQueue(ctx)
 	}
-	return db.gorm.WithContext(ctx)
+	return session
 }
 
 // Transact calls run in a transaction, or in the transaction that ctx already has.
 func (db *DB) Transact(ctx context.Context, run func(ctx context.Context) error) error {
-	if ctx.Value(transactionKey{}) != nil {
+	if getTransaction(ctx) != nil {
 		return run(ctx)
 	}
-	current := &transaction{}
-	err := db.gorm.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		current.gorm = tx
-		return run(context.WithValue(ctx, transactionKey{}, current))
-	})
+	connection, err := db.sql.Conn(ctx)
 	if err != nil {
 		return err
 	}
+	current := &transaction{connection: connection}
+	if err := current.runAndRelease(context.WithValue(ctx, transactionKey{}, current), run); err != nil {
+		return err
+	}
 	for _, hook := range current.commitHooks {
-		hook(context.WithoutCancel(ctx))
+		hook.run(context.WithoutCancel(ctx))
+	}
+	return nil
+}
+
+func (t *transaction) runAndRelease(ctx context.Context, run func(ctx context.Context) error) error {
+	// The pool closes a connection that is released inside a transaction, so a
+	// panic, a failed commit and a failed ROLLBACK all roll back.
+	defer t.connection.Close()
+	t.queue.Queue("BEGIN")
+	if err := run(ctx); err != nil {
+		_, _ = t.connection.ExecContext(ctx, "ROLLBACK")
+		return err
+	}
+	t.queue.Queue("COMMIT").Exec(checkCommitted)
+	return t.flushQueue(ctx)
+}
+
+// checkCommitted detects the ROLLBACK with which PostgreSQL answers the COMMIT of
+// a transaction in which a statement failed.
+func checkCommitted(result pgconn.CommandTag) error {
+	if result.String() != "COMMIT" {
+		return pgx.ErrTxCommitRollback
 	}
 	return nil
 }
@@ -53,16 +95,18 @@ func (db *DB) LockUser(ctx context.Context, userID uuid.UUID) error {
 }
 
 // RunAfterCommit calls hook when the transaction of ctx commits, or at once if
-// there is none. A client that disconnects does not cancel the hook.
-func RunAfterCommit(ctx context.Context, hook func(context.Context)) {
-	if current, ok := ctx.Value(transactionKey{}).(*transaction); ok {
-		current.commitHooks = append(current.commitHooks, hook)
-		return
+// there is none. A client that disconnects does not cancel the hook. Of a
+// transaction's hooks with equal keys, only the first runs.
+func RunAfterCommit[Key comparable](ctx context.Context, key Key, hook func(context.Context)) {
+	current := getTransaction(ctx)
+	if current == nil {
+		hook(context.WithoutCancel(ctx))
+	} else if !slices.ContainsFunc(current.commitHooks, func(other commitHook) bool { return other.key == key }) {
+		current.commitHooks = append(current.commitHooks, commitHook{key, hook})
 	}
-	hook(context.WithoutCancel(ctx))
 }
 
-// WrapID returns id as the value of a nullable column.
+// WrapID returns id as the value of a nullable column, in which uuid.Nil is NULL.
 func WrapID(id uuid.UUID) uuid.NullUUID {
-	return uuid.NullUUID{UUID: id, Valid: true}
+	return uuid.NullUUID{UUID: id, Valid: id != uuid.Nil}
 }

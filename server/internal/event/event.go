@@ -5,6 +5,7 @@ package event
 import (
 	"context"
 	"encoding/json"
+	"fmt"
 	"log/slog"
 	"slices"
 	"sync"
@@ -65,14 +66,20 @@ func NewBus(client *redis.Client, namespace string) *Bus {
 }
 
 // Publish sends the event to the users once the transaction of ctx commits.
+// A transaction sends equal events once, however many sheets it changes.
 func (b *Bus) Publish(ctx context.Context, event Event, userIDs ...uuid.UUID) {
-	database.RunAfterCommit(ctx, func(ctx context.Context) {
+	message := envelope{Event: event, UserIDs: slices.SortedFunc(slices.Values(userIDs), compareIDs)}
+	database.RunAfterCommit(ctx, fmt.Sprint(message), func(ctx context.Context) {
 		ctx, cancel := context.WithTimeout(ctx, publishTimeout)
 		defer cancel()
-		if err := b.redis.Publish(ctx, b.channel, envelope{Event: event, UserIDs: userIDs}).Err(); err != nil {
+		if err := b.redis.Publish(ctx, b.channel, message).Err(); err != nil {
 			slog.WarnContext(ctx, "event was not published", "type", event.Type, "error", err)
 		}
 	})
+}
+
+func compareIDs(first, second uuid.UUID) int {
+	return slices.Compare(first[:], second[:])
 }
 
 // Subscribe returns the user's events. The channel is closed when the subscriber

@@ -44,7 +44,7 @@ func TestUpdateChangesOnlyTheGivenFields(t *testing.T) {
 
 func TestInvalidProfileIsRefused(t *testing.T) {
 	client := startServer(t).signUp()
-	for _, update := range []httpapi.AccountUpdate{{TimeZone: "Mars/Olympus"}, {DisplayName: "  "}, {DisplayName: "a\x00b"}} {
+	for _, update := range []httpapi.AccountUpdate{{TimeZone: "Mars/Olympus"}, {DisplayName: "  "}, {DisplayName: "\u00a0"}, {DisplayName: "a\x00b"}} {
 		assert.Equal(t, apierror.InvalidRequest, client.Send("PATCH /account", update).Code, update)
 	}
 }

@@ -164,3 +164,15 @@ func TestSignOutEndsOnlyItsOwnSession(t *testing.T) {
 	assert.Equal(t, apierror.Unauthenticated, phone.Send("GET /account", nil).Code)
 	assert.Equal(t, success, tablet.Send("GET /account", nil).Code)
 }
+
+func TestSessionPastTheLimitEndsOnlyTheOldest(t *testing.T) {
+	server := startServer(t)
+	oldest := server.signUp()
+
+	for range auth.MaxSessionCount {
+		server.signIn(oldest.UserID)
+	}
+
+	assert.Equal(t, apierror.Unauthenticated, oldest.Send("GET /account", nil).Code)
+	assert.Equal(t, auth.MaxSessionCount, server.countRows("sessions"))
+}

@@ -48,6 +48,21 @@ func TestNewDisplayNameIsAnnouncedToTheChoir(t *testing.T) {
 	assert.Equal(t, "Ada", getCurrentChoir(choir.director).Members[0].DisplayName)
 }
 
+func TestChangeToManySheetsIsOneEvent(t *testing.T) {
+	choir := startChoir(t)
+	for range 3 {
+		shareNewSheet(choir.director, "Anthem")
+	}
+	stream := choir.member.OpenStream()
+
+	choir.endPlan()
+	queueJobs(choir.member, 1)
+
+	stream.WaitForEvent(event.Choir)
+	stream.WaitForEvent(event.Sheets)
+	assert.Equal(t, event.Account, stream.ReadEvent().Type)
+}
+
 func TestStreamCarriesNoOtherUsersJobs(t *testing.T) {
 	server := startServer(t)
 	client := server.signUp()

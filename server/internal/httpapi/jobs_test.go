@@ -130,6 +130,18 @@ func TestFailedJobStaysOpenUntilDismissed(t *testing.T) {
 	assert.Empty(t, listOpenJobs(client))
 }
 
+func TestOnlyFailedJobsArePurgedAfterThirtyDays(t *testing.T) {
+	stepped := queueSteppedJob(t)
+	done := stepped.runAttempt(succeed)
+	stepped.client.Require("DELETE /jobs/"+queueJobs(stepped.client, 1).ID.String(), nil)
+
+	stepped.advanceClock(31 * day)
+	stepped.runTask(stepped.API.Jobs.PurgeFailed)
+
+	assert.Equal(t, 1, stepped.countRows("jobs"))
+	assert.Equal(t, done, stepped.client.GetJob(done.ID))
+}
+
 func TestCancellingRefundsOnce(t *testing.T) {
 	client := startServer(t).signUp()
 	cancelled := queueJobs(client, 3)

@@ -120,6 +120,12 @@ func TestFileOverTheSizeLimitIsRefused(t *testing.T) {
 	assert.Equal(t, apierror.InvalidRequest, response.Code)
 }
 
+func TestUploadWithAKeyThatNoJobCanNameIsRefused(t *testing.T) {
+	response := startServer(t).signUp().Send("POST /media", httpapi.NewUpload{MediaKey: uuid.Nil, SizeBytes: 1})
+
+	assert.Equal(t, apierror.InvalidRequest, response.Code)
+}
+
 func TestPendingUploadsAreLimitedInTotalSize(t *testing.T) {
 	client := startServer(t).signUp()
 

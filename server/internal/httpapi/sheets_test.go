@@ -31,6 +31,11 @@ func startTwoDevices(t *testing.T) twoDevices {
 	return twoDevices{server, phone, server.signIn(phone.UserID), original, original.Sheet.ID}
 }
 
+func removeMusic(document sheet.Document) sheet.Document {
+	document.Sheet.Bars, document.Sheet.Parts = document.Sheet.Bars[:0], document.Sheet.Parts[:0]
+	return document
+}
+
 func TestSavedSheetComesBackUnchanged(t *testing.T) {
 	client := startServer(t).signUp()
 	document := apitest.NewDocument("Ẹ́ ọ̀ <b>'); DROP TABLE sheets; \x00")
@@ -40,6 +45,15 @@ func TestSavedSheetComesBackUnchanged(t *testing.T) {
 
 	assert.Equal(t, document.Sheet.Content, client.GetSheet(document.Sheet.ID).Sheet.Content)
 	assert.Equal(t, []string{document.Sheet.Title}, client.ListTitles())
+}
+
+func TestSaveReturnsWhatADownloadReturns(t *testing.T) {
+	devices := startTwoDevices(t)
+	devices.original.Sheet.Parts[1].Notes[0].Syllable = "edited"
+
+	saved := devices.phone.SaveSheet(devices.original, "A")
+
+	assert.Equal(t, devices.tablet.GetSheet(devices.sheetID), saved)
 }
 
 func TestClientCannotChooseTheOwnerOrChoir(t *testing.T) {
@@ -65,10 +79,8 @@ func TestSheetWithAnUnfilledBarIsRefused(t *testing.T) {
 
 func TestEditOfAHeadingNeedNotCarryTheNotes(t *testing.T) {
 	devices := startTwoDevices(t)
-	withoutNotes := devices.original
-	withoutNotes.Sheet.Bars, withoutNotes.Sheet.Parts = withoutNotes.Sheet.Bars[:0], withoutNotes.Sheet.Parts[:0]
 
-	saved := devices.phone.RenameSheet(withoutNotes, "Renamed", 0)
+	saved := devices.phone.RenameSheet(removeMusic(devices.original), "Renamed", 0)
 
 	assert.Equal(t, "Renamed", saved.Sheet.Title)
 	assert.Equal(t, devices.original.Sheet.Parts, saved.Sheet.Parts)
@@ -194,4 +206,15 @@ func TestDeletedSheetIsPurgedAfterThirtyDays(t *testing.T) {
 	devices.runTask(devices.API.Sheets.PurgeExpired)
 
 	assert.Zero(t, devices.countRows("sheets"))
+}
+
+func TestEditWithoutNotesOfAPurgedSheetIsNotFound(t *testing.T) {
+	devices := startTwoDevices(t)
+	devices.phone.DeleteSheet(devices.sheetID)
+	devices.advanceClock(31 * day)
+	devices.runTask(devices.API.Sheets.PurgeExpired)
+
+	response := devices.tablet.Send("PUT /sheets", devices.tablet.BuildEdit(removeMusic(devices.original), 0, sheet.FieldTitle))
+
+	assert.Equal(t, apierror.NotFound, response.Code)
 }

@@ -64,6 +64,9 @@ func (s *Service) insertJob(ctx context.Context, userID uuid.UUID, request Reque
 	if err := s.checkJobRate(ctx, userID); err != nil {
 		return Job{}, err
 	}
+	if err := s.Sheets.CheckTranscriptionStorage(ctx, userID, request.ForChoir); err != nil {
+		return Job{}, err
+	}
 	kind := quota.JobKind{IsLink: request.IsLink(), ForChoir: request.ForChoir}
 	chargedFrom, err := s.Quota.ChargeJob(ctx, userID, request.ID, kind)
 	if err != nil {

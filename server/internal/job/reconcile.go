@@ -4,8 +4,6 @@ import (
 	"context"
 	"errors"
 	"fmt"
-	"os"
-	"path/filepath"
 	"time"
 
 	"dohray/server/internal/queue"
@@ -61,15 +59,4 @@ func (w *Worker) isStale(job *Job) bool {
 		return now.Sub(job.HeartbeatAt) > w.HeartbeatTimeout
 	}
 	return job.State == Queued && now.Sub(job.CreatedAt) > maxQueueTime
-}
-
-// RemoveAbandonedFiles deletes the audio that killed workers left on this machine.
-func RemoveAbandonedFiles(context.Context) error {
-	directories, err := filepath.Glob(filepath.Join(os.TempDir(), workDirectoryPattern))
-	for _, directory := range directories {
-		if info, statErr := os.Stat(directory); statErr == nil && time.Since(info.ModTime()) > attemptTimeout {
-			err = errors.Join(err, os.RemoveAll(directory))
-		}
-	}
-	return err
 }

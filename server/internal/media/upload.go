@@ -37,6 +37,9 @@ func (u Upload) CountChunks() int {
 
 // StartUpload creates the upload, or returns the progress of an existing one.
 func (s *Service) StartUpload(ctx context.Context, userID, key uuid.UUID, sizeBytes int64) (Upload, error) {
+	if key == uuid.Nil {
+		return Upload{}, apierror.New(apierror.InvalidRequest, "mediaKey must not be the nil UUID")
+	}
 	created := mediaFile{
 		ID:        uuid.New(),
 		UserID:    userID,

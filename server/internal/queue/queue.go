@@ -59,7 +59,7 @@ func (q *Queue) Enqueue(ctx context.Context, task Task) error {
 
 // EnqueueAfterCommit adds the task once the transaction of ctx commits.
 func (q *Queue) EnqueueAfterCommit(ctx context.Context, task Task) {
-	database.RunAfterCommit(ctx, func(ctx context.Context) {
+	database.RunAfterCommit(ctx, task, func(ctx context.Context) {
 		if err := q.Enqueue(ctx, task); err != nil {
 			slog.WarnContext(ctx, "task is left to the reconciler", "error", err)
 		}

@@ -5,18 +5,24 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgtype/zeronull"
 
 	"dohray/server/internal/apierror"
+	"dohray/server/internal/database"
 )
 
-// accessColumns and accessTables select what access.getScanTargets receives.
 const (
-	accessColumns = `entry.user_id, entry.sheet_id, entry.source_id, entry.revision,
-		entry.personal_transposition, entry.lost_version_id,
-		sheets.owner_id, sheets.choir_id, sheets.recording_id, choirs.director_id`
-	accessTables = `library_entries AS entry
+	// entryColumns are what access.getEntryTargets receives.
+	entryColumns = "user_id, sheet_id, source_id, revision, personal_transposition, lost_version_id"
+	// accessColumns are what access.getScanTargets receives.
+	accessColumns = entryColumns + ", owner_id, choir_id, recording_id, director_id"
+	accessTables  = `library_entries AS entry
 		LEFT JOIN sheets ON sheets.id = entry.source_id
 		LEFT JOIN choirs ON choirs.id = sheets.choir_id AND choirs.active AND NOT sheets.frozen`
+	// ownEntryClauses take a user's id and a sheet's id.
+	ownEntryClauses = " FROM " + accessTables + " WHERE entry.user_id = $1 AND entry.sheet_id = $2"
+	accessQuery     = "SELECT " + accessColumns + ownEntryClauses
+	sheetQuery      = "SELECT " + accessColumns + ", content, stamps, storage_bytes, downloaded IS TRUE, edited_at" + ownEntryClauses
 )
 
 // access is one user's relation to one sheet. An absent id is uuid.Nil.
@@ -35,11 +41,16 @@ type access struct {
 	directorID uuid.UUID
 }
 
-func (a *access) getScanTargets() []any {
+func (a *access) getEntryTargets() []any {
 	return []any{
-		&a.userID, &a.sheetID, &a.sourceID, &a.revision, &a.personalTransposition, &a.lostVersionID,
-		&a.ownerID, &a.choirID, &a.recordingID, &a.directorID,
+		database.DecodeIDInto(&a.userID), database.DecodeIDInto(&a.sheetID), database.DecodeIDInto(&a.sourceID),
+		&a.revision, &a.personalTransposition, database.DecodeIDInto(&a.lostVersionID),
 	}
+}
+
+func (a *access) getScanTargets() []any {
+	return append(a.getEntryTargets(), database.DecodeIDInto(&a.ownerID), database.DecodeIDInto(&a.choirID),
+		database.DecodeIDInto(&a.recordingID), database.DecodeIDInto(&a.directorID))
 }
 
 func (a *access) canRead() bool {
@@ -105,26 +116,37 @@ func newReadOnlyError(sheetID uuid.UUID) error {
 
 // findAccess returns the user's access, which allows nothing if they have no entry.
 func (s *Service) findAccess(ctx context.Context, userID, sheetID uuid.UUID) (*access, error) {
-	rows, err := s.DB.Query(ctx).Raw("SELECT "+accessColumns+" FROM "+accessTables+
-		" WHERE entry.user_id = ? AND entry.sheet_id = ?", userID, sheetID).Rows()
-	if err != nil {
+	found := &access{userID: userID, sheetID: sheetID}
+	if err := s.DB.RunQuery(ctx, database.ScanInto(found.getScanTargets()...), accessQuery, userID, sheetID); err != nil {
 		return nil, fmt.Errorf("find access to sheet %s: %w", sheetID, err)
 	}
-	defer rows.Close()
-	found := &access{userID: userID, sheetID: sheetID}
-	if rows.Next() {
-		return found, rows.Scan(found.getScanTargets()...)
-	}
-	return found, rows.Err()
+	return found, nil
 }
 
-// transactOnSheet calls run with the sheet locked. Every change to a sheet or to
-// its entries holds that lock, so the access stays true until run returns.
+// findSheet is like findAccess, and also returns the row that the user can read, if any.
+func (s *Service) findSheet(ctx context.Context, userID, sheetID uuid.UUID) (*access, sheetRow, error) {
+	found := &access{userID: userID, sheetID: sheetID}
+	var row sheetRow
+	targets := append(found.getScanTargets(), database.DecodeJSONInto(&row.Content), database.DecodeJSONInto(&row.Stamps),
+		(*zeronull.Int8)(&row.StorageBytes), &row.Downloaded, (*zeronull.Timestamptz)(&row.EditedAt))
+	if err := s.DB.RunQuery(ctx, database.ScanInto(targets...), sheetQuery, userID, sheetID); err != nil {
+		return nil, sheetRow{}, fmt.Errorf("find sheet %s: %w", sheetID, err)
+	}
+	row.ID, row.OwnerID = found.sourceID, database.WrapID(found.ownerID)
+	row.ChoirID, row.RecordingID = database.WrapID(found.choirID), database.WrapID(found.recordingID)
+	return found, row, nil
+}
+
+// lockSheet precedes every change to a sheet or to its entries, so an access that
+// is read afterwards stays true until the transaction ends.
+func (s *Service) lockSheet(ctx context.Context, sheetID uuid.UUID) {
+	s.DB.QueueExec(ctx, "SELECT FROM sheets WHERE id = $1 FOR NO KEY UPDATE", sheetID)
+}
+
+// transactOnSheet calls run with the sheet locked.
 func (s *Service) transactOnSheet(ctx context.Context, userID, sheetID uuid.UUID, run func(context.Context, *access) error) error {
 	return s.DB.Transact(ctx, func(ctx context.Context) error {
-		if err := s.DB.Query(ctx).Exec("SELECT FROM sheets WHERE id = ? FOR NO KEY UPDATE", sheetID).Error; err != nil {
-			return fmt.Errorf("lock sheet %s: %w", sheetID, err)
-		}
+		s.lockSheet(ctx, sheetID)
 		found, err := s.findAccess(ctx, userID, sheetID)
 		if err != nil {
 			return err

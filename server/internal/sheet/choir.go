@@ -117,8 +117,8 @@ func (s *Service) giveCopyToChoir(ctx context.Context, choirID, sheetID uuid.UUI
 func (s *Service) copySheet(ctx context.Context, sheetID uuid.UUID, isFrozen bool) (uuid.UUID, error) {
 	copyID := uuid.New()
 	err := s.DB.Query(ctx).Exec(`
-		INSERT INTO sheets (id, frozen, stamps, downloaded, choir_id, content, heading, opening, edited_at)
-		SELECT ?, ?, '{}', true, choir_id, content, heading, opening, edited_at FROM sheets WHERE id = ?`,
+		INSERT INTO sheets (id, frozen, stamps, downloaded, choir_id, content, heading, opening, storage_bytes, edited_at)
+		SELECT ?, ?, '{}', true, choir_id, content, heading, opening, storage_bytes, edited_at FROM sheets WHERE id = ?`,
 		copyID, isFrozen, sheetID).Error
 	return copyID, err
 }

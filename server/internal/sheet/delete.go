@@ -2,7 +2,6 @@ package sheet
 
 import (
 	"context"
-	"errors"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,30 +21,21 @@ type Deletion struct {
 // deletes.
 func (s *Service) Delete(ctx context.Context, userID uuid.UUID, deletion Deletion) error {
 	return s.DB.Transact(ctx, func(ctx context.Context) error {
-		isNew, err := s.advanceSequence(ctx, userID, deletion.SheetID, deletion.DeviceID, deletion.Sequence)
-		if err != nil || !isNew {
+		request, err := s.beginRequest(ctx, userID, deletion.SheetID, deletion.DeviceID, deletion.Sequence)
+		switch caller := request.caller; {
+		case err != nil || !request.isNew || !caller.canRead():
 			return err
+		case !caller.canDelete():
+			return s.overrideDeletion(ctx, caller)
+		case caller.isFrozenCopy():
+			return s.revokeEntries(ctx, s.selectOwnEntry(ctx, caller))
+		default:
+			return s.applyDeletion(ctx, caller, request.row, deletion)
 		}
-		return s.transactOnSheet(ctx, userID, deletion.SheetID, func(ctx context.Context, caller *access) error {
-			switch {
-			case !caller.canRead():
-				return nil
-			case !caller.canDelete():
-				return s.overrideDeletion(ctx, caller)
-			case caller.isFrozenCopy():
-				return s.revokeEntries(ctx, s.selectOwnEntry(ctx, caller))
-			default:
-				return s.applyDeletion(ctx, caller, deletion)
-			}
-		})
 	})
 }
 
-func (s *Service) applyDeletion(ctx context.Context, caller *access, deletion Deletion) error {
-	row, err := s.loadRow(ctx, caller.sheetID)
-	if err != nil {
-		return err
-	}
+func (s *Service) applyDeletion(ctx context.Context, caller *access, row sheetRow, deletion Deletion) error {
 	deletedAt := convertAgeToTime(deletion.AgeMs, s.Now())
 	for _, write := range row.Stamps {
 		if write.DeviceID != deletion.DeviceID && write.EditedAt.After(deletedAt) {
@@ -61,7 +51,8 @@ func (s *Service) applyDeletion(ctx context.Context, caller *access, deletion De
 	if err := s.selectSheet(ctx, row.ID).Update("owner_id", nil).Error; err != nil {
 		return err
 	}
-	return s.notifyReaders(ctx, row.ID)
+	s.notifyReaders(ctx, row.ID)
+	return nil
 }
 
 // overrideDeletion reports the sheet again to the device that has dropped it.
@@ -90,15 +81,4 @@ func (s *Service) deleteRecording(ctx context.Context, sheetID uuid.UUID) error 
 		return err
 	}
 	return s.selectSheet(ctx, sheetID).Update("recording_id", nil).Error
-}
-
-// PurgeExpired removes old versions, old deleted sheets, and frozen copies that
-// nobody reads.
-func (s *Service) PurgeExpired(ctx context.Context) error {
-	now := s.Now()
-	return errors.Join(
-		s.DB.Query(ctx).Delete(&sheetVersion{}, "expires_at <= ?", now).Error,
-		s.DB.Query(ctx).Delete(&sheetRow{}, "deleted_at IS NOT NULL AND edited_at <= ?", now.Add(-retentionPeriod)).Error,
-		s.DB.Query(ctx).Delete(&sheetRow{}, "frozen AND NOT EXISTS (SELECT FROM library_entries WHERE source_id = sheets.id)").Error,
-	)
 }

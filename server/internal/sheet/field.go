@@ -2,8 +2,9 @@ package sheet
 
 import (
 	"bytes"
-	"encoding/json"
 	"slices"
+
+	"github.com/goccy/go-json"
 
 	"dohray/server/internal/score"
 )

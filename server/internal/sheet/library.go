@@ -5,6 +5,7 @@ import (
 	"fmt"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"gorm.io/gorm"
 
 	"dohray/server/internal/event"
@@ -13,13 +14,16 @@ import (
 // columns holds the values that an UPDATE assigns.
 type columns = map[string]any
 
-// lockLibraries must precede any change to the users' entries. A revision is drawn
-// only under this lock, so one user's revisions commit in increasing order and a
-// cursor never passes a row that is still to commit.
+// buildLibraryLock returns the statement that must precede any change to the entries
+// of the users whose ids userQuery selects. A revision is drawn only under this lock, so
+// one user's revisions commit in increasing order and a cursor never passes a row
+// that is still to commit.
+func buildLibraryLock(userQuery string) string {
+	return "SELECT pg_advisory_xact_lock(uuid_hash_extended(id, 0)) FROM (" + userQuery + " ORDER BY 1) AS readers (id)"
+}
+
 func (s *Service) lockLibraries(ctx context.Context, userIDs []uuid.UUID) error {
-	err := s.DB.Query(ctx).Exec(`
-		SELECT pg_advisory_xact_lock(uuid_hash_extended(id, 0))
-		FROM (SELECT id FROM users WHERE id IN ? ORDER BY id) AS readers`, userIDs).Error
+	err := s.DB.Query(ctx).Exec(buildLibraryLock("SELECT id FROM users WHERE id IN ?"), userIDs).Error
 	if err != nil {
 		return fmt.Errorf("lock libraries: %w", err)
 	}
@@ -56,8 +60,17 @@ func (s *Service) updateEntries(ctx context.Context, entries *gorm.DB, values co
 }
 
 // notifyReaders puts the sheet into the feed of everyone who reads it live.
-func (s *Service) notifyReaders(ctx context.Context, sheetID uuid.UUID) error {
-	return s.updateEntries(ctx, s.selectReaders(ctx, sheetID), columns{})
+func (s *Service) notifyReaders(ctx context.Context, sheetID uuid.UUID) {
+	publishEvent := func(row pgx.Row) error {
+		var userIDs []uuid.UUID
+		err := row.Scan(&userIDs)
+		s.Events.Publish(ctx, event.Event{Type: event.Sheets}, userIDs...)
+		return err
+	}
+	s.DB.QueueExec(ctx, buildLibraryLock("SELECT user_id FROM library_entries WHERE source_id = $1"), sheetID)
+	s.DB.QueueQuery(ctx, publishEvent, `
+		WITH readers AS (UPDATE library_entries SET revision = nextval('revisions') WHERE source_id = $1 RETURNING user_id)
+		SELECT array_agg(user_id) FROM readers`, sheetID)
 }
 
 // revokeEntries turns the entries into tombstones.

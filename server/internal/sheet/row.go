@@ -2,65 +2,80 @@ package sheet
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dohray/server/internal/score"
 )
 
-const (
-	maxOpeningBarCount = 5
-	// The opening ends with the bar in which it reaches this many notes.
-	openingNoteCount = 16
-)
-
-// sheetRow is a row of the sheets table; its migration describes the columns.
+// sheetRow is a row of the sheets table without the columns that derive from its
+// content. The migrations describe the columns.
 type sheetRow struct {
-	ID          uuid.UUID
-	OwnerID     uuid.NullUUID
-	ChoirID     uuid.NullUUID
-	Frozen      bool
-	RecordingID uuid.NullUUID
-	Content     Content         `gorm:"serializer:json"`
-	Heading     Heading         `gorm:"serializer:json"`
-	Opening     score.Score     `gorm:"serializer:json"`
-	Stamps      map[Field]stamp `gorm:"serializer:json"`
-	Downloaded  bool
-	EditedAt    time.Time
-	DeletedAt   *time.Time
+	ID           uuid.UUID
+	OwnerID      uuid.NullUUID
+	ChoirID      uuid.NullUUID
+	RecordingID  uuid.NullUUID
+	Content      Content         `gorm:"serializer:json"`
+	Stamps       map[Field]stamp `gorm:"serializer:json"`
+	StorageBytes int64
+	Downloaded   bool
+	EditedAt     time.Time
+	DeletedAt    *time.Time
 }
 
 func (sheetRow) TableName() string {
 	return "sheets"
 }
 
-// setContent also sets the columns that derive from the content, which must be valid.
-func (r *sheetRow) setContent(content Content) {
-	r.Content = content
-	r.Opening = extractOpening(content.Score)
-	r.Heading = Heading{
-		FormatVersion:      content.FormatVersion,
-		Title:              content.Title,
-		Source:             content.Source,
-		PartNames:          listPartNames(content.Score),
-		TransposeSemitones: content.TransposeSemitones,
-	}
+// encodedRow holds the JSON columns of a row.
+type encodedRow struct {
+	content, heading, opening, stamps []byte
+}
+
+// encodeColumns requires valid content.
+func (r *sheetRow) encodeColumns() (encodedRow, error) {
+	content, contentErr := json.Marshal(&r.Content)
+	heading, headingErr := json.Marshal(extractHeading(r.Content))
+	opening, openingErr := json.Marshal(extractOpening(r.Content.Score))
+	stamps, stampsErr := json.Marshal(r.Stamps)
+	return encodedRow{content, heading, opening, stamps}, errors.Join(contentErr, headingErr, openingErr, stampsErr)
+}
+
+func (s *Service) insertRow(ctx context.Context, row sheetRow, encoded encodedRow) {
+	s.DB.QueueExec(ctx, `
+		INSERT INTO sheets (id, owner_id, choir_id, recording_id, content, heading, opening, stamps, storage_bytes, downloaded, edited_at, frozen)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, false)`,
+		row.ID, row.OwnerID, row.ChoirID, row.RecordingID, encoded.content, encoded.heading, encoded.opening, encoded.stamps,
+		countStorageBytes(encoded.content), row.Downloaded, row.EditedAt)
+}
+
+func (s *Service) updateRow(ctx context.Context, row sheetRow, encoded encodedRow) {
+	s.DB.QueueExec(ctx, `
+		UPDATE sheets SET content = $2, heading = $3, opening = $4, stamps = $5, storage_bytes = $6, edited_at = $7 WHERE id = $1`,
+		row.ID, encoded.content, encoded.heading, encoded.opening, encoded.stamps, countStorageBytes(encoded.content), row.EditedAt)
 }
 
 func (s *Service) selectSheet(ctx context.Context, sheetID uuid.UUID) *gorm.DB {
 	return s.DB.Query(ctx).Model(&sheetRow{}).Where("id = ?", sheetID)
 }
 
-// loadRow leaves out the columns that setContent derives.
+// loadRow does not check who may read the row.
 func (s *Service) loadRow(ctx context.Context, sheetID uuid.UUID) (sheetRow, error) {
 	var row sheetRow
-	if err := s.selectSheet(ctx, sheetID).Omit("heading", "opening").Take(&row).Error; err != nil {
+	if err := s.selectSheet(ctx, sheetID).Take(&row).Error; err != nil {
 		return sheetRow{}, fmt.Errorf("load sheet %s: %w", sheetID, err)
 	}
 	return row, nil
+}
+
+// getCurrentTime has PostgreSQL's precision, so that a response equals the stored row.
+func (s *Service) getCurrentTime() time.Time {
+	return s.Now().Truncate(time.Microsecond)
 }
 
 func listPartNames(music score.Score) []score.PartName {
@@ -69,35 +84,4 @@ func listPartNames(music score.Score) []score.PartName {
 		names[index] = part.Name
 	}
 	return names
-}
-
-// extractOpening returns the first bars of the top part, with only pitch and rhythm.
-func extractOpening(music score.Score) score.Score {
-	topPart := music.Parts[0]
-	var notes []score.Note
-	barCount := 0
-	for _, note := range topPart.Notes {
-		if startsBar := note.Bar == music.Bars[0].Number+barCount; startsBar {
-			if barCount == maxOpeningBarCount || len(notes) >= openingNoteCount {
-				break
-			}
-			barCount++
-		}
-		notes = append(notes, score.Note{
-			Bar:           note.Bar,
-			Beat:          note.Beat,
-			DurationBeats: note.DurationBeats,
-			MIDIPitch:     note.MIDIPitch,
-			Tie:           note.Tie,
-			Spelling:      note.Spelling,
-		})
-	}
-	notes[len(notes)-1].Tie = false
-	topPart.Notes = notes
-
-	music.Bars = music.Bars[:barCount]
-	music.Parts = []score.Part{topPart}
-	music.KeyCandidates = []score.KeyCandidate{}
-	music.ExtraVerses = nil
-	return music
 }

@@ -3,7 +3,6 @@ package sheet
 import (
 	"context"
 	"errors"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -14,144 +13,134 @@ import (
 )
 
 // Save creates the sheet or merges the edit into it, and returns the result.
+// Its last statements go with the commit, so only outside a transaction is the result complete.
 func (s *Service) Save(ctx context.Context, userID uuid.UUID, edit Edit) (Document, error) {
 	if edit.Sheet.ID == uuid.Nil {
 		return Document{}, apierror.New(apierror.InvalidRequest, "sheet.id must not be the nil UUID")
 	}
-	var document Document
+	var saved sheetRow
+	var caller access
 	err := s.DB.Transact(ctx, func(ctx context.Context) error {
-		isNew, err := s.advanceSequence(ctx, userID, edit.Sheet.ID, edit.DeviceID, edit.Sequence)
+		request, err := s.beginRequest(ctx, userID, edit.Sheet.ID, edit.DeviceID, edit.Sequence)
 		if err != nil {
 			return err
 		}
-		if !isNew {
-			edit.Changes = nil
-		}
-		err = s.transactOnSheet(ctx, userID, edit.Sheet.ID, func(ctx context.Context, caller *access) error {
-			if caller.canRead() {
-				return s.editSheet(ctx, caller, edit)
-			}
-			return s.addSheet(ctx, userID, edit, isNew)
-		})
-		if err != nil {
+		if saved, err = s.applyEdit(ctx, request, edit); err != nil {
 			return err
 		}
-		document, err = s.Download(ctx, userID, edit.Sheet.ID)
-		return err
+		// An edit changes only the caller's entry, and the owner if it creates the sheet.
+		caller = *request.caller
+		caller.ownerID = saved.OwnerID.UUID
+		s.DB.QueueQuery(ctx, database.ScanInto(caller.getEntryTargets()...),
+			"SELECT "+entryColumns+" FROM library_entries WHERE user_id = $1 AND sheet_id = $2", userID, edit.Sheet.ID)
+		return s.markDownloaded(ctx, saved)
 	})
-	return document, err
+	return buildDocument(saved, &caller), err
 }
 
-// advanceSequence reports false for a request that is repeated or has been
-// overtaken. It also serialises one device's requests about the sheet.
-func (s *Service) advanceSequence(ctx context.Context, userID, sheetID, deviceID uuid.UUID, sequence int64) (bool, error) {
-	result := s.DB.Query(ctx).Exec(`
-		INSERT INTO edit_sequences (user_id, sheet_id, device_id, sequence) VALUES (?, ?, ?, ?)
-		ON CONFLICT (user_id, sheet_id, device_id) DO UPDATE SET sequence = excluded.sequence
-		WHERE edit_sequences.sequence < excluded.sequence`, userID, sheetID, deviceID, sequence)
-	return result.RowsAffected > 0, result.Error
+// applyEdit returns the row that the caller reads afterwards.
+func (s *Service) applyEdit(ctx context.Context, request deviceRequest, edit Edit) (sheetRow, error) {
+	if !request.isNew {
+		edit.Changes = nil
+	}
+	switch caller := request.caller; {
+	case !caller.canRead():
+		return s.addSheet(ctx, request, edit)
+	case len(edit.Changes) == 0:
+		return request.row, nil
+	case caller.canEdit():
+		return s.mergeIntoRow(ctx, request, edit)
+	case slices.ContainsFunc(edit.Changes, func(change Change) bool { return change.Field != FieldTransposition }):
+		return sheetRow{}, newReadOnlyError(caller.sheetID)
+	default:
+		return request.row, s.updateEntries(ctx, s.selectOwnEntry(ctx, caller), columns{"personal_transposition": edit.Sheet.TransposeSemitones})
+	}
 }
 
-// addSheet saves a sheet that is not in the user's library: it is new, deleted
-// or someone else's.
-func (s *Service) addSheet(ctx context.Context, userID uuid.UUID, edit Edit, isNewRequest bool) error {
-	errDeleted := apierror.New(apierror.SheetDeleted, "sheet %s was deleted after this edit", edit.Sheet.ID)
-	row, err := s.loadRow(ctx, edit.Sheet.ID)
+// addSheet saves a sheet that is not in the user's library: it is new, deleted,
+// purged or someone else's.
+func (s *Service) addSheet(ctx context.Context, request deviceRequest, edit Edit) (sheetRow, error) {
+	userID, sheetID := request.caller.userID, edit.Sheet.ID
+	errDeleted := apierror.New(apierror.SheetDeleted, "sheet %s was deleted after this edit", sheetID)
+	row, err := s.loadRow(ctx, sheetID)
 	isUnknown := errors.Is(err, gorm.ErrRecordNotFound)
 	switch {
-	case isUnknown && isNewRequest:
-		return s.createSheet(ctx, sheetRow{ID: edit.Sheet.ID, OwnerID: database.WrapID(userID)}, edit.Sheet.Content)
+	case isUnknown && !request.isNew:
+		return sheetRow{}, errDeleted
+	case isUnknown && edit.BaseRevision > 0 && len(edit.Sheet.Parts) == 0:
+		return sheetRow{}, newNotFoundError(sheetID)
 	case isUnknown:
-		return errDeleted
+		return s.createSheet(ctx, sheetRow{ID: sheetID, OwnerID: database.WrapID(userID), Content: edit.Sheet.Content, Downloaded: true})
 	case err != nil:
-		return err
+		return sheetRow{}, err
 	case row.OwnerID.UUID != userID:
-		return newNotFoundError(row.ID)
+		return sheetRow{}, newNotFoundError(sheetID)
 	case row.DeletedAt == nil:
-		return apierror.New(apierror.Unavailable, "sheet %s was created concurrently; retry", row.ID)
+		return sheetRow{}, apierror.New(apierror.Unavailable, "sheet %s was created concurrently; retry", sheetID)
 	case !edit.getLatestTime(s.Now()).After(*row.DeletedAt):
-		return errDeleted
+		return sheetRow{}, errDeleted
 	}
-
-	row.DeletedAt = nil
-	if err := s.grantAccess(ctx, []uuid.UUID{userID}, row.ID); err != nil {
-		return err
-	}
-	return s.mergeIntoRow(ctx, userID, row, edit)
+	request.row = row
+	return s.restoreSheet(ctx, request, edit)
 }
 
-func (s *Service) createSheet(ctx context.Context, row sheetRow, content Content) error {
-	if err := ValidateScore(content.Score); err != nil {
-		return err
+func (s *Service) restoreSheet(ctx context.Context, request deviceRequest, edit Edit) (sheetRow, error) {
+	// As a live sheet of no size, the row cannot be purged, and the merge reserves all of it.
+	request.row.StorageBytes = 0
+	if err := s.selectSheet(ctx, request.row.ID).Updates(columns{"deleted_at": nil, "storage_bytes": 0}).Error; err != nil {
+		return sheetRow{}, err
 	}
-	row.setContent(content)
-	row.Stamps = map[Field]stamp{}
-	row.EditedAt = s.Now()
-	if err := s.DB.Query(ctx).Create(&row).Error; err != nil {
-		return fmt.Errorf("create sheet %s: %w", row.ID, err)
+	restored, err := s.mergeIntoRow(ctx, request, edit)
+	if err != nil {
+		return sheetRow{}, err
 	}
-	if row.ChoirID.Valid {
-		return s.grantToChoir(ctx, row.ChoirID.UUID, row.ID)
-	}
-	return s.grantAccess(ctx, []uuid.UUID{row.OwnerID.UUID}, row.ID)
+	return restored, s.grantAccess(ctx, []uuid.UUID{request.caller.userID}, restored.ID)
 }
 
-func (s *Service) editSheet(ctx context.Context, caller *access, edit Edit) error {
-	if len(edit.Changes) == 0 {
-		return nil
-	}
-	if !caller.canEdit() {
-		if slices.ContainsFunc(edit.Changes, func(change Change) bool { return change.Field != FieldTransposition }) {
-			return newReadOnlyError(caller.sheetID)
+func (s *Service) mergeIntoRow(ctx context.Context, request deviceRequest, edit Edit) (sheetRow, error) {
+	if edit.changesMusic() {
+		if err := ValidateScore(edit.Sheet.Score); err != nil {
+			return sheetRow{}, err
 		}
-		return s.updateEntries(ctx, s.selectOwnEntry(ctx, caller), columns{"personal_transposition": edit.Sheet.TransposeSemitones})
 	}
-	row, err := s.loadRow(ctx, caller.sheetID)
+	row := request.row
+	merge := merger{
+		edit:     edit,
+		authorID: request.caller.userID,
+		revision: request.revision,
+		now:      s.getCurrentTime(),
+		content:  row.Content,
+		stamps:   row.Stamps,
+	}
+	merge.mergeEdit()
+	versions, err := s.buildVersions(row, edit, merge.lostEdits)
+	if err != nil {
+		return sheetRow{}, err
+	}
+	row.Content, row.Stamps = merge.content, merge.stamps
+	row.EditedAt = getLaterTime(row.EditedAt, edit.getLatestTime(merge.now))
+	return row, s.storeMerge(ctx, row, versions)
+}
+
+// storeMerge expects the row's StorageBytes from before the merge.
+func (s *Service) storeMerge(ctx context.Context, row sheetRow, versions []sheetVersion) error {
+	encoded, err := row.encodeColumns()
 	if err != nil {
 		return err
 	}
-	return s.mergeIntoRow(ctx, caller.userID, row, edit)
-}
-
-func (s *Service) mergeIntoRow(ctx context.Context, userID uuid.UUID, row sheetRow, edit Edit) error {
-	if edit.changesMusic() {
-		if err := ValidateScore(edit.Sheet.Score); err != nil {
-			return err
-		}
+	addedBytes := countStorageBytes(encoded.content) - row.StorageBytes
+	for _, version := range versions {
+		addedBytes += version.StorageBytes
 	}
-	merge := merger{edit: edit, authorID: userID, now: s.Now(), content: row.Content, stamps: row.Stamps}
-	if err := s.DB.Query(ctx).Raw("SELECT nextval('revisions')").Scan(&merge.revision).Error; err != nil {
+	if err := s.reserveStorage(ctx, row.OwnerID, row.ChoirID, addedBytes); err != nil {
 		return err
 	}
-	merge.mergeEdit()
-
-	storedContent := row.Content
-	row.setContent(merge.content)
-	row.Stamps = merge.stamps
-	row.EditedAt = getLaterTime(row.EditedAt, edit.getLatestTime(merge.now))
-	if err := s.selectSheet(ctx, row.ID).Select("*").Omit("id").Updates(&row).Error; err != nil {
-		return fmt.Errorf("update sheet %s: %w", row.ID, err)
-	}
-	if err := s.notifyReaders(ctx, row.ID); err != nil {
-		return err
-	}
-	for _, loss := range merge.lostEdits {
-		content := storedContent
-		if loss.isIncoming {
-			content = rebuildAuthorsContent(storedContent, edit)
-		}
-		if err := s.keepVersion(ctx, row.ID, loss, content); err != nil {
+	s.updateRow(ctx, row, encoded)
+	s.notifyReaders(ctx, row.ID)
+	for _, version := range versions {
+		if err := s.keepVersion(ctx, version); err != nil {
 			return err
 		}
 	}
 	return nil
-}
-
-// rebuildAuthorsContent returns the edit's sheet, with the stored music if the
-// edit did not have to carry any.
-func rebuildAuthorsContent(stored Content, edit Edit) Content {
-	if edit.changesMusic() {
-		return edit.Sheet.Content
-	}
-	return FieldBars.copyValue(edit.Sheet.Content, stored)
 }

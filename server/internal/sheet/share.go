@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 
 	"dohray/server/internal/apierror"
+	"dohray/server/internal/database"
 	"dohray/server/internal/membership"
 )
 
@@ -23,12 +24,29 @@ func (s *Service) Share(ctx context.Context, userID, sheetID uuid.UUID) error {
 			if refusal := choir.GetRefusal(); refusal != "" {
 				return apierror.New(refusal, "the caller has no active choir")
 			}
-			if err := s.selectSheet(ctx, sheetID).Update("choir_id", choir.ChoirID).Error; err != nil {
-				return err
-			}
-			return s.grantToChoir(ctx, choir.ChoirID, sheetID)
+			return s.addToChoir(ctx, choir.ChoirID, sheetID)
 		})
 	})
+}
+
+func (s *Service) addToChoir(ctx context.Context, choirID, sheetID uuid.UUID) error {
+	var row sheetRow
+	if err := s.selectSheet(ctx, sheetID).Select("storage_bytes").Take(&row).Error; err != nil {
+		return err
+	}
+	if err := s.reserveForHolder(ctx, choirColumn, database.WrapID(choirID), row.StorageBytes); err != nil {
+		return err
+	}
+	if err := s.selectSheet(ctx, sheetID).Update("choir_id", choirID).Error; err != nil {
+		return err
+	}
+	return s.grantToChoir(ctx, choirID, sheetID)
+}
+
+// IsChoirSheet reports whether the sheet is shared with the user's active choir.
+func (s *Service) IsChoirSheet(ctx context.Context, userID, sheetID uuid.UUID) (bool, error) {
+	caller, err := s.findAccess(ctx, userID, sheetID)
+	return err == nil && caller.isSharedWithActiveChoir(), err
 }
 
 // Unshare removes the sheet from its choir. The owner and the director may do so.
@@ -57,9 +75,7 @@ func (s *Service) withdrawSheet(ctx context.Context, shared sharedSheet) error {
 	if err := s.selectSheet(ctx, shared.ID).Update("choir_id", nil).Error; err != nil {
 		return err
 	}
-	if err := s.notifyReaders(ctx, shared.ID); err != nil {
-		return err
-	}
+	s.notifyReaders(ctx, shared.ID)
 	return s.revokeEntries(ctx, s.selectReaders(ctx, shared.ID).Where("user_id <> ?", shared.OwnerID))
 }
 

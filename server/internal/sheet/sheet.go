@@ -3,7 +3,6 @@
 package sheet
 
 import (
-	"encoding/json"
 	"time"
 
 	"github.com/google/uuid"
@@ -52,34 +51,14 @@ type Document struct {
 	LostVersionID uuid.UUID `json:"lostVersionId,omitzero"`
 }
 
-// Heading is the part of Content that a library row shows, apart from the music.
-type Heading struct {
-	FormatVersion      int              `json:"formatVersion"`
-	Title              string           `json:"title"`
-	Source             string           `json:"source"`
-	PartNames          []score.PartName `json:"partNames"`
-	TransposeSemitones int              `json:"transposeSemitones"`
-}
-
-// Summary is a library row.
-type Summary struct {
-	Heading
-	ID       uuid.UUID `json:"id"`
-	Revision int64     `json:"revision"`
-	OwnerID  uuid.UUID `json:"ownerId"`
-	ChoirID  uuid.UUID `json:"choirId,omitzero"`
-	// Opening is an encoded score.Score, which listing passes through undecoded.
-	Opening       json.RawMessage `json:"opening"`
-	ReadOnly      bool            `json:"readOnly"`
-	CanDelete     bool            `json:"canDelete"`
-	LostVersionID uuid.UUID       `json:"lostVersionId,omitzero"`
-	UpdatedAt     time.Time       `json:"updatedAt"`
-}
-
 // Service manages sheets and who may read them.
 type Service struct {
 	DB     *database.DB
 	Events *event.Bus
 	Media  *media.Service
 	Now    func() time.Time
+	// MaxStorageBytes limits the sheets that a user owns, and those of a choir.
+	MaxStorageBytes int64
+	// MaxHistoryRowCount limits a user's tombstones, and their edit sequences.
+	MaxHistoryRowCount int
 }

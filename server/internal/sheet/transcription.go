@@ -18,13 +18,27 @@ type Transcription struct {
 	Content     Content
 }
 
+// CheckTranscriptionStorage fails if the owner, or the choir that the transcription
+// is for, cannot store another sheet. It requires a transaction.
+func (s *Service) CheckTranscriptionStorage(ctx context.Context, ownerID uuid.UUID, isForChoir bool) (err error) {
+	var choir membership.Membership
+	if isForChoir {
+		if choir, err = membership.Find(ctx, s.DB, ownerID); err != nil {
+			return err
+		}
+	}
+	return s.reserveStorage(ctx, database.WrapID(ownerID), database.WrapID(choir.ChoirID), StorageBlockBytes)
+}
+
 // AddTranscription adds the sheet to its owner's library. It is shared if it was
 // made for the choir and the owner still has an active one. It requires a transaction.
+// The storage limits applied when the job was created, so a paid sheet is never refused.
 func (s *Service) AddTranscription(ctx context.Context, transcription Transcription) error {
 	row := sheetRow{
 		ID:          transcription.SheetID,
 		OwnerID:     database.WrapID(transcription.OwnerID),
 		RecordingID: transcription.RecordingID,
+		Content:     transcription.Content,
 	}
 	if transcription.ForChoir {
 		choir, err := membership.Lock(ctx, s.DB, transcription.OwnerID)
@@ -38,7 +52,11 @@ func (s *Service) AddTranscription(ctx context.Context, transcription Transcript
 			return err
 		}
 	}
-	return s.createSheet(ctx, row, transcription.Content)
+	encoded, err := s.prepareNewRow(&row)
+	if err != nil {
+		return err
+	}
+	return s.insertSheet(ctx, row, encoded)
 }
 
 // DiscardUndelivered deletes the owner's sheet if nobody has downloaded it, and

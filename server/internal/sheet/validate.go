@@ -54,7 +54,11 @@ func validatePart(part score.Part, bars []score.Bar) error {
 	for _, bar := range bars {
 		tick := 0
 		for len(notes) > 0 && notes[0].Bar == bar.Number && score.ConvertBeatsToTicks(notes[0].Beat) == tick {
-			tick += score.ConvertBeatsToTicks(notes[0].DurationBeats)
+			durationTicks := score.ConvertBeatsToTicks(notes[0].DurationBeats)
+			if durationTicks == 0 {
+				return apierror.New(apierror.InvalidRequest, "part %s has a note shorter than one tick in bar %d", part.Name, bar.Number)
+			}
+			tick += durationTicks
 			notes = notes[1:]
 		}
 		if tick == 0 || tick != score.ConvertBeatsToTicks(bar.DurationBeats) {

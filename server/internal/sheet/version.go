@@ -6,17 +6,14 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"dohray/server/internal/apierror"
 )
 
-const (
-	// retentionPeriod applies to losing versions and to deleted sheets.
-	retentionPeriod       = 30 * 24 * time.Hour
-	maxListedVersionCount = 200
-)
+const maxListedVersionCount = 200
 
 // Version describes a copy of a sheet that lost a merge.
 type Version struct {
@@ -28,13 +25,15 @@ type Version struct {
 }
 
 type sheetVersion struct {
-	ID        uuid.UUID
-	SheetID   uuid.UUID
-	AuthorID  uuid.UUID
-	Fields    []Field `gorm:"serializer:json"`
-	Content   Content `gorm:"serializer:json"`
-	EditedAt  time.Time
-	ExpiresAt time.Time
+	ID       uuid.UUID
+	SheetID  uuid.UUID
+	AuthorID uuid.UUID
+	Fields   []Field `gorm:"serializer:json"`
+	// Content is an encoded Content.
+	Content      []byte
+	StorageBytes int64
+	EditedAt     time.Time
+	ExpiresAt    time.Time
 }
 
 // ListVersions returns the sheet's unexpired versions, newest first.
@@ -60,7 +59,12 @@ func (s *Service) GetVersion(ctx context.Context, userID, sheetID, versionID uui
 	if errors.Is(err, gorm.ErrRecordNotFound) {
 		return Sheet{}, apierror.New(apierror.NotFound, "sheet %s has no version %s", sheetID, versionID)
 	}
-	return buildDocument(sheetRow{Content: version.Content, EditedAt: version.EditedAt}, caller).Sheet, err
+	if err != nil {
+		return Sheet{}, err
+	}
+	row := sheetRow{EditedAt: version.EditedAt}
+	err = json.Unmarshal(version.Content, &row.Content)
+	return buildDocument(row, caller).Sheet, err
 }
 
 // DismissLostEditNotice records that the user has been told of their lost edit.
@@ -73,21 +77,47 @@ func (s *Service) DismissLostEditNotice(ctx context.Context, userID, sheetID uui
 	})
 }
 
-// keepVersion stores the losing content and leaves a notice for its author.
-func (s *Service) keepVersion(ctx context.Context, sheetID uuid.UUID, loss lostEdit, content Content) error {
-	version := sheetVersion{
-		ID:        uuid.New(),
-		SheetID:   sheetID,
-		AuthorID:  loss.authorID,
-		Fields:    loss.fields,
-		Content:   content,
-		EditedAt:  loss.editedAt,
-		ExpiresAt: s.Now().Add(retentionPeriod),
+// buildVersions returns what the losers of merging the edit into the stored row had.
+func (s *Service) buildVersions(stored sheetRow, edit Edit, losses []lostEdit) ([]sheetVersion, error) {
+	versions := make([]sheetVersion, len(losses))
+	for index, loss := range losses {
+		content := stored.Content
+		if loss.isIncoming {
+			content = rebuildAuthorsContent(stored.Content, edit)
+		}
+		encoded, err := json.Marshal(&content)
+		if err != nil {
+			return nil, err
+		}
+		versions[index] = sheetVersion{
+			ID:           uuid.New(),
+			SheetID:      stored.ID,
+			AuthorID:     loss.authorID,
+			Fields:       loss.fields,
+			Content:      encoded,
+			StorageBytes: countStorageBytes(encoded),
+			EditedAt:     loss.editedAt,
+			ExpiresAt:    s.Now().Add(retentionPeriod),
+		}
 	}
+	return versions, nil
+}
+
+// rebuildAuthorsContent returns the edit's sheet, with the stored music if the
+// edit did not have to carry any.
+func rebuildAuthorsContent(stored Content, edit Edit) Content {
+	if edit.changesMusic() {
+		return edit.Sheet.Content
+	}
+	return FieldBars.copyValue(edit.Sheet.Content, stored)
+}
+
+// keepVersion stores the version and leaves a notice for its author.
+func (s *Service) keepVersion(ctx context.Context, version sheetVersion) error {
 	if err := s.DB.Query(ctx).Create(&version).Error; err != nil {
-		return fmt.Errorf("keep a version of sheet %s: %w", sheetID, err)
+		return fmt.Errorf("keep a version of sheet %s: %w", version.SheetID, err)
 	}
-	authorEntry := s.selectReaders(ctx, sheetID).Where("user_id = ?", loss.authorID)
+	authorEntry := s.selectReaders(ctx, version.SheetID).Where("user_id = ?", version.AuthorID)
 	return s.updateEntries(ctx, authorEntry, columns{"lost_version_id": version.ID})
 }
 

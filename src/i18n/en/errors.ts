@@ -45,6 +45,8 @@ export const errors = {
   sheet_read_only:
     'This sheet is read-only. Copy it to your library to change it.',
   sheet_deleted: 'This sheet was deleted on another phone.',
+  storage_limit_reached:
+    'There’s no room for more sheets. Delete some that you no longer need, and try again.',
   harmony_failed: 'We couldn’t find a harmony for this tune.',
 
   invite_code_invalid:
