@@ -5,6 +5,7 @@ import {
   type FetchArgs,
   type FetchBaseQueryError,
 } from '@reduxjs/toolkit/query/react';
+import type { Services } from '../services/services';
 import { changeSession, type Credentials } from './credentialsSlice';
 import { getErrorCode, type AppErrorCode } from './errors';
 
@@ -20,6 +21,11 @@ const TIMEOUTS_MS: Partial<Record<string, number>> = {
   signOut: 4000,
 };
 
+/** Their bodies hold a whole score, which gzip shrinks about ninefold. */
+const COMPRESSED_ENDPOINTS = ['saveSheet', 'harmoniseScore'];
+
+type ApiSettings = Pick<Services, 'apiUrl' | 'canCompressRequests'>;
+
 function getFailureCode(error: FetchBaseQueryError): AppErrorCode {
   // A response that is not JSON comes from a proxy or a captive portal.
   return typeof error.status === 'number'
@@ -33,7 +39,7 @@ const sendRequest: BaseQueryFn<
   { code: AppErrorCode }
 > = async (request, queryApi) => {
   // RTK Query types the thunk argument and the state as unknown.
-  const { apiUrl } = queryApi.extra as { apiUrl: string };
+  const { apiUrl, canCompressRequests } = queryApi.extra as ApiSettings;
   const getCredentials = (): Credentials =>
     (queryApi.getState() as { credentials: Credentials }).credentials;
   const { token, sessionNumber } = getCredentials();
@@ -43,6 +49,12 @@ const sendRequest: BaseQueryFn<
     prepareHeaders(headers) {
       if (token) {
         headers.set('Authorization', `Bearer ${token}`);
+      }
+      if (
+        canCompressRequests &&
+        COMPRESSED_ENDPOINTS.includes(queryApi.endpoint)
+      ) {
+        headers.set('Content-Encoding', 'gzip');
       }
     },
   })(request, queryApi, {});

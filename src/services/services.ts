@@ -30,6 +30,8 @@ export interface Settings {
 export interface Services extends Settings {
   audio: AudioService;
   billing: Billing;
+  /** `fetch` gzips a text body that has `Content-Encoding: gzip`. A browser's does not. */
+  canCompressRequests?: boolean;
   clipboard: Clipboard;
   crashReporter: CrashReporter;
   deepLinks: DeepLinks;

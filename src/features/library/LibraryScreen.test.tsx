@@ -4,6 +4,7 @@ import { clearSession } from '../../sync/session/sessionActions';
 import { createSheet } from '../../sync/sheets/sheetActions';
 import { syncSheets } from '../../sync/sheets/syncSheets';
 import {
+  buildFailure,
   buildJob,
   buildPage,
   mockServer,
@@ -51,4 +52,19 @@ test('an empty library with a running job says that a sheet is coming', async ()
   device.dispatch(storeJob(buildJob({ state: 'analysing' })));
   await renderScreens({ device, screens, routes: [{ name: 'Library' }] });
   expect(screen.getByText('Your first sheet is on its way')).toBeOnTheScreen();
+});
+
+test('a sheet past the storage limit stays listed, with the reason', async () => {
+  const device = await startSignedInDevice();
+  device.dispatch(
+    createSheet(buildSheet('C4*4', { title: 'Vesper' }), 'import'),
+  );
+  mockServer({
+    'PUT /sheets': () => buildFailure('storage_limit_reached'),
+    'GET /sheets': () => buildPage(),
+  });
+  await device.dispatch(syncSheets());
+  await renderScreens({ device, screens, routes: [{ name: 'Library' }] });
+  expect(screen.getByText('Vesper')).toBeOnTheScreen();
+  expect(screen.getByText(/no room to back up more sheets/)).toBeOnTheScreen();
 });

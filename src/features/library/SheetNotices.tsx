@@ -28,6 +28,9 @@ export function SheetNotices({ sheetId }: { sheetId: string }): ReactElement {
   const isRejected = useAppSelector(
     state => selectOutboxEntry(state, sheetId)?.isRejected,
   );
+  const isAwaitingStorage = useAppSelector(
+    state => selectOutboxEntry(state, sheetId)?.isAwaitingStorage,
+  );
   const [isReviewing, setIsReviewing] = useState(false);
   return (
     <>
@@ -70,6 +73,9 @@ export function SheetNotices({ sheetId }: { sheetId: string }): ReactElement {
         </Banner>
       )}
       {isRejected && <Banner isError message={t('library.notices.rejected')} />}
+      {isAwaitingStorage && (
+        <Banner isError message={t('library.notices.awaitingStorage')} />
+      )}
       <EarlierVersionsSheet
         sheetId={sheetId}
         isVisible={isReviewing}

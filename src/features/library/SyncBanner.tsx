@@ -2,6 +2,7 @@ import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useSession } from '../../sync/session/useSession';
+import { selectIsAwaitingStorage } from '../../sync/sheets/sheetSelectors';
 import { useAppSelector } from '../../sync/storeHooks';
 import { Banner } from '../../ui/Banner';
 import { Button } from '../../ui/Button';
@@ -20,6 +21,7 @@ export function SyncBanner(): ReactElement | null {
   const hasChanges = useAppSelector(
     state => Object.keys(state.sheets.sync.outbox).length > 0,
   );
+  const isAwaitingStorage = useAppSelector(selectIsAwaitingStorage);
 
   if (hasStorageFailed) {
     return <Banner isError message={t('library.status.storageFailed')} />;
@@ -41,6 +43,11 @@ export function SyncBanner(): ReactElement | null {
             : 'library.status.offline',
         )}
       />
+    );
+  }
+  if (isAwaitingStorage && !syncErrorCode) {
+    return (
+      <Banner icon={CloudOff} message={t('library.status.awaitingStorage')} />
     );
   }
   return (

@@ -61,6 +61,8 @@ export const library = {
     offlineWithChanges:
       'You’re offline. Your changes are saved and will be sent later.',
     syncFailed: 'We couldn’t sync just now. Everything is saved on this phone.',
+    awaitingStorage:
+      'There’s no room to back up more sheets. Your changes are saved on this phone, and will sync once you delete some.',
     storageFailed:
       'Your latest changes aren’t saved yet. Free some space on this phone.',
   },
@@ -78,6 +80,8 @@ export const library = {
     dismiss: 'Dismiss',
     recoveredCopy:
       'You can no longer change the original, so your changes were kept in this copy.',
+    awaitingStorage:
+      'This sheet is saved on this phone, but there’s no room to back it up. It will sync once some other sheets are deleted.',
     rejected:
       'This sheet is saved on this phone, but it couldn’t be backed up.',
   },

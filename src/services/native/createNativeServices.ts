@@ -32,6 +32,8 @@ export function createNativeServices({
     ...settings,
     audio: createNativeAudio(),
     billing: createNativeBilling(),
+    // React Native's networking module does so on both platforms.
+    canCompressRequests: true,
     clipboard: createNativeClipboard(),
     crashReporter: createNativeCrashReporter(sentryDsn),
     deepLinks: createNativeDeepLinks(),

@@ -17,6 +17,7 @@ import {
   abandonEntry,
   acknowledgeEntry,
   changeNotices,
+  markAwaitingStorage,
   rejectEntry,
   removeSheet,
 } from './sheetsSlice';
@@ -75,10 +76,13 @@ function handleRefusal(
   { sheet: { id: sheetId }, sequence }: SheetEdit,
   error: unknown,
 ): AppThunk {
-  return dispatch => {
+  return (dispatch, getState) => {
     switch (getErrorCode(error)) {
       case 'sheet_deleted':
-        dispatch(removeSheet(sheetId));
+        // An edit made during the request is later than the deletion, and restores the sheet.
+        if (selectOutboxEntry(getState(), sheetId)?.sequence === sequence) {
+          dispatch(removeSheet(sheetId));
+        }
         break;
       case 'not_found':
         dispatch(recoverEdits(sheetId));
@@ -87,6 +91,9 @@ function handleRefusal(
       case 'sheet_read_only':
         dispatch(recoverEdits(sheetId));
         dispatch(abandonEntry(sheetId));
+        break;
+      case 'storage_limit_reached':
+        dispatch(markAwaitingStorage(sheetId));
         break;
       case 'invalid_request':
       case 'request_too_large':

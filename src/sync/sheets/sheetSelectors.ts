@@ -27,6 +27,13 @@ export function selectOutboxEntry(
   return library.sheets.sync.outbox[sheetId];
 }
 
+/** Holds while the server's storage limit keeps any sheet in the outbox. */
+export function selectIsAwaitingStorage(library: Library): boolean {
+  return Object.values(library.sheets.sync.outbox).some(
+    pending => pending.isAwaitingStorage,
+  );
+}
+
 /** Returns the library's sheets, most recently changed first. */
 export const selectSortedEntries = createSelector(
   (library: Library) => library.sheets.index,

@@ -23,6 +23,8 @@ export interface OutboxEntry {
   deletedAtMs?: number;
   /** The server refused the content, so it is sent again only after another edit. */
   isRejected?: boolean;
+  /** The server had no storage for the content, so every sync sends it again. */
+  isAwaitingStorage?: boolean;
 }
 
 export interface SyncState {
@@ -89,9 +91,11 @@ export const sheetsSlice = createSlice({
 
       const sequence = ++state.sync.sequence;
       const editedAtMs = Date.parse(sheet.updatedAt);
-      const earlierChanges = state.sync.outbox[sheet.id]?.changes ?? [];
+      const earlier: OutboxEntry | undefined = state.sync.outbox[sheet.id];
+      const earlierChanges = earlier?.changes ?? [];
       state.sync.outbox[sheet.id] = {
         sequence,
+        isAwaitingStorage: earlier?.isAwaitingStorage,
         changes: [
           ...earlierChanges.filter(change => !fields.includes(change.field)),
           ...fields.map(field => ({ field, sequence, editedAtMs })),
@@ -118,6 +122,7 @@ export const sheetsSlice = createSlice({
     ) {
       const pending = state.sync.outbox[payload.sheetId];
       if (pending.sequence > payload.sequence) {
+        delete pending.isAwaitingStorage;
         pending.changes = pending.changes.filter(
           change => change.sequence > payload.sequence,
         );
@@ -131,7 +136,12 @@ export const sheetsSlice = createSlice({
 
     rejectEntry(state, { payload }: PayloadAction<SentEntry>) {
       const pending = state.sync.outbox[payload.sheetId];
+      delete pending.isAwaitingStorage;
       pending.isRejected = pending.sequence === payload.sequence;
+    },
+
+    markAwaitingStorage(state, { payload: sheetId }: PayloadAction<string>) {
+      state.sync.outbox[sheetId].isAwaitingStorage = true;
     },
 
     /** Gives up the pending edits, and marks the local copy as stale. */
@@ -220,6 +230,7 @@ export const {
   changeDeviceId,
   changeNotices,
   loadDocument,
+  markAwaitingStorage,
   queueDeletion,
   queueEdit,
   receiveDownload,

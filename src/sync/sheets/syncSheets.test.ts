@@ -13,10 +13,12 @@ import { restartDevice } from '../testing/testDevice';
 import { storeJob } from '../transcriptions/transcriptionsSlice';
 import { openSheet } from './openSheet';
 import { pushSheet } from './pushSheet';
+import { setSheetShared } from './shareSheet';
 import { createSheet, deleteSheet, saveSheet } from './sheetActions';
 import {
   selectDocument,
   selectEntry,
+  selectIsAwaitingStorage,
   selectOutboxEntry,
   selectSortedEntries,
 } from './sheetSelectors';
@@ -159,6 +161,18 @@ describe('pushing', () => {
     ).toMatchObject([{ field: 'tempoBpm' }]);
   });
 
+  test('an edit made during the request outlives an earlier deletion', async () => {
+    const device = await startWithRenamedSheet();
+    mockServer({
+      'PUT /sheets': () => {
+        device.dispatch(saveSheet({ ...sheet, tempoBpm: 60 }));
+        return buildFailure('sheet_deleted');
+      },
+    });
+    await device.dispatch(pushSheet(sheet.id));
+    expect(selectDocument(device.getState(), sheet.id).tempoBpm).toBe(60);
+  });
+
   test.each(['not_found', 'sheet_read_only'])(
     'edits refused with %s are kept in a new sheet',
     async code => {
@@ -208,6 +222,57 @@ describe('pushing', () => {
     expect(Object.keys(device.getState().sheets.sync.outbox)).toEqual([
       sheet.id,
     ]);
+  });
+});
+
+describe('a new sheet past the storage limit', () => {
+  let device;
+  let newSheetId;
+  const getOutboxIds = () => Object.keys(device.getState().sheets.sync.outbox);
+
+  beforeEach(async () => {
+    device = await startWithOpenSheet();
+    newSheetId = device.dispatch(createSheet(sheet, 'typed'));
+    let isFull = true;
+    mockServer({
+      'GET /sheets': () => buildPage(),
+      'PUT /sheets': async request => {
+        const edit = await request.json();
+        return isFull && edit.sheet.id === newSheetId
+          ? buildFailure('storage_limit_reached')
+          : buildDocument(edit.sheet, 2);
+      },
+      [`DELETE /sheets/${sheet.id}`]: () => {
+        isFull = false;
+      },
+    });
+    await device.dispatch(syncSheets());
+  });
+
+  test('is still reported after a restart', async () => {
+    await device.dispatch(flushLibrary());
+    const restarted = await restartDevice(device);
+    expect(selectIsAwaitingStorage(restarted.getState())).toBe(true);
+  });
+
+  test('does not block an edit to another sheet', async () => {
+    device.dispatch(saveSheet(buildSheet('G4 A4 B4 C5')));
+    await device.dispatch(syncSheets());
+    expect(selectEntry(device.getState(), sheet.id).revision).toBe(2);
+    expect(getOutboxIds()).toEqual([newSheetId]);
+  });
+
+  test('is sent in the sync that deletes another sheet', async () => {
+    device.dispatch(deleteSheet(sheet.id));
+    await device.dispatch(syncSheets());
+    expect(selectEntry(device.getState(), newSheetId).revision).toBe(2);
+    expect(getOutboxIds()).toEqual([]);
+  });
+
+  test('gives the limit as the reason why it cannot be shared', async () => {
+    await expect(
+      device.dispatch(setSheetShared(newSheetId, true)),
+    ).rejects.toMatchObject({ code: 'storage_limit_reached' });
   });
 });
 

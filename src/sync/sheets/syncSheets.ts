@@ -44,11 +44,17 @@ function runSteps(steps: Step[]): Step {
   };
 }
 
+/** Sheets that await storage go last, after the deletions that may free it. */
 function pushOutbox(): Step {
-  return (dispatch, getState) =>
-    dispatch(
-      runSteps(Object.keys(getState().sheets.sync.outbox).map(pushSheet)),
-    );
+  return (dispatch, getState) => {
+    const { outbox } = getState().sheets.sync;
+    const sheetIds = Object.keys(outbox);
+    const orderedIds = [
+      ...sheetIds.filter(id => !outbox[id].isAwaitingStorage),
+      ...sheetIds.filter(id => outbox[id].isAwaitingStorage),
+    ];
+    return dispatch(runSteps(orderedIds.map(pushSheet)));
+  };
 }
 
 /** Brings the index up to date. */

@@ -1,6 +1,7 @@
 import { v4 as createUuid } from 'uuid';
 import { callApi } from '../../api/callApi';
 import { api, type Job } from '../../api/endpoints.generated';
+import { getErrorCode } from '../../api/errors';
 import type { AppThunk } from '../dataStore';
 import { discardDraft } from './draftActions';
 import { selectDraftOfJob } from './transcriptionSelectors';
@@ -34,6 +35,25 @@ export function receiveJob(receivedJob: Job): AppThunk {
   };
 }
 
+function fetchClosedJob(known: Job): AppThunk<Promise<Job>> {
+  return async dispatch => {
+    try {
+      return await dispatch(callApi(api.endpoints.getJob, known.id));
+    } catch (error) {
+      if (getErrorCode(error) !== 'not_found') {
+        throw error;
+      }
+      // The server purges only failed jobs.
+      return {
+        ...known,
+        state: 'failed',
+        open: false,
+        revision: known.revision + 1,
+      };
+    }
+  };
+}
+
 export function refreshJobs(): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const knownJobs = Object.values(getState().transcriptions.jobs);
@@ -42,8 +62,8 @@ export function refreshJobs(): AppThunk<Promise<void>> {
     const newlyClosedJobs = knownJobs.filter(
       known => known.open && !jobs.some(job => job.id === known.id),
     );
-    for (const { id } of newlyClosedJobs) {
-      dispatch(receiveJob(await dispatch(callApi(api.endpoints.getJob, id))));
+    for (const known of newlyClosedJobs) {
+      dispatch(receiveJob(await dispatch(fetchClosedJob(known))));
     }
   };
 }

@@ -175,6 +175,15 @@ describe('after the job is created', () => {
     expect(getJob()).toEqual(finishedJob);
   });
 
+  test('the recording of a job that the server has purged returns to the user', async () => {
+    mockServer({
+      'GET /jobs': () => ({ jobs: [] }),
+      'GET /jobs/job': () => buildFailure('not_found'),
+    });
+    await device.dispatch(refreshJobs());
+    expect(getDraft().status).toBe('editing');
+  });
+
   test('a refresh finds a job that finished while the app was closed', async () => {
     mockServer({
       'GET /jobs': () => ({ jobs: [] }),
