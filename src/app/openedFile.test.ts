@@ -16,6 +16,11 @@ test('the last segment of a file URL is the file name', () => {
   });
 });
 
+test('a name that is not percent-encoded is kept', () => {
+  const route = getOpenedFileRoute('file:///sdcard/100% sure.mp3');
+  expect(route.params.openedFile.name).toBe('100% sure.mp3');
+});
+
 test.each([
   ['PTT-20270103-WA0004.opus', 'Upload'],
   ['IMG_0042.MOV', 'Upload'],

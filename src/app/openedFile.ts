@@ -15,7 +15,12 @@ export interface OpenedFileRoute {
 function parseFileUrl(url: string): ExternalFile {
   const [uri, fragment] = url.split('#');
   const encodedName = fragment ?? uri.slice(uri.lastIndexOf('/') + 1);
-  return { uri, name: decodeURIComponent(encodedName) };
+  try {
+    return { uri, name: decodeURIComponent(encodedName) };
+  } catch {
+    // Android passes on a URL that the sending app did not percent-encode.
+    return { uri, name: encodedName };
+  }
 }
 
 /**
