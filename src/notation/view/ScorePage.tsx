@@ -4,7 +4,6 @@ import type { SharedValue } from 'react-native-reanimated';
 import type { PartName } from '../../music/score';
 import { getNoteStartTick } from '../../music/time';
 import { useTheme } from '../../ui/theme';
-import { getBottom } from '../drawing';
 import type { SkiaRenderer } from '../renderers/SkiaRenderer';
 import { BlockDescriptions } from './BlockDescriptions';
 import {
@@ -14,6 +13,7 @@ import {
   type NoteLocation,
   type PressedNote,
 } from './noteLocation';
+import { getSelectionRange } from './revealedRanges';
 import { ScoreCanvas } from './ScoreCanvas';
 import { ScorePainter, type ScoreMarks } from './ScorePainter';
 import { ScoreScrollView } from './ScoreScrollView';
@@ -82,22 +82,26 @@ export function ScorePage(props: ScorePageProps): ReactElement {
     flow,
     painter,
     revealRange,
+    props.shadedBars?.lastBar,
   );
 
-  const selection = selectedNote
-    ? resolveLocation(score, selectedNote)
-    : undefined;
+  const { partName, noteIndex = 0 } = selectedNote ?? {};
+  const selection = useMemo(
+    () => partName && resolveLocation(score, { partName, noteIndex }),
+    [score, partName, noteIndex],
+  );
   const { barSpans } = flow.layout.context;
   const revealedTick = selection
     ? getNoteStartTick(barSpans, selection.note)
     : barSpans.find(span => span.bar.number === props.shadedBars?.firstBar)
         ?.startTick;
   const revealedSystem = flow.findSystemAtTick(revealedTick ?? -1);
+  const viewHeight = viewport.height / scale;
   useEffect(() => {
     if (revealedSystem) {
-      revealRange(revealedSystem.top, getBottom(revealedSystem));
+      revealRange(getSelectionRange(revealedSystem, selection, viewHeight));
     }
-  }, [revealedTick, revealedSystem, revealRange]);
+  }, [revealedTick, revealedSystem, revealRange, selection, viewHeight]);
 
   function handleTap(x: number, y: number): void {
     const note = findNoteAt(

@@ -6,7 +6,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { getBottom } from '../drawing';
+import { getCursorRange, type PageRange } from './revealedRanges';
 import type { ScoreFlow } from './ScoreFlow';
 import type { ScorePainter } from './ScorePainter';
 
@@ -20,7 +20,8 @@ export function useCursorPicture(
   cursorTick: SharedValue<number> | undefined,
   flow: ScoreFlow,
   painter: ScorePainter,
-  revealRange: (top: number, bottom: number) => void,
+  revealRange: (range: PageRange) => void,
+  lastLoopedBar: number | undefined,
 ): SharedValue<SkPicture> {
   const [emptyPicture] = useState(() =>
     painter.recordCursor(undefined, NO_CURSOR),
@@ -33,12 +34,11 @@ export function useCursorPicture(
       const system = flow.findSystemAtTick(tick);
       picture.set(painter.recordCursor(system, tick));
       if (system && system.block.startTick !== followedTick.current) {
-        const nextSystem = flow.findSystemAtTick(system.block.endTick);
-        revealRange(system.top, getBottom(nextSystem ?? system));
+        revealRange(getCursorRange(flow, system, lastLoopedBar));
       }
       followedTick.current = system?.block.startTick ?? NO_CURSOR;
     },
-    [flow, painter, picture, revealRange],
+    [flow, lastLoopedBar, painter, picture, revealRange],
   );
 
   useEffect(

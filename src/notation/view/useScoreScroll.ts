@@ -10,6 +10,7 @@ import {
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
+import type { PageRange } from './revealedRanges';
 import type { ScoreFlow } from './ScoreFlow';
 import {
   DRAW_STEP,
@@ -29,9 +30,9 @@ const AUTOMATIC_SCROLL_MS = 600;
 export interface ScoreScroll {
   scrollRef: AnimatedRef<Animated.ScrollView>;
   scrollOffset: SharedValue<number>;
-  drawnRange: { top: number; bottom: number };
-  /** Scrolls as little as shows the page from `top` to `bottom`. */
-  revealRange: (top: number, bottom: number) => void;
+  drawnRange: PageRange;
+  /** Scrolls as little as shows `range`. */
+  revealRange: (range: PageRange) => void;
 }
 
 export function useScoreScroll(
@@ -71,14 +72,24 @@ export function useScoreScroll(
     automaticUntilMs.set(Date.now() + AUTOMATIC_SCROLL_MS);
   }, [automaticUntilMs, viewport.height]);
 
+  // During an animated scroll, the offset that counts is the one at which it will end.
+  const lastScroll = useRef({ y: 0, endMs: 0 });
+  const getSettledOffset = useCallback(
+    () =>
+      Date.now() < lastScroll.current.endMs
+        ? lastScroll.current.y
+        : scrollOffset.get(),
+    [scrollOffset],
+  );
   const scrollTo = useCallback(
     (y: number, animated: boolean) => {
-      if (y !== scrollOffset.get()) {
-        automaticUntilMs.set(Date.now() + AUTOMATIC_SCROLL_MS);
+      if (y !== getSettledOffset()) {
+        lastScroll.current = { y, endMs: Date.now() + AUTOMATIC_SCROLL_MS };
+        automaticUntilMs.set(lastScroll.current.endMs);
         scrollRef.current?.scrollTo({ y, animated });
       }
     },
-    [automaticUntilMs, scrollOffset, scrollRef],
+    [automaticUntilMs, getSettledOffset, scrollRef],
   );
 
   // When the lines reflow, the music that was at the top stays there.
@@ -102,12 +113,12 @@ export function useScoreScroll(
   }, [flow, viewport, scrollOffset, scrollTo]);
 
   const revealRange = useCallback(
-    (top: number, bottom: number) =>
+    ({ top, bottom }: PageRange) =>
       scrollTo(
-        getRevealingOffset(scrollOffset.get(), top, bottom, viewport),
+        getRevealingOffset(getSettledOffset(), top, bottom, viewport),
         !isMotionReduced,
       ),
-    [isMotionReduced, scrollOffset, scrollTo, viewport],
+    [getSettledOffset, isMotionReduced, scrollTo, viewport],
   );
 
   return {
