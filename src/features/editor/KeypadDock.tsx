@@ -17,8 +17,5 @@ export function KeypadDock({ style, ...viewProps }: ViewProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  edgeToEdge: {
-    marginHorizontal: -spacing.margin,
-    paddingHorizontal: spacing.sm,
-  },
+  edgeToEdge: { marginHorizontal: -spacing.margin },
 });

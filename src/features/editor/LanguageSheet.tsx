@@ -53,7 +53,11 @@ export function LanguageSheet({
       message={t('editor.words.languageMessage')}
       onClose={onClose}
     >
-      <View role="radiogroup" style={styles.options}>
+      <View
+        role="radiogroup"
+        aria-label={t('editor.words.language')}
+        style={styles.options}
+      >
         {LANGUAGES.map(code => (
           <Chip
             key={code}

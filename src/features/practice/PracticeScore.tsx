@@ -5,7 +5,7 @@ import { ScoreCard } from '../sheet/ScoreCard';
 import type { Practice } from './usePractice';
 
 /** Room for one system with its words, in points at normal zoom. */
-const SYSTEM_HEIGHTS = { solfa: 176, staff: 215, both: 176 };
+const SYSTEM_HEIGHTS = { solfa: 160, staff: 215, both: 160 };
 const MAX_RESERVED_SCREEN_SHARE = 0.38;
 const MAX_FOUR_PART_FONT_SCALE = 1.2;
 

@@ -37,5 +37,5 @@ export function Collapsible({
 }
 
 const styles = StyleSheet.create({
-  viewport: { flexGrow: 0, maxHeight: '65%' },
+  viewport: { flexGrow: 0, maxHeight: '70%' },
 });

@@ -8,6 +8,7 @@ import type { NotePosition } from '../../music/edits/position';
 import type { Sheet } from '../../music/sheet';
 import { downloadRecording } from '../../sync/sheets/recordings';
 import { useAppDispatch } from '../../sync/storeHooks';
+import type { ButtonProps } from '../../ui/Button';
 import { useShowToast } from '../../ui/Toast';
 import { ActionButton } from './ActionRow';
 import { getRecordingStartSec } from './recordingTime';
@@ -15,12 +16,14 @@ import { getRecordingStartSec } from './recordingTime';
 interface RecordingButtonProps {
   sheet: Sheet;
   getPosition: () => NotePosition;
+  variant?: ButtonProps['variant'];
 }
 
 /** Plays the original recording from the selected note. */
 export function RecordingButton({
   sheet,
   getPosition,
+  variant,
 }: RecordingButtonProps): ReactElement {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
@@ -45,6 +48,7 @@ export function RecordingButton({
     />
   ) : (
     <ActionButton
+      variant={variant}
       icon={AudioLines}
       aria-label={t('sheet.playRecordingLabel')}
       label={t('sheet.playRecording')}

@@ -34,6 +34,8 @@ interface ScoreScreenProps {
   label?: string;
   /** Banners and buttons above the music, which collapse with the controls. */
   notices?: ReactNode;
+  /** Buttons in the header, before its icons. */
+  headerActions?: ReactNode;
   /** `DockButton`s that follow Transpose. */
   tools: ReactNode;
   choirItem?: MenuItem;
@@ -48,6 +50,7 @@ export function ScoreScreen({
   session,
   label,
   notices,
+  headerActions,
   tools,
   choirItem,
   marksUncertainNotes,
@@ -84,6 +87,7 @@ export function ScoreScreen({
       onBack={navigation.goBack}
       actions={
         <>
+          {headerActions}
           {isCollapsed && (
             <IconButton
               icon={SlidersHorizontal}

@@ -13,6 +13,7 @@ import type { Sheet } from '../../music/sheet';
 import { copySheet } from '../../sync/sheets/sheetActions';
 import { useAppDispatch } from '../../sync/storeHooks';
 import { DockButton } from '../../ui/Dock';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import { useDialogs } from '../../ui/useDialogs';
 import { DetailsSheet } from '../editor/DetailsSheet';
 import { useSheetEditor } from '../editor/useSheetEditor';
@@ -33,6 +34,7 @@ function LibrarySheet({ sheet }: { sheet: Sheet }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
+  const { isWide } = useBreakpoints();
   const openCopy = useOpenCopy();
   const session = useScoreSession(sheet, sheet.transposeSemitones);
   const { applyEdit } = useSheetEditor(sheet.id);
@@ -42,6 +44,14 @@ function LibrarySheet({ sheet }: { sheet: Sheet }): ReactElement {
     'menu' | 'doh' | 'details' | 'versions' | 'delete'
   >(needsDohChoice(sheet) ? 'doh' : undefined);
 
+  // A wide header has room for them, which leaves the height to the music.
+  const suggestions = (
+    <SheetSuggestions
+      sheet={sheet}
+      session={session}
+      variant={isWide ? 'plain' : 'secondary'}
+    />
+  );
   const editTool = sheet.readOnly ? (
     <DockButton
       icon={Copy}
@@ -73,9 +83,10 @@ function LibrarySheet({ sheet }: { sheet: Sheet }): ReactElement {
         notices={
           <>
             <SheetNotices sheetId={sheet.id} />
-            <SheetSuggestions sheet={sheet} session={session} />
+            {!isWide && suggestions}
           </>
         }
+        headerActions={isWide && suggestions}
         tools={
           <>
             {editTool}

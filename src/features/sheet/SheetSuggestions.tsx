@@ -4,6 +4,7 @@ import Type from 'lucide-react-native/icons/type';
 import { useMemo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Sheet } from '../../music/sheet';
+import type { ButtonProps } from '../../ui/Button';
 import { listUncertainPositions } from '../editor/uncertainPositions';
 import { ActionButton, ActionRow } from './ActionRow';
 import { RecordingButton } from './RecordingButton';
@@ -12,12 +13,14 @@ import type { ScoreSession } from './useScoreSession';
 interface SheetSuggestionsProps {
   sheet: Sheet;
   session: ScoreSession;
+  variant: ButtonProps['variant'];
 }
 
 /** What a new transcription still needs, and its recording to compare it with. */
 export function SheetSuggestions({
   sheet,
   session,
+  variant,
 }: SheetSuggestionsProps): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -30,6 +33,7 @@ export function SheetSuggestions({
     <ActionRow>
       {!sheet.readOnly && !hasWords && (
         <ActionButton
+          variant={variant}
           icon={Type}
           label={t('sheet.addWords')}
           onPress={() => navigation.navigate('Words', { sheetId: sheet.id })}
@@ -37,6 +41,7 @@ export function SheetSuggestions({
       )}
       {!sheet.readOnly && uncertainPositions.length > 0 && (
         <ActionButton
+          variant={variant}
           icon={ListChecks}
           label={t('editor.checkNext', { count: uncertainPositions.length })}
           onPress={() =>
@@ -48,7 +53,11 @@ export function SheetSuggestions({
         />
       )}
       {sheet.hasRecording && (
-        <RecordingButton sheet={sheet} getPosition={session.getPosition} />
+        <RecordingButton
+          variant={variant}
+          sheet={sheet}
+          getPosition={session.getPosition}
+        />
       )}
     </ActionRow>
   );

@@ -22,7 +22,11 @@ function VerseList({
 }: VerseListProps): ReactElement {
   const { t } = useTranslation();
   return (
-    <Card role="radiogroup" isPadded={false}>
+    <Card
+      role="radiogroup"
+      aria-label={t('sheet.versesTitle')}
+      isPadded={false}
+    >
       {readVerses(score).map((verse, index) => (
         <ListRow
           key={index}

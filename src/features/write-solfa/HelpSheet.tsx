@@ -2,8 +2,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { BottomSheet } from '../../ui/BottomSheet';
-import { FIXED_BAR_FONT_SCALE, Text } from '../../ui/Text';
+import { Text } from '../../ui/Text';
 import { spacing } from '../../ui/tokens';
+import { useBreakpoints } from '../../ui/useBreakpoints';
 import type { DialogProps } from '../../ui/useDialogs';
 
 const TOPICS = [
@@ -21,19 +22,19 @@ const TOPICS = [
 
 export function HelpSheet(dialogProps: DialogProps): ReactElement {
   const { t } = useTranslation();
+  const { isNarrow } = useBreakpoints();
   return (
     <BottomSheet {...dialogProps} title={t('writeSolfa.help.title')}>
       {TOPICS.map(([name, example]) => (
-        <View key={name} style={styles.topic}>
+        <View key={name} style={!isNarrow && styles.topic}>
           <Text
             variant="solfa"
             color="primary"
-            maxFontScale={FIXED_BAR_FONT_SCALE}
-            style={styles.example}
+            style={!isNarrow && styles.example}
           >
             {example}
           </Text>
-          <Text variant="caption" style={styles.meaning}>
+          <Text variant="caption" style={!isNarrow && styles.meaning}>
             {t(`writeSolfa.help.${name}`)}
           </Text>
         </View>
@@ -44,6 +45,6 @@ export function HelpSheet(dialogProps: DialogProps): ReactElement {
 
 const styles = StyleSheet.create({
   topic: { flexDirection: 'row', alignItems: 'center', gap: spacing.gap },
-  example: { flex: 2 },
-  meaning: { flex: 3 },
+  example: { minWidth: 124 },
+  meaning: { flex: 1 },
 });

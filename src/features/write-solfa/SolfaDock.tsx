@@ -84,5 +84,5 @@ export function SolfaDock({
 }
 
 const styles = StyleSheet.create({
-  dock: { gap: spacing.xs, paddingVertical: spacing.sm },
+  dock: { gap: spacing.xs, padding: spacing.sm },
 });
