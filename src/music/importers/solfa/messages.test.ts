@@ -30,6 +30,10 @@ describe('a repeat count', () => {
     expect(getSungBarIndices(text)).toEqual([0, 1, 0, 1, 2]);
   });
 
+  test('on a line of its own reaches back only to the previous count', () => {
+    expect(getSungBarIndices('d:r\nx3\nx2')).toEqual([0, 0, 0]);
+  });
+
   test('on one part also closes the short bar of the others', () => {
     expect(getSungBarIndices('S: m x2\nA: d\n\nS: s:l\nA: m:f')).toEqual([
       0, 0, 1,

@@ -5,7 +5,7 @@ import type { Token } from './tokens';
 
 const PLAIN_REPEAT_COUNT = 2;
 
-/** Returns the rows between `lines[index]` and the next blank line or section in `direction`. */
+/** Returns the rows between `lines[index]` and the next blank line, count or label in `direction`. */
 function collectParagraphRows(
   lines: Line[],
   index: number,
@@ -13,8 +13,9 @@ function collectParagraphRows(
 ): Line[] {
   const rows: Line[] = [];
   for (let next = index + direction; lines[next]; next += direction) {
-    const { kind } = lines[next];
-    if (kind === 'section' || (kind === 'blank' && rows.length > 0)) {
+    const { kind, repeatCount } = lines[next];
+    const endsParagraph = kind === 'blank' && (rows.length > 0 || repeatCount);
+    if (endsParagraph || kind === 'section' || kind === 'label') {
       break;
     }
     if (kind === 'row') {
