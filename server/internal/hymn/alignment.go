@@ -81,12 +81,13 @@ func (aligner *aligner) computeSimilarity(melodyPitches []int, minSimilarity flo
 	melodyPitches = melodyPitches[:min(len(melodyPitches), comparedNoteCount)]
 	aligner.costs = startCosts
 	similarity, intervalWeight := 0.0, 0.0
-	for melodyIndex := range melodyPitches {
+	for melodyIndex, lastExtendedIndex := 0, 0; melodyIndex < len(melodyPitches) && melodyIndex <= lastExtendedIndex+maxStep; melodyIndex++ {
 		intervalWeight += getIntervalWeight(melodyPitches, melodyIndex)
 		row := aligner.costs[melodyIndex][:len(aligner.sungPitches)]
 		for sungIndex, cost := range row {
 			if cost < pruningMargin+(1-minSimilarity)*intervalWeight {
 				aligner.extendAlignment(melodyPitches, melodyIndex, sungIndex)
+				lastExtendedIndex = melodyIndex
 			}
 		}
 		cost := row[len(row)-1]
