@@ -44,7 +44,7 @@ func buildInputArguments(path string, window Window) []string {
 	start := strconv.FormatFloat(window.StartSec, 'f', 3, 64)
 	duration := strconv.FormatFloat(window.durationSec(), 'f', 3, 64)
 	return []string{
-		"-max_alloc", maxAllocationBytes, "-threads", "1",
+		"-max_alloc", maxAllocationBytes, "-threads", "1", "-filter_threads", "1",
 		"-protocol_whitelist", "file", "-format_whitelist", allowedFormats,
 		"-ss", start, "-t", duration, "-i", "file:" + path,
 		"-map", "0:a:0", "-t", duration, "-ac", "1",
