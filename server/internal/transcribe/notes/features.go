@@ -30,7 +30,7 @@ const (
 
 // pitchStepSpans are the numbers of frames that are averaged before and after a frame.
 // The longest is one cycle of vibrato.
-var pitchStepSpans = [...]int{1, 3, 6, 11}
+var pitchStepSpans = [...]int{1, 2, 5, 9}
 
 const (
 	levelFeatureCount = shortLoudnessFeature + 1

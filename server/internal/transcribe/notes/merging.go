@@ -9,18 +9,18 @@ import (
 // one for the step in pitch, and one against a note that is short for this recording.
 const (
 	// pitchStepWeight grows from a step of minStepSemitones to its full value at a semitone.
-	pitchStepWeight  = 1.8
+	pitchStepWeight  = 1.5
 	minStepSemitones = 0.2
 	// shortnessWeight multiplies the logarithm of the shorter segment's share of the usual minimum.
-	shortnessWeight = 2
+	shortnessWeight = 2.5
 	// The usual minimum is the length at shortNoteQuantile of the clear notes, less shortNoteMargin
 	// frames, times shortNoteShare. The margin lets a quick song keep its ornaments.
 	shortNoteQuantile = 0.3
-	shortNoteShare    = 0.85
+	shortNoteShare    = 1.2
 	shortNoteMargin   = 6
-	minClearOnset     = 0.5
+	minClearOnset     = 0.3
 	// Segments this many frames apart, or fewer, can be one note.
-	maxGapFrameCount = 6
+	maxGapFrameCount = 5
 )
 
 // mergeWeakSegments removes the least supported boundary until every remaining one is more
@@ -69,7 +69,7 @@ func assessBoundary(frames []frame, before, after segment, shortFrameCount float
 	stepSemitones := math.Abs(math.Remainder(after.midiPitch-before.midiPitch, 12))
 	stepShare := min(1, max(0, stepSemitones-minStepSemitones)/(1-minStepSemitones))
 	// Within one syllable, only a change of pitch makes a new note.
-	onset := float64(frames[after.start].onset) * (1 - float64(frames[after.start].melisma)*(1-stepShare))
+	onset := measureOnsetProbability(frames, before.start, after) * (1 - float64(frames[after.start].melisma)*(1-stepShare))
 	shorterShare := float64(min(before.countFrames(), after.countFrames())) / shortFrameCount
 	logOdds := math.Log(onset/(1-onset)) + pitchStepWeight*stepShare + shortnessWeight*math.Log(min(1, shorterShare))
 	return 1 / (1 + math.Exp(-logOdds))

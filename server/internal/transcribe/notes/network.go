@@ -11,7 +11,7 @@ import (
 
 // The shape of the network. training/solo/network.py declares the same one.
 const (
-	channelCount = 48
+	channelCount = 32
 	kernelSize   = 3
 )
 
@@ -19,7 +19,10 @@ var dilations = [...]int{1, 2, 4, 8, 16, 2}
 
 // The columns of a row of outputs. Each is a probability.
 const (
-	onsetOutput = iota
+	// pitchOnsetOutput is trained on musicians' labels, which mark where a note's pitch begins.
+	pitchOnsetOutput = iota
+	// vowelOnsetOutput is trained on the synthesiser's labels, which mark where its vowel begins.
+	vowelOnsetOutput
 	soundingOutput
 	melismaOutput
 	outputCount

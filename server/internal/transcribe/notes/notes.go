@@ -7,14 +7,13 @@ import (
 	"dohray/server/internal/transcribe/pitch"
 )
 
-// A vowel opens where bandRiseFeature exceeds this, which is about 3 dB in every band.
-const minVowelRise = 1
-
 // frame joins the pitch track, two features and the network's outputs.
 type frame struct {
 	pitch.Frame
-	levelDB, bandRise        float32
-	onset, sounding, melisma float32
+	levelDB, bandRise                         float32
+	pitchOnset, vowelOnset, sounding, melisma float32
+	// onset is the blend of pitchOnset and vowelOnset that suits the recording.
+	onset float32
 }
 
 // Detect returns the notes in samples, which are at audio.SampleRate.
@@ -26,20 +25,31 @@ func Detect(samples []float32) []performance.NoteEvent {
 }
 
 func findNotes(frames []frame) []performance.NoteEvent {
+	blendOnsets(frames)
 	segments := mergeWeakSegments(frames, splitAtOnsets(frames))
 	if !hasClearPitch(frames, segments) {
 		return nil
 	}
+	return createEvents(frames, rejectSpeech(frames, rejectFragments(frames, rejectBackground(frames, segments))))
+}
+
+func createEvents(frames []frame, segments []segment) []performance.NoteEvent {
 	var events []performance.NoteEvent
-	for _, segment := range rejectSpeech(frames, rejectBackground(frames, segments)) {
+	previousStart := 0
+	for index, segment := range segments {
+		onsetSec := locateOnset(frames, previousStart, segment)
+		if index > 0 {
+			events[index-1].OffsetSec = min(events[index-1].OffsetSec, onsetSec)
+		}
 		events = append(events, performance.NoteEvent{
-			OnsetSec:              locateOnset(frames, segment),
+			OnsetSec:              onsetSec,
 			OffsetSec:             float64(segment.end) * pitch.FrameSec,
 			MIDIPitch:             segment.midiPitch,
 			Confidence:            segment.confidence,
 			FalseOnsetProbability: 1 - segment.confidence,
 			MelismaProbability:    float64(frames[segment.start].melisma),
 		})
+		previousStart = segment.start
 	}
 	return events
 }
@@ -51,20 +61,9 @@ func joinFrames(track []pitch.Frame, features, outputs []float32) []frame {
 		frames[index] = frame{
 			Frame:   track[index],
 			levelDB: featureRow[loudnessFeature] * levelUnitDB, bandRise: featureRow[bandRiseFeature],
-			onset: outputRow[onsetOutput], sounding: outputRow[soundingOutput], melisma: outputRow[melismaOutput],
+			pitchOnset: outputRow[pitchOnsetOutput], vowelOnset: outputRow[vowelOnsetOutput],
+			sounding: outputRow[soundingOutput], melisma: outputRow[melismaOutput],
 		}
 	}
 	return frames
-}
-
-// locateOnset returns the time midway through a voiced consonant, which already has the note's
-// pitch although the beat is felt on the vowel.
-func locateOnset(frames []frame, segment segment) float64 {
-	vowelStart := segment.start
-	for index := segment.start; index < segment.start+min(maxConsonantFrameCount, segment.countFrames()/3); index++ {
-		if frames[index].bandRise > max(minVowelRise, frames[vowelStart].bandRise) {
-			vowelStart = index
-		}
-	}
-	return float64(segment.start+vowelStart) / 2 * pitch.FrameSec
 }

@@ -103,3 +103,22 @@ func TestDistantVoiceIsLeftOut(t *testing.T) {
 func TestInputShorterThanAFrameHasNoNotes(t *testing.T) {
 	assert.Empty(t, notes.Detect([]float32{0.5, -0.5}))
 }
+
+func TestBriefSoundBeforeTheSongIsLeftOut(t *testing.T) {
+	squeak := renderContour(0.08, func(float64) float64 { return 66 })
+
+	assert.Equal(t, scalePitches, detectPitches(slices.Concat(squeak, singer.SingCarefully(scale, 90))))
+}
+
+func TestStaccatoNotesAreKept(t *testing.T) {
+	var samples []float32
+	for _, midiPitch := range scalePitches {
+		samples = append(samples, renderContour(0.1, func(float64) float64 { return float64(midiPitch) })...)
+	}
+
+	assert.Equal(t, scalePitches, detectPitches(samples))
+}
+
+func TestSixteenthAfterADottedEighthIsKept(t *testing.T) {
+	assert.Equal(t, []int{60, 62, 64, 65, 67, 69}, detectPitches(singer.SingCarefully("C4 D4 E4*3/4 F4/4 G4 A4", 80)))
+}

@@ -10,7 +10,7 @@ import (
 // Coloured noise is periodic by chance for a few frames. A recording of music has a note with
 // this many frames of this periodicity.
 const (
-	minClearFrameCount  = 6
+	minClearFrameCount  = 5
 	minClearPeriodicity = 0.7
 )
 
@@ -57,6 +57,36 @@ func measurePeakLevelDB(frames []frame, segment segment) float64 {
 	return float64(peak)
 }
 
+// A note after a silence sounds for this share of the recording's short note, or this many frames.
+const (
+	minEntryShare          = 0.6
+	certainEntryFrameCount = 7
+)
+
+// rejectFragments drops the brief sounds after a silence: clicks, breaths and opening consonants.
+func rejectFragments(frames []frame, segments []segment) []segment {
+	requiredFrameCount := min(certainEntryFrameCount, minEntryShare*measureShortNote(frames, segments))
+	var kept []segment
+	for index, segment := range segments {
+		followsNote := index > 0 && segment.start-segments[index-1].end <= maxGapFrameCount
+		if followsNote || countSoundingFrames(frames[segment.start:segment.end]) >= requiredFrameCount {
+			kept = append(kept, segment)
+		}
+	}
+	return kept
+}
+
+// countSoundingFrames returns the expected number of voiced frames that belong to a note.
+func countSoundingFrames(frames []frame) float64 {
+	count := 0.0
+	for _, frame := range frames {
+		if frame.IsVoiced() {
+			count += float64(frame.sounding)
+		}
+	}
+	return count
+}
+
 const (
 	minPhraseGapSec = 0.35
 	// A frame is steady within this distance of its note's pitch.
@@ -64,9 +94,11 @@ const (
 	// A phrase is music when it has this share of steady frames, or one note that is steady for this long.
 	certainSteadyShare = 0.85
 	certainHoldSec     = 0.36
+	// Even a wide vibrato is steady for this share of its note. Talk only crosses its median pitch.
+	minNoteSteadyShare = 0.35
 	// Any other phrase must hold its pitches for minHoldShare of the whole recording's
 	// mean hold time, within these limits.
-	minHoldShare       = 0.45
+	minHoldShare       = 0.35
 	minRequiredHoldSec = 0.06
 	maxRequiredHoldSec = 0.18
 )
@@ -118,7 +150,9 @@ func measureSteadiness(frames []frame, segments []segment) steadiness {
 		}
 		holdSum += holdSec
 		holdSquareSum += holdSec * holdSec
-		longestHoldSec = max(longestHoldSec, holdSec)
+		if holdSec >= minNoteSteadyShare*float64(segment.countFrames())*pitch.FrameSec {
+			longestHoldSec = max(longestHoldSec, holdSec)
+		}
 	}
 	return steadiness{holdSum / totalSec, longestHoldSec, holdSquareSum / totalSec}
 }

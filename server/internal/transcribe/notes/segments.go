@@ -5,11 +5,13 @@ import "slices"
 const (
 	// minOnset is low because mergeWeakSegments weighs each onset again.
 	minOnset    = 0.12
-	minSounding = 0.5
+	minSounding = 0.35
 	// An onset is the highest point within this many frames to either side.
-	onsetRadius            = 3
+	onsetRadius = 2
+	// A sound and its onset start within this many frames of each other.
+	maxOnsetDistance       = 5
 	minVoicedFrameCount    = 3
-	maxConsonantFrameCount = 11
+	maxConsonantFrameCount = 6
 )
 
 // segment is a candidate note: the frames from start up to end.
@@ -43,7 +45,7 @@ func findStarts(frames []frame) []int {
 	for index, frame := range frames {
 		isPeak := frame.onset >= minOnset && findStrongestOnset(frames, index, onsetRadius) == index
 		startsSound := frame.sounding >= minSounding && (index == 0 || frames[index-1].sounding < minSounding)
-		if isPeak || startsSound && frames[findStrongestOnset(frames, index, 2*onsetRadius)].onset < minOnset {
+		if isPeak || startsSound && frames[findStrongestOnset(frames, index, maxOnsetDistance)].onset < minOnset {
 			starts = append(starts, index)
 		}
 	}
@@ -62,7 +64,7 @@ func findStrongestOnset(frames []frame, centre, radius int) int {
 
 // findEnd returns the end of the sound that begins at or just after start, up to limit.
 func findEnd(frames []frame, start, limit int) int {
-	end := min(start+2*onsetRadius, limit)
+	end := min(start+maxOnsetDistance, limit)
 	for end < limit && frames[end].sounding >= minSounding {
 		end++
 	}
@@ -88,5 +90,5 @@ func measurePitch(frames []frame) float64 {
 
 func sortAndFindMedian(values []float64) float64 {
 	slices.Sort(values)
-	return values[len(values)/2]
+	return (values[(len(values)-1)/2] + values[len(values)/2]) / 2
 }

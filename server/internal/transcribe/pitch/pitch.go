@@ -10,7 +10,7 @@ import (
 
 const (
 	// HopLength is the number of samples between frames. Frame n is centred on sample n × HopLength.
-	HopLength = 256
+	HopLength = 320
 	// FrameSec is the time between frames.
 	FrameSec = float64(HopLength) / audio.SampleRate
 	// FFTSize leaves room for maxLag after the window, so the autocorrelation does not wrap around.

@@ -4,11 +4,13 @@ package main
 import (
 	"context"
 	"encoding/binary"
+	"errors"
 	"flag"
-	"fmt"
 	"log"
 	"os"
 	"path/filepath"
+	"slices"
+	"strings"
 
 	"dohray/server/internal/transcribe/ensemble/synth"
 	"dohray/server/training/soundbank"
@@ -17,53 +19,57 @@ import (
 
 const (
 	syntheticExampleCount = 1400
-	variantsPerRecording  = 24
+	variantsPerRecording  = 40
 )
 
+type settings struct {
+	recordingDirectory, heldOutSingers, soundFontPath, outputDirectory string
+	seed                                                               uint64
+}
+
 func main() {
-	recordingDirectory := flag.String("recordings", "", "directory of vocadito recordings and their labels")
-	soundFontPath := flag.String("sound-font", "", "General MIDI SoundFont")
-	outputDirectory := flag.String("output", "", "directory to write")
-	seed := flag.Uint64("seed", 1, "seed of every random draw")
+	var settings settings
+	flag.StringVar(&settings.recordingDirectory, "recordings", "", "directory of vocadito recordings and their labels")
+	flag.StringVar(&settings.heldOutSingers, "held-out", "", "comma-separated singers to leave out")
+	flag.StringVar(&settings.soundFontPath, "sound-font", "", "General MIDI SoundFont")
+	flag.StringVar(&settings.outputDirectory, "output", "", "existing directory for recorded.f32 and synthetic.f32")
+	flag.Uint64Var(&settings.seed, "seed", 1, "seed of every random draw")
 	flag.Parse()
-	if err := writeExamples(context.Background(), *recordingDirectory, *soundFontPath, *outputDirectory, *seed); err != nil {
+	if err := errors.Join(settings.writeRecorded(context.Background()), settings.writeSynthetic(context.Background())); err != nil {
 		log.Fatal(err)
 	}
 }
 
-// writeExamples writes synthetic.f32 and one file per real singer, so that singers can be held out.
-func writeExamples(ctx context.Context, recordingDirectory, soundFontPath, outputDirectory string, seed uint64) error {
-	recordings, err := vocadito.Load(ctx, recordingDirectory)
+func (settings settings) writeRecorded(ctx context.Context) error {
+	recordings, err := vocadito.Load(ctx, settings.recordingDirectory)
 	if err != nil {
 		return err
 	}
-	bank, err := soundbank.Load(ctx, soundFontPath, filepath.Join(outputDirectory, "tones"))
-	if err != nil {
-		return err
-	}
-	rowsByName := map[string][]float32{}
-	for index := range uint64(syntheticExampleCount) {
-		rowsByName["synthetic"] = synthesiseExample(synth.NewRandom(seed, index), bank).appendRows(rowsByName["synthetic"])
-	}
-	random := synth.NewRandom(seed, syntheticExampleCount)
-	for _, recording := range recordings {
-		name := "singer-" + recording.Singer
-		for range variantsPerRecording {
-			rowsByName[name] = createVariant(random, recording).appendRows(rowsByName[name])
-		}
-	}
+	recordings = slices.DeleteFunc(recordings, func(recording vocadito.Recording) bool {
+		return slices.Contains(strings.Split(settings.heldOutSingers, ","), recording.Singer)
+	})
+	return settings.writeExamples("recorded.f32", variantsPerRecording*len(recordings), func(random synth.Random, index int) example {
+		return createVariant(random, recordings[index%len(recordings)])
+	})
+}
 
-	if err := os.MkdirAll(outputDirectory, 0o755); err != nil {
+func (settings settings) writeSynthetic(ctx context.Context) error {
+	bank, err := soundbank.Load(ctx, settings.soundFontPath, settings.outputDirectory)
+	if err != nil {
 		return err
 	}
-	for name, rows := range rowsByName {
-		data, err := binary.Append(nil, binary.LittleEndian, rows)
-		if err != nil {
-			return fmt.Errorf("serialise %s: %w", name, err)
-		}
-		if err := os.WriteFile(filepath.Join(outputDirectory, name+".f32"), data, 0o644); err != nil {
-			return err
-		}
+	return settings.writeExamples("synthetic.f32", syntheticExampleCount, func(random synth.Random, _ int) example {
+		return synthesiseExample(random, bank)
+	})
+}
+
+func (settings settings) writeExamples(fileName string, count int, createExample func(random synth.Random, index int) example) error {
+	file, err := os.Create(filepath.Join(settings.outputDirectory, fileName))
+	if err != nil {
+		return err
 	}
-	return nil
+	for index := 0; index < count && err == nil; index++ {
+		err = binary.Write(file, binary.LittleEndian, createExample(synth.NewRandom(settings.seed, uint64(index)), index).computeRows())
+	}
+	return errors.Join(err, file.Close())
 }

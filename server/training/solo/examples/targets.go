@@ -9,7 +9,7 @@ import (
 )
 
 // The onset target is a bell curve with this standard deviation.
-const onsetSpreadSec = 0.02
+const onsetSpreadSec = 0.016
 
 // example is audio with one or more equally valid labellings.
 type example struct {
@@ -23,8 +23,9 @@ type targets struct {
 	onset, sounding, isMelisma, melismaWeight float32
 }
 
-func (example example) appendRows(rows []float32) []float32 {
+func (example example) computeRows() []float32 {
 	frames, features := notes.ComputeFeatures(example.samples)
+	var rows []float32
 	for index := range frames {
 		targets := example.computeTargets(float64(index) * pitch.FrameSec)
 		rows = append(rows, features[index*notes.FeatureCount:(index+1)*notes.FeatureCount]...)
