@@ -14,14 +14,14 @@ import (
 
 	"dohray/server/internal/hymn"
 	"dohray/server/internal/score"
-	"dohray/server/internal/sheet"
+	"dohray/server/internal/sheet/format"
 	"dohray/server/internal/transcribe"
 	"dohray/server/internal/transcribe/performance"
 )
 
 type report struct {
 	NoteEvents map[score.PartName][]performance.NoteEvent `json:"noteEvents"`
-	Sheet      sheet.Content                              `json:"sheet"`
+	Sheet      format.Content                             `json:"sheet"`
 	HymnMatch  *hymnMatch                                 `json:"hymnMatch"`
 }
 
@@ -71,9 +71,9 @@ func writeReport(ctx context.Context, output io.Writer, path string, options tra
 	if err != nil {
 		return err
 	}
-	report.Sheet = sheet.Content{
+	report.Sheet = format.Content{
 		Score:         result.Score,
-		FormatVersion: sheet.FormatVersion,
+		FormatVersion: format.Version,
 		Title:         strings.TrimSuffix(filepath.Base(path), filepath.Ext(path)),
 		Source:        "upload",
 		ExcerptEndSec: result.DurationSec,

@@ -15,6 +15,7 @@ import (
 	"dohray/server/internal/audio"
 	"dohray/server/internal/database"
 	"dohray/server/internal/sheet"
+	"dohray/server/internal/sheet/format"
 )
 
 // workDirectoryPattern names the temporary directory of an attempt.
@@ -23,7 +24,7 @@ const workDirectoryPattern = "dohray-job-*"
 func buildContent(request Request, analysis Analysis) sheet.Content {
 	return sheet.Content{
 		Score:           analysis.Score,
-		FormatVersion:   sheet.FormatVersion,
+		FormatVersion:   format.Version,
 		Title:           request.Title,
 		Source:          request.Source,
 		SourceURL:       request.SourceURL,

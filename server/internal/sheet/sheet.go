@@ -10,26 +10,11 @@ import (
 	"dohray/server/internal/database"
 	"dohray/server/internal/event"
 	"dohray/server/internal/media"
-	"dohray/server/internal/score"
+	"dohray/server/internal/sheet/format"
 )
 
-// FormatVersion is the version of the documents that the server writes.
-const FormatVersion = 1
-
 // Content is the part of a sheet that is the same for every reader.
-type Content struct {
-	score.Score
-	FormatVersion      int      `json:"formatVersion"`
-	Title              string   `json:"title"`
-	Tune               string   `json:"tune,omitempty"`
-	Metre              string   `json:"metre,omitempty"`
-	Credits            []string `json:"credits,omitempty"`
-	Source             string   `json:"source"`
-	SourceURL          string   `json:"sourceUrl,omitempty"`
-	ExcerptStartSec    float64  `json:"excerptStartSec"`
-	ExcerptEndSec      float64  `json:"excerptEndSec"`
-	TransposeSemitones int      `json:"transposeSemitones"`
-}
+type Content = format.Content
 
 // Sheet is a sheet as one user sees it.
 type Sheet struct {

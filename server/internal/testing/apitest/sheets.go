@@ -9,13 +9,14 @@ import (
 
 	"dohray/server/dev/standin"
 	"dohray/server/internal/sheet"
+	"dohray/server/internal/sheet/format"
 )
 
 var lastSequence atomic.Int64
 
 // NewDocument returns an unsaved sheet in four parts.
 func NewDocument(title string) sheet.Document {
-	content := sheet.Content{Score: standin.CreateScore(true), FormatVersion: sheet.FormatVersion, Title: title, Source: "import"}
+	content := sheet.Content{Score: standin.CreateScore(true), FormatVersion: format.Version, Title: title, Source: "import"}
 	return sheet.Document{Sheet: sheet.Sheet{ID: uuid.New(), Content: content}}
 }
 
