@@ -21,6 +21,8 @@ const (
 
 	// These apply to several parts. Each part that a chord has beyond the mean adds accentPerPart.
 	accentPerPart = 1.0
+	// The odds that a chord starts a bar are this, plus its notes' total duration relative to the mean.
+	minBarOdds = 0.25
 	// partSpreadSec is the standard deviation of one part's entry. It grows with the time since the last chord.
 	partSpreadSec   = 0.04
 	waitSpreadRatio = 0.1
@@ -66,6 +68,7 @@ func groupChords(parts []performance.Part) []*chord {
 	if len(parts) > 1 {
 		chords = mergeRaggedChords(chords, raggedSpreadRatio*resolutionSec)
 		weighChords(chords, len(events))
+		accentLongChords(chords)
 		markStrayOnsets(chords, len(parts), straySpreadRatio*resolutionSec)
 	}
 	for index := 1; index < len(chords); index++ {
@@ -105,6 +108,21 @@ func weighChords(chords []*chord, eventCount int) {
 		if len(chord.members) == 1 {
 			chord.SpuriousProbability = loneOnsetProbability + loneDoubtShare*(1-chord.members[0].Confidence)
 		}
+	}
+}
+
+// accentLongChords expects a bar to start where several parts start long notes. The merged
+// onsets do not show those lengths while another part moves.
+func accentLongChords(chords []*chord) {
+	totalsSec, meanSec := make([]float64, len(chords)), 0.0
+	for index, chord := range chords {
+		for _, member := range chord.members {
+			totalsSec[index] += member.DurationSec()
+		}
+		meanSec += totalsSec[index] / float64(len(chords))
+	}
+	for index, chord := range chords {
+		chord.BarAccent = math.Log(minBarOdds + totalsSec[index]/meanSec)
 	}
 }
 

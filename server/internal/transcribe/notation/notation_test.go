@@ -132,6 +132,17 @@ func TestRaggedChordsAreWrittenTogether(t *testing.T) {
 	assert.Equal(t, "1 0.5 0.5 2 | 1 1 2", formatLengths(written.Parts[1]))
 }
 
+func TestLongNotesOverAWalkingBassStartTheBars(t *testing.T) {
+	held := singer.PerformExactly("G4 "+strings.Repeat("G4*4 ", 8), 80)
+
+	written := notation.CreateScore([]performance.Part{
+		{Name: score.Soprano, Events: held},
+		{Name: score.Bass, Events: singer.PerformExactly(strings.Repeat("C3 ", 33), 80)},
+	})
+
+	assert.Equal(t, "1"+strings.Repeat(" | 4", 8), formatLengths(written.Parts[0]))
+}
+
 func createRandomEvents(random synth.Random) []performance.NoteEvent {
 	events := make([]performance.NoteEvent, 1+random.IntN(25))
 	timeSec, longestSec := 0.0, random.LogUniform(0.05, 20)

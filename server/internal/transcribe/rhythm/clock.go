@@ -7,7 +7,7 @@ const (
 	// onsetJitterSec displaces one onset and leaves the pulse where it was.
 	onsetJitterSec = 0.017
 	// lengthErrorRatio stretches one note, and so shifts every later onset.
-	lengthErrorRatio = 0.09
+	lengthErrorRatio = 0.085
 	// tempoChangeRatio is the relative change of tempo over one second.
 	tempoChangeRatio = 0.008
 	// openingTempoErrorRatio is the uncertainty of each opening tempo that the search tries.

@@ -37,7 +37,8 @@ func listContours(pitches []float64) []int {
 func computeStressCosts(onsets []Onset) [][stressCount]float64 {
 	costs, pitches := make([][stressCount]float64, len(onsets)), make([]float64, len(onsets))
 	for index, onset := range onsets {
-		costs[index][offBeatStress], pitches[index] = onset.Accent, onset.MIDIPitch
+		costs[index] = [...]float64{downbeatStress: -onset.BarAccent, midBarStress: -onset.BarAccent / 2, offBeatStress: onset.Accent}
+		pitches[index] = onset.MIDIPitch
 	}
 	contours, uniform := listContours(pitches), slices.Repeat([]float64{1}, motionCount*motionCount)
 	for offset := range contourNoteCount {

@@ -20,7 +20,7 @@ const (
 
 	// These apply to every note that is tied over a bar line or a beat from a weaker position, or
 	// ends on a sixteenth. Without them, an awkward figure would be almost free to repeat.
-	barTieCost    = 2.0
+	barTieCost    = 2.2
 	beatTieCost   = 0.8
 	sixteenthCost = 0.15
 )
@@ -39,7 +39,10 @@ type expansion struct {
 
 func (search *search) startExpansion(parent *hypothesis, interval *interval) expansion {
 	logRelativeTempo := math.Log(60 / (parent.State.clock.stepSec * quarterSteps) / search.expectedTempoBPM)
-	baseCost := parent.Cost + tempoCostPerNote*computeTempoCost(logRelativeTempo)
+	baseCost := parent.Cost + search.costPerNote + tempoCostPerNote*computeTempoCost(logRelativeTempo)
+	if parent.State.levelsLengths {
+		baseCost += levellingCostPerNote
+	}
 	return expansion{
 		style:          search.style,
 		beam:           search.beam,

@@ -3,17 +3,17 @@ package rhythm
 // A tune tends to repeat the rhythm of a few bars earlier. These are the weights of copying the
 // note 1, 2, 4 or 8 bars back, against a weight of 1 for following the style.
 const (
-	oneBarWeight    = 0.22
-	twoBarsWeight   = 0.45
+	oneBarWeight    = 0.2
+	twoBarsWeight   = 0.4
 	fourBarsWeight  = 0.8
 	eightBarsWeight = 0.5
 	// otherPhraseFactor applies when that note is at another position in its phrase.
-	otherPhraseFactor = 0.3
+	otherPhraseFactor = 0.27
 )
 
 // A phrase tends to fill whole bars, so that the next one has the same pickup.
 // A cadence that does so is this many times as likely as the counts say.
-const wholeBarsFactor = 4.5
+const wholeBarsFactor = 5.0
 
 // precedent is an earlier note that the next may copy. Its weight is 0 when no note started there.
 type precedent struct {

@@ -105,7 +105,7 @@ func (metre metre) isWritable(position, length int) bool {
 var onsetWeightByLevel = [...]float64{barLevel: 2, beatLevel: 1, eighthLevel: 0.5, sixteenthLevel: 0.08, tripletLevel: 0.35}
 
 // lengthSpreadOctaves is the standard deviation of the base-2 logarithm of a generic length.
-const lengthSpreadOctaves = 1.8
+const lengthSpreadOctaves = 2.0
 
 // computeGenericWeights weighs each length from a position without reference to any repertoire.
 // syncopationWeight applies for each beat that an off-beat note is held across.

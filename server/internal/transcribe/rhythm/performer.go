@@ -22,20 +22,25 @@ const (
 	// A fermata adds about fermataSec to a cadence.
 	fermataSec         = 0.85
 	fermataSpreadSec   = 0.5
-	fermataProbability = 0.05
+	fermataProbability = 0.04
 
 	// A cadence repeats habitShare of the earlier cadences' excess with this probability.
-	habitProbability = 0.65
-	habitShare       = 0.75
+	habitProbability = 0.58
+	habitShare       = 0.9
 	habitSpreadRatio = 0.3
 	// habitAdaptation is the weight of the latest cadence in the running mean of that excess.
 	habitAdaptation = 0.6
 	// A longer excess, such as a break between verses, counts as this much.
 	maxHabitSec = 2.5
 
+	// phraseTempoChangeRatio is the standard deviation of the change of tempo between phrases.
+	phraseTempoChangeRatio = 0.02
+
 	// Some amateurs even out their notes, which moves each length this share towards the median.
-	levellingShare       = 0.37
-	levellingProbability = 0.05
+	levellingShare       = 0.38
+	levellingProbability = 0.3
+	// Levelled dotted notes resemble 6/8, so this exceeds compoundCostPerNote.
+	levellingCostPerNote = 0.09
 )
 
 // performer holds what a hypothesis has learnt about the timing of this performance.
@@ -114,6 +119,7 @@ func (performer *performer) observe(interval *interval, writtenLength int, role 
 		performer.clock = predicted.restart(interval.end.TimeSec)
 	}
 	if role == cadenceNote {
+		performer.clock.stepVariance += square(phraseTempoChangeRatio * performer.clock.stepSec)
 		excessSec := min(maxHabitSec, interval.end.TimeSec-predicted.timeSec)
 		performer.cadenceExcessSec += habitAdaptation * (excessSec - performer.cadenceExcessSec)
 	}

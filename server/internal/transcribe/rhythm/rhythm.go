@@ -18,6 +18,8 @@ type Onset struct {
 	ReleaseSec float64
 	// Accent is the log odds, apart from the rhythm, that the onset falls on a beat.
 	Accent float64
+	// BarAccent is the log odds, apart from the rhythm, that a beat here starts a bar.
+	BarAccent float64
 	// SpreadSec is the uncertainty of TimeSec beyond that of a soloist's onset.
 	SpreadSec float64
 	// SpuriousProbability is the probability, apart from the rhythm, that no written note starts here.
@@ -50,7 +52,7 @@ func Decode(onsets []Onset) Rhythm {
 	medianIntervalSec := findMedianIntervalSec(onsets)
 	var searches []*search
 	for _, style := range getStyles() {
-		searches = append(searches, startSearch(style, onsets[0], estimateTempo(medianIntervalSec)))
+		searches = append(searches, startSearch(style, onsets, estimateTempo(medianIntervalSec)))
 	}
 	maxCost := math.Inf(1)
 	for _, interval := range listIntervals(onsets, medianIntervalSec) {

@@ -13,6 +13,11 @@ const (
 	wideBeamCount    = 40
 	beamCostMargin   = 8.5
 
+	// Mistimed and false onsets fit 6/8, and to a lesser degree 3/4, by chance. Every note in 6/8
+	// pays the first cost. Every note in either pays the second times the mean doubt about the onsets.
+	compoundCostPerNote = 0.08
+	doubtCostPerNote    = 0.4
+
 	// Tempos count quarter notes per minute.
 	minTempoBPM        = 40
 	maxTempoBPM        = 210
@@ -20,11 +25,11 @@ const (
 	typicalTempoBPM    = 102.0
 	typicalIntervalSec = 0.6
 	// The expected tempo falls with this power of a longer median interval.
-	slowTempoExponent = 0.3
+	slowTempoExponent = 0.27
 	// tempoSpread is the standard deviation of the logarithm of the tempo.
 	tempoSpread = 0.23
 	// Every note repeats this share of the tempo's cost, so that the tempo of a long recording does not wander.
-	tempoCostPerNote = 0.04
+	tempoCostPerNote = 0.06
 )
 
 type hypothesis = beam.Hypothesis[state]
@@ -35,17 +40,23 @@ type search struct {
 	beam             *beam.Search[state]
 	hypotheses       []*hypothesis
 	expectedTempoBPM float64
+	costPerNote      float64
 }
 
-func startSearch(style *style, first Onset, expectedTempoBPM float64) *search {
-	search := &search{style: style, expectedTempoBPM: expectedTempoBPM, beam: beam.NewSearch[state](openingBeamWidth, beamCostMargin)}
+func startSearch(style *style, onsets []Onset, expectedTempoBPM float64) *search {
+	search := &search{
+		style:            style,
+		beam:             beam.NewSearch[state](openingBeamWidth, beamCostMargin),
+		expectedTempoBPM: expectedTempoBPM,
+		costPerNote:      computeCostPerNote(style.metre, onsets),
+	}
 	for tempo := float64(minTempoBPM); tempo <= maxTempoBPM; tempo *= openingTempoStep {
 		for position, openingCost := range style.openingCosts {
-			if style.metre.getLevel(position) == offGrid {
+			if style.metre.getLevel(position) >= tripletLevel {
 				continue
 			}
 			typical := hypothesis{
-				State: state{step: position, phraseStartStep: position, performer: performer{clock: newClock(first.TimeSec, 60/tempo/quarterSteps)}},
+				State: state{step: position, phraseStartStep: position, performer: performer{clock: newClock(onsets[0].TimeSec, 60/tempo/quarterSteps)}},
 				Cost:  openingCost + computeTempoCost(math.Log(tempo/expectedTempoBPM)),
 			}
 			levelling := typical
@@ -55,6 +66,20 @@ func startSearch(style *style, first Onset, expectedTempoBPM float64) *search {
 		}
 	}
 	return search
+}
+
+func computeCostPerNote(metre metre, onsets []Onset) float64 {
+	if metre == quadruple {
+		return 0
+	}
+	cost := 0.0
+	for _, onset := range onsets {
+		cost += doubtCostPerNote * min(onset.SpuriousProbability, 1-onset.SpuriousProbability) / float64(len(onsets))
+	}
+	if metre == compound {
+		cost += compoundCostPerNote
+	}
+	return cost
 }
 
 // estimateTempo expects long notes to be partly a slow tempo and partly long values.
