@@ -132,15 +132,13 @@ func TestRaggedChordsAreWrittenTogether(t *testing.T) {
 	assert.Equal(t, "1 0.5 0.5 2 | 1 1 2", formatLengths(written.Parts[1]))
 }
 
-func TestLongNotesOverAWalkingBassStartTheBars(t *testing.T) {
-	held := singer.PerformExactly("G4 "+strings.Repeat("G4*4 ", 8), 80)
-
+func TestLongNotesUnderAMovingPartStartTheBars(t *testing.T) {
 	written := notation.CreateScore([]performance.Part{
-		{Name: score.Soprano, Events: held},
-		{Name: score.Bass, Events: singer.PerformExactly(strings.Repeat("C3 ", 33), 80)},
+		{Name: score.Soprano, Events: singer.PerformExactly(strings.Repeat("G4 ", 32)+"G4*2", 80)},
+		{Name: score.Bass, Events: singer.PerformExactly("C3*2 "+strings.Repeat("C3*4 ", 8), 80)},
 	})
 
-	assert.Equal(t, "1"+strings.Repeat(" | 4", 8), formatLengths(written.Parts[0]))
+	assert.Equal(t, "2"+strings.Repeat(" | 4", 8), formatLengths(written.Parts[1]))
 }
 
 func createRandomEvents(random synth.Random) []performance.NoteEvent {
