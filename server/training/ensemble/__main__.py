@@ -26,8 +26,8 @@ class Task(NamedTuple):
 
 
 TASKS = {
-    "parts": Task(line_count=4, example_count=4500, step_count=7730),
-    "melody": Task(line_count=2, example_count=2500, step_count=5110),
+    "parts": Task(line_count=4, example_count=5000, step_count=18000),
+    "melody": Task(line_count=2, example_count=2500, step_count=7000),
 }
 
 

@@ -4,7 +4,7 @@ from pathlib import Path
 
 import torch
 
-from ensemble.network import LOWEST_PITCH, Block, Convolution, EnsembleNetwork
+from ensemble.network import GROUP_FRAME_COUNT, LOWEST_PITCH, Block, Convolution, EnsembleNetwork
 from ensemble.weights import write_weights
 
 # The parity test compares every this-many frames, counting from the first.
@@ -15,6 +15,7 @@ PARITY_FRAME_STRIDE = 13
 def export_network(network: EnsembleNetwork, path: Path) -> None:
     document = {
         "lowestPitch": LOWEST_PITCH,
+        "groupFrameCount": GROUP_FRAME_COUNT,
         "inputIndices": network.input_indices,
         "stem": describe_convolution(network.stem),
         "reduction": describe_convolution(network.reduction),
@@ -37,17 +38,12 @@ def describe_block(block: Block) -> dict[str, object]:
 
 
 def describe_convolution(convolution: Convolution) -> dict[str, object]:
-    """Fold the batch normalisation into the weights."""
-    statistics = convolution.normalisation.state_dict()
-    scale = (
-        statistics["weight"] / (statistics["running_var"] + convolution.normalisation.eps).sqrt()
-    )
     dilation = convolution.dilation
     return {
         "frameOffsets": [-dilation, 0, dilation] if dilation else [0],
         "pitchRadius": convolution.pitch_radius,
-        "weights": convolution.matrix * scale[:, None],
-        "bias": statistics["bias"] - statistics["running_mean"] * scale,
+        "weights": convolution.matrix,
+        "bias": convolution.bias,
     }
 
 
@@ -55,7 +51,7 @@ def describe_convolution(convolution: Convolution) -> dict[str, object]:
 def export_parity_case(network: EnsembleNetwork, features: torch.Tensor, path: Path) -> None:
     """Write PyTorch's outputs for features [frame, feature], for the Go parity test."""
     features = features.round(decimals=1)
-    prediction = network.eval()(features[None])
+    prediction = network(features[None])
     outputs = {
         "pitch": torch.nn.functional.pad(prediction.pitch_logits, (0, 1)).softmax(-1),
         "onset": prediction.onset_logits.sigmoid(),

@@ -4,11 +4,11 @@ import torch
 from torch.nn import functional
 
 from ensemble.dataset import Batch
-from ensemble.network import LOWEST_PITCH, PITCH_COUNT, Prediction
+from ensemble.network import GROUP_FRAME_COUNT, LOWEST_PITCH, PITCH_COUNT, Prediction
 
 # A note within this many semitones of the midpoint between two pitches counts towards both.
 SHARED_SEMITONES = 0.2
-LOSS_WEIGHTS = {"pitch": 1.0, "onset": 1.5, "deviation": 2.0, "salience": 2.0}
+LOSS_WEIGHTS = {"pitch": 1.0, "onset": 3.0, "deviation": 2.0, "salience": 2.0}
 
 
 def compute_losses(prediction: Prediction, batch: Batch) -> dict[str, torch.Tensor]:
@@ -26,7 +26,9 @@ def compute_losses(prediction: Prediction, batch: Batch) -> dict[str, torch.Tens
     onset_losses = functional.binary_cross_entropy_with_logits(
         prediction.onset_logits[sounding], batch.is_onset[sounding[:3]], reduction="none"
     )
-    salience = target.amax(2).flatten().expand_as(prediction.salience_logits)
+    salience = (
+        target[:, ::GROUP_FRAME_COUNT].amax(2).flatten().expand_as(prediction.salience_logits)
+    )
     return {
         "pitch": -(distribution * log_probabilities).sum() / distribution.sum(),
         "onset": weights @ onset_losses,

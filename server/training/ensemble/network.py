@@ -1,4 +1,4 @@
-"""The ensemble network. Activations are [example, frame, pitch, channel] throughout."""
+"""The ensemble network. Activations are [example, group, pitch, channel] throughout."""
 
 import math
 from typing import NamedTuple
@@ -22,13 +22,18 @@ PITCH_COUNT = 48
 WIDE_RATIOS = (1, 2, 3, 4, 5, 6, 7, 8)
 NARROW_RATIOS = (1 / 4, 1 / 3, 1 / 2, 2 / 3, 3 / 2, 5 / 2, 9, 10)
 
+# Adjacent frames are much alike, so the hidden layers run once for each group of frames.
+GROUP_FRAME_COUNT = 2
+# The spectra that a group reads, as (frame, window). Only the shortest window is read twice.
+GROUP_SPECTRA = ((0, 0), (1, 0), (1, 1), (0, 2))
+
 STEM_CHANNEL_COUNT = 64
 CHANNEL_COUNT = 32
-GATE_COUNT = 8
+GATE_COUNT = 16
 # The first gates of each block are trained to tell whether any line sounds the pitch.
 SALIENCE_GATE_COUNT = 2
-# Each block's frame dilation and pitch radius.
-BLOCK_SHAPES = ((2, 1), (4, 0), (8, 0), (16, 0), (3, 0), (1, 0))
+# Each block's dilation in groups, and its pitch radius.
+BLOCK_SHAPES = ((1, 1), (2, 0), (4, 0), (1, 0), (8, 0), (3, 0), (2, 0), (1, 0))
 
 
 class Prediction(NamedTuple):
@@ -40,11 +45,11 @@ class Prediction(NamedTuple):
     deviation: torch.Tensor
     """Semitones from the pitch to the performed note."""
     salience_logits: torch.Tensor
-    """[gate, example x frame x pitch], for the auxiliary loss."""
+    """[gate, example x group x pitch], for the auxiliary loss."""
 
 
 def create_input_indices() -> torch.Tensor:
-    """Return the feature indices [pitch, input]. Bins out of range index a zero after the frame."""
+    """Return [pitch, input] indices into a group. Bins out of range index a zero after it."""
     offsets = [
         round(12 * BINS_PER_SEMITONE * math.log2(ratio)) + shift
         for ratios, radius in ((WIDE_RATIOS, 2), (NARROW_RATIOS, 1))
@@ -53,37 +58,41 @@ def create_input_indices() -> torch.Tensor:
     ]
     centres = (torch.arange(PITCH_COUNT) + LOWEST_PITCH - LOWEST_BIN_PITCH) * BINS_PER_SEMITONE
     bins = centres[:, None, None] + torch.tensor(offsets)
-    indices = bins + BIN_COUNT * torch.arange(WINDOW_COUNT)[:, None]
-    return indices.where((bins >= 0) & (bins < BIN_COUNT), WINDOW_COUNT * BIN_COUNT).flatten(1)
+    spectra = torch.tensor([frame * WINDOW_COUNT + window for frame, window in GROUP_SPECTRA])
+    indices = bins + BIN_COUNT * spectra[:, None]
+    zero_index = GROUP_FRAME_COUNT * WINDOW_COUNT * BIN_COUNT
+    return indices.where((bins >= 0) & (bins < BIN_COUNT), zero_index).flatten(1)
 
 
 class Convolution(nn.Module):
-    """A zero-padded convolution over frames and pitches, with batch normalisation and ReLU."""
+    """A zero-padded convolution over groups and pitches, with ReLU."""
 
     def __init__(
         self, input_count: int, output_count: int, dilation: int = 0, pitch_radius: int = 0
     ) -> None:
-        """With a `dilation` of 0, the convolution reads one frame instead of three."""
+        """With a `dilation` of 0, the convolution reads one group instead of three."""
         super().__init__()
         self.dilation, self.pitch_radius = dilation, pitch_radius
         self.kernel_shape = (3 if dilation else 1, 2 * pitch_radius + 1, input_count)
-        # Muon needs the weights as a matrix.
         fan_in = math.prod(self.kernel_shape)
-        self.matrix = nn.Parameter(torch.randn(output_count, fan_in) / math.sqrt(fan_in))
-        self.normalisation = nn.BatchNorm2d(output_count, momentum=0.01)
+        matrix = 0.7 * torch.randn(output_count, fan_in) / math.sqrt(fan_in)
+        # The inputs are mostly positive, so a row with a negative mean would start inactive.
+        self.matrix = nn.Parameter(matrix - matrix.mean(1, keepdim=True))
+        self.bias = nn.Parameter(torch.zeros(output_count))
 
     def forward(self, inputs: torch.Tensor) -> torch.Tensor:
         outputs = functional.conv2d(
             inputs.permute(0, 3, 1, 2),
             self.matrix.view(-1, *self.kernel_shape).permute(0, 3, 1, 2),
+            self.bias,
             padding=(self.dilation, self.pitch_radius),
             dilation=(max(1, self.dilation), 1),
         )
-        return functional.relu(self.normalisation(outputs), inplace=True).permute(0, 2, 3, 1)
+        return functional.relu(outputs, inplace=True).permute(0, 2, 3, 1)
 
 
 class Block(nn.Module):
-    """Shares information between all pitches of a frame, then between neighbouring frames."""
+    """Shares information between all pitches of a group, then between neighbouring groups."""
 
     def __init__(self, dilation: int, pitch_radius: int) -> None:
         super().__init__()
@@ -117,6 +126,7 @@ def create_interval_weights() -> torch.Tensor:
     weights[3] += torch.isin(intervals, torch.tensor([-12, -19, -24]))
     weights[4] += torch.isin(intervals, torch.tensor([12, 19, 24]))
     weights[5] += intervals.abs() <= 2
+    weights[6:8] = 0.2
     return weights
 
 
@@ -128,27 +138,30 @@ class EnsembleNetwork(nn.Module):
         self.register_buffer("input_indices", create_input_indices())
         self.stem = Convolution(self.input_indices.shape[1], STEM_CHANNEL_COUNT)
         self.reduction = Convolution(STEM_CHANNEL_COUNT, CHANNEL_COUNT, dilation=1)
-        self.range_embedding = nn.Parameter(0.5 * torch.randn(1, CHANNEL_COUNT, 4))
+        self.range_embedding = nn.Parameter(0.3 * torch.randn(CHANNEL_COUNT, 4))
         self.blocks = nn.ModuleList(Block(*shape) for shape in BLOCK_SHAPES)
-        self.head = nn.Linear(CHANNEL_COUNT, 3 * line_count)
+        self.head = nn.Linear(CHANNEL_COUNT, GROUP_FRAME_COUNT * 3 * line_count)
         nn.init.normal_(self.head.weight, std=0.01)
-        nn.init.constant_(self.head.bias[: 2 * line_count], -2)
+        nn.init.constant_(self.head.bias.view(GROUP_FRAME_COUNT, -1)[:, : 2 * line_count], -2)
 
     def build_pitch_embedding(self) -> torch.Tensor:
         """Return [pitch, channel]. It is smooth, so that it tells the register but not the key."""
         embedding = functional.interpolate(
-            self.range_embedding, PITCH_COUNT, mode="linear", align_corners=True
+            self.range_embedding[None], PITCH_COUNT, mode="linear", align_corners=True
         )
         return embedding[0].T
 
     def forward(self, features: torch.Tensor) -> Prediction:
-        padded = functional.pad(features, (0, 1)).flatten(0, 1)
-        shape = (*features.shape[:2], PITCH_COUNT, -1)
+        """`features` is [example, frame, feature], with a whole number of groups."""
+        example_count, frame_count, frame_size = features.shape
+        padded = functional.pad(features.reshape(-1, GROUP_FRAME_COUNT * frame_size), (0, 1))
+        shape = (example_count, frame_count // GROUP_FRAME_COUNT, PITCH_COUNT, -1)
         inputs = padded.index_select(1, self.input_indices.flatten()).view(shape)
         hidden = self.reduction(self.stem(inputs)) + self.build_pitch_embedding()
         salience_logits = []
         for block in self.blocks:
             hidden, logits = block(hidden)
             salience_logits.append(logits)
-        pitch_logits, onset_logits, deviation = self.head(hidden).mT.chunk(3, dim=2)
+        outputs = self.head(hidden).mT.reshape(example_count, frame_count, -1, PITCH_COUNT)
+        pitch_logits, onset_logits, deviation = outputs.chunk(3, dim=2)
         return Prediction(pitch_logits, onset_logits, deviation, torch.cat(salience_logits))

@@ -5,53 +5,42 @@ from collections import defaultdict
 from pathlib import Path
 
 import torch
-from torch.optim.lr_scheduler import LambdaLR
 
 from ensemble.dataset import Dataset
 from ensemble.loss import LOSS_WEIGHTS, compute_losses
-from ensemble.network import EnsembleNetwork
+from ensemble.network import GROUP_FRAME_COUNT, EnsembleNetwork
+from ensemble.soap import Soap
 
 BATCH_EXAMPLE_COUNT = 8
-BATCH_FRAME_COUNT = 64
-LEARNING_RATE = 5e-3
-WEIGHT_DECAY = 0.05
+# Excerpts lengthen during training: short ones teach pitch cheaply, and long ones teach context.
+FIRST_GROUP_COUNT = 16
+LAST_GROUP_COUNT = 48
+LEARNING_RATE = 4e-3
+WEIGHT_DECAY = 0.03
 MAX_GRADIENT_NORM = 2.0
 WARM_UP_STEP_COUNT = 50
 # The learning rate falls to 0 over this final share of the steps.
-DECAY_FRACTION = 0.6
+DECAY_FRACTION = 0.8
 CHECKPOINT_STEP_COUNT = 250
 
 logger = logging.getLogger(__name__)
 
 
-def create_optimisers(network: EnsembleNetwork) -> list[torch.optim.Optimizer]:
-    """Muon trains the convolutions, and AdamW the rest."""
-    parameters = dict(network.named_parameters())
-    matrices = [parameters.pop(name) for name in list(parameters) if name.endswith(".matrix")]
-    return [
-        torch.optim.Muon(matrices, LEARNING_RATE, WEIGHT_DECAY, adjust_lr_fn="match_rms_adamw"),
-        torch.optim.AdamW(parameters.values(), LEARNING_RATE, (0.9, 0.99), fused=True),
-    ]
-
-
 def train_network(
     network: EnsembleNetwork, dataset: Dataset, step_count: int, checkpoint_path: Path
 ) -> None:
-    def get_rate_factor(step: int) -> float:
-        return min(1, (step + 1) / WARM_UP_STEP_COUNT, (1 - step / step_count) / DECAY_FRACTION)
-
-    schedulers = [LambdaLR(optimiser, get_rate_factor) for optimiser in create_optimisers(network)]
+    optimiser = Soap(network.parameters(), WEIGHT_DECAY)
     mean_losses: defaultdict[str, float] = defaultdict(float)
-    network.train()
     for step in range(1, step_count + 1):
-        batch = dataset.sample_batch(BATCH_EXAMPLE_COUNT, BATCH_FRAME_COUNT)
+        progress = step / step_count
+        group_count = round(FIRST_GROUP_COUNT + progress * (LAST_GROUP_COUNT - FIRST_GROUP_COUNT))
+        batch = dataset.sample_batch(BATCH_EXAMPLE_COUNT, group_count * GROUP_FRAME_COUNT)
         losses = compute_losses(network(batch.features), batch)
         network.zero_grad()
         torch.autograd.backward([LOSS_WEIGHTS[name] * loss for name, loss in losses.items()])
         torch.nn.utils.clip_grad_norm_(network.parameters(), MAX_GRADIENT_NORM)
-        for scheduler in schedulers:
-            scheduler.optimizer.step()
-            scheduler.step()
+        rate_factor = min(1, step / WARM_UP_STEP_COUNT, (1 - progress) / DECAY_FRACTION)
+        optimiser.update_parameters(rate_factor * LEARNING_RATE)
 
         for name, loss in losses.items():
             mean_losses[name] += loss.item() / CHECKPOINT_STEP_COUNT

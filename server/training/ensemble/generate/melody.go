@@ -21,14 +21,16 @@ func arrangeMelodyScene(scene *scene) []label {
 		samples, notes := synth.Sing(random, scene.composeMelody(random.Uniform(45, 71)), synth.ChooseSoloStyle(random), durationSec)
 		scene.addSong(samples, notes)
 		sung = notes
-	case kind < 0.78:
+	case kind < 0.68:
+		sung = findTopLine(scene.addChurchChoir(reduceVoices(random, scene.choosePiece())))
+	case kind < 0.82:
 		piece := scene.choosePiece()
 		sung = findTopLine(scene.addChoir(reduceVoices(random, piece)))
 		scene.addChoirAccompaniment(piece)
-	case kind < 0.8:
+	case kind < 0.835:
 		scene.addUnpitchedSound(scene.choosePiece())
 		return []label{{}, {}}
-	case kind < 0.94:
+	case kind < 0.95:
 		played = findTopLine(scene.addInstruments(reduceVoices(random, scene.choosePiece())))
 	default:
 		samples, notes := scene.playLead(scene.composeMelody(random.Uniform(64, 77)))

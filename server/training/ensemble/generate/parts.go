@@ -15,10 +15,12 @@ func arrangePartsScene(scene *scene) []label {
 	reduced := addRests(scene.random, reduceVoices(scene.random, piece))
 	var lines performedLines
 	switch kind := scene.random.Float64(); {
-	case kind < 0.7:
+	case kind < 0.3:
+		lines = scene.addChurchChoir(reduced)
+	case kind < 0.75:
 		lines = scene.addChoir(reduced)
 		scene.addChoirAccompaniment(synth.Choose(scene.random, piece, reduced))
-	case kind < 0.975:
+	case kind < 0.985:
 		lines = scene.addInstruments(reduced)
 	default:
 		scene.addUnpitchedSound(piece)
@@ -34,7 +36,7 @@ func arrangePartsScene(scene *scene) []label {
 func (scene *scene) choosePiece() synth.Piece {
 	random := scene.random
 	var piece synth.Piece
-	if len(scene.hymns) > 0 && random.Bernoulli(0.5) {
+	if len(scene.hymns) > 0 && random.Bernoulli(0.6) {
 		piece = synth.ConvertHymn(random, synth.Choose(random, scene.hymns...).Score, random.LogUniform(0.35, 1.2))
 		piece = piece.Detune(random.Uniform(-5, 3.5), 0)
 	} else {
@@ -99,13 +101,22 @@ func (scene *scene) addChoir(piece synth.Piece) (lines performedLines) {
 	return lines
 }
 
+// addChurchChoir adds a choir in a reverberant room, usually doubled by an organ.
+func (scene *scene) addChurchChoir(piece synth.Piece) performedLines {
+	scene.isInChurch = true
+	lines := scene.addChoir(piece)
+	if scene.random.Bernoulli(0.65) {
+		scene.addOrgan(piece, scene.random.Uniform(-5, 7))
+	}
+	return lines
+}
+
 func (scene *scene) addChoirAccompaniment(piece synth.Piece) {
 	random := scene.random
 	levelDB := random.Uniform(-10, 4)
 	switch kind := random.Float64(); {
 	case kind < 0.18:
-		samples, _ := synth.PlayOrgan(random, piece, durationSec)
-		synth.Mix(scene.mix, samples, levelDB)
+		scene.addOrgan(piece, levelDB)
 	case kind < 0.26:
 		samples, _ := synth.PlayAllVoices(random, piece, scene.chooseInstrument(soundbank.KeyboardPrograms, soundbank.KeyboardPrograms, soundbank.PadPrograms), synth.StruckArticulation, durationSec)
 		synth.Mix(scene.mix, samples, levelDB)
@@ -114,6 +125,11 @@ func (scene *scene) addChoirAccompaniment(piece synth.Piece) {
 	case kind < 0.43:
 		synth.Mix(scene.mix, scene.playDrums(piece), levelDB+5)
 	}
+}
+
+func (scene *scene) addOrgan(piece synth.Piece, levelDB float64) {
+	samples, _ := synth.PlayOrgan(scene.random, piece, durationSec)
+	synth.Mix(scene.mix, samples, levelDB)
 }
 
 // addInstruments plays piece on an organ, a keyboard or a quartet of winds and strings.

@@ -14,6 +14,8 @@ type scene struct {
 	mix    []float32
 	// maxWetDB limits the reverberation: a choir is further from the phone than a lead singer.
 	maxWetDB float64
+	// isInChurch selects long, loud reverberation, which the general draw seldom gives.
+	isInChurch bool
 }
 
 func newScene(random synth.Random, sources sources) *scene {
@@ -27,7 +29,9 @@ func (scene *scene) chooseInstrument(families ...[]int) synth.Instrument {
 // record passes the mix through a room, a microphone and sometimes a codec.
 func (scene *scene) record(ctx context.Context) ([]float32, error) {
 	random := scene.random
-	if random.Bernoulli(0.7) {
+	if scene.isInChurch {
+		synth.AddReverb(random, scene.mix, random.Uniform(1, 3.5), random.Uniform(-6, 6))
+	} else if random.Bernoulli(0.65) {
 		synth.AddReverb(random, scene.mix, random.LogUniform(0.3, 3.5), random.Uniform(-14, scene.maxWetDB))
 	}
 	synth.AddNoise(random, scene.mix, random.Uniform(-65, -14))

@@ -86,17 +86,28 @@ func (block block) createContextAdder(pitchCount int) func(frame []float32) {
 			matrices[gate] = append(matrices[gate], weights[pitchCount-1-pitch:][:pitchCount])
 		}
 	}
-	gates, mixed := make([]float32, len(matrices)*pitchCount), make([]float32, pitchCount)
+	gateCount, contextRows := len(matrices), transposeMatrix(block.ContextWeights)
+	gates, mixedByPitch := make([]float32, gateCount*pitchCount), make([]float32, gateCount*pitchCount)
+	mixedByGate := slices.Collect(slices.Chunk(make([]float32, gateCount*pitchCount), pitchCount))
+	context := make([]float32, len(contextRows)*pitchCount)
 	var channelsByPitch [][]float32
 	return func(frame []float32) {
 		channelsByPitch = slices.AppendSeq(channelsByPitch[:0], slices.Chunk(frame, len(frame)/pitchCount))
 		block.Gates.applyByChannel(gates, channelsByPitch)
 		f32.SigmoidInPlace(gates)
 		for gate, matrix := range matrices {
-			f32.DotProductBatch(mixed, matrix, gates[gate*pitchCount:][:pitchCount])
-			for pitch, channels := range channelsByPitch {
-				f32.AddScaled(channels, mixed[pitch], block.ContextWeights[gate])
-			}
+			f32.DotProductBatch(mixedByGate[gate], matrix, gates[gate*pitchCount:][:pitchCount])
 		}
+		f32.InterleaveN(mixedByPitch, mixedByGate)
+		for pitch := range pitchCount {
+			f32.DotProductBatch(context[pitch*len(contextRows):], contextRows, mixedByPitch[pitch*gateCount:][:gateCount])
+		}
+		f32.Add(frame, frame, context)
 	}
+}
+
+func transposeMatrix(rows [][]float32) [][]float32 {
+	values := make([]float32, len(rows)*len(rows[0]))
+	f32.InterleaveN(values, rows)
+	return slices.Collect(slices.Chunk(values, len(rows)))
 }

@@ -12,7 +12,9 @@ import (
 type Network struct {
 	// LowestPitch is the MIDI pitch at index 0 of an Estimate.
 	LowestPitch int
-	// InputIndices lists the features that each pitch reads. The index after the last reads 0.
+	// GroupFrameCount consecutive frames of features make one frame of the hidden layers.
+	GroupFrameCount int
+	// InputIndices lists the features of a group that each pitch reads. The index after the last reads 0.
 	InputIndices   [][]int32
 	Stem           convolution
 	Reduction      convolution
@@ -41,27 +43,38 @@ func (network *Network) Predict(ctx context.Context, features [][]float32) ([][]
 		hidden = block.connect(hidden, pitchCount)
 	}
 
-	lines := make([][]Estimate, len(network.Head.Bias)/outputsPerLine)
+	lines := make([][]Estimate, len(network.Head.Bias)/outputsPerLine/network.GroupFrameCount)
 	frame, outputs := make([]float32, hidden.frameSize), make([]float32, pitchCount*len(network.Head.Bias))
-	for index := range features {
+	for index := range hidden.frameCount {
 		if err := ctx.Err(); err != nil {
 			return nil, err
 		}
 		hidden.compute(index, frame)
 		network.Head.applyByChannel(outputs, slices.Collect(slices.Chunk(frame, len(frame)/pitchCount)))
-		channels := slices.Collect(slices.Chunk(outputs, pitchCount))
-		for line := range lines {
-			lines[line] = append(lines[line], createEstimate(channels[line], channels[len(lines)+line], channels[2*len(lines)+line]))
+		for frameOutputs := range slices.Chunk(outputs, len(outputs)/network.GroupFrameCount) {
+			channels := slices.Collect(slices.Chunk(frameOutputs, pitchCount))
+			for line := range lines {
+				lines[line] = append(lines[line], createEstimate(channels[line], channels[len(lines)+line], channels[2*len(lines)+line]))
+			}
 		}
+	}
+	for line := range lines {
+		lines[line] = lines[line][:len(features)]
 	}
 	return lines, nil
 }
 
+// gatherInputs completes the last group by repeating the last frame of features.
 func (network *Network) gatherInputs(features [][]float32) stream {
 	indices := slices.Concat(network.InputIndices...)
 	var padded []float32
-	return stream{len(features), len(indices), func(index int, output []float32) {
-		padded = append(append(padded[:0], features[index]...), 0)
+	groupCount := (len(features) + network.GroupFrameCount - 1) / network.GroupFrameCount
+	return stream{groupCount, len(indices), func(index int, output []float32) {
+		padded = padded[:0]
+		for offset := range network.GroupFrameCount {
+			padded = append(padded, features[min(index*network.GroupFrameCount+offset, len(features)-1)]...)
+		}
+		padded = append(padded, 0)
 		for position, featureIndex := range indices {
 			output[position] = padded[featureIndex]
 		}

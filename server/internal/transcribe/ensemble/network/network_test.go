@@ -43,6 +43,15 @@ func TestPredictMatchesPyTorch(t *testing.T) {
 	}
 }
 
+func TestPredictReturnsEveryFrameOfAnIncompleteGroup(t *testing.T) {
+	frameCount := LoadParts().GroupFrameCount + 1
+
+	lines, err := LoadParts().Predict(t.Context(), readParityCase(t, "parts").Features[:frameCount])
+
+	require.NoError(t, err)
+	assert.Len(t, lines[0], frameCount)
+}
+
 func TestPredictStopsWhenCancelled(t *testing.T) {
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
