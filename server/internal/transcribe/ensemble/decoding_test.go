@@ -83,18 +83,6 @@ func TestNoteBetweenSemitonesKeepsItsFractionalPitchAndConfidence(t *testing.T) 
 	assert.InDelta(t, 1, events[0].Confidence, 0.01)
 }
 
-func TestFaintRepeatIsMarkedAsDoubtful(t *testing.T) {
-	repeated := createLine(60, 60)
-	for _, estimate := range repeated.estimates[noteFrameCount:][:2] {
-		estimate.Onset[60-lowestPitch] = 0.25
-	}
-
-	events := repeated.decodeEvents()
-
-	require.Len(t, events, 2)
-	assert.InDelta(t, 0.75, events[1].FalseOnsetProbability, 0.01)
-}
-
 func TestPartsThatMoveBetweenLinesStayWhole(t *testing.T) {
 	lines := []line{createLine(69, rest), createLine(65, 64), createLine(rest, 60), createLine(rest, rest)}
 
@@ -114,12 +102,10 @@ func TestMenWhoDoubleTheTuneUnderADuetAreNoThirdPart(t *testing.T) {
 	assert.Equal(t, [][]int{{69, 67}, {65, 64}}, decodePitches(removeDoublings(lines)))
 }
 
-func TestFaintVoiceIsPreferredToAUnison(t *testing.T) {
-	lines := []line{createLine(72), createUncertainLine(map[int]float32{72: 0.6, 67: 0.4})}
+func TestBassThatMostlyHoldsTheAltosPitchClassIsItsOwnPart(t *testing.T) {
+	lines := []line{createLine(60, 60, 60, 59, 60, 60), createLine(48, 48, 48, 43, 48, 48)}
 
-	discountUnisons(lines)
-
-	assert.Equal(t, [][]int{{72}, {67}}, decodePitches(lines))
+	assert.Len(t, removeDoublings(lines), 2)
 }
 
 func TestUnisonStaysInTheUpperOctaveWhereOnlyTheLowerIsHeard(t *testing.T) {

@@ -22,21 +22,24 @@ func DetectParts(ctx context.Context, samples []float32) ([]performance.Part, er
 	if err != nil {
 		return nil, err
 	}
+	return decodeParts(lines), nil
+}
+
+func decodeParts(lines []line) []performance.Part {
 	chords := listChords(lines)
 	switch countDistinct(chords, getPitchClass) {
 	case 0:
-		return nil, nil
+		return nil
 	case 1:
-		return nameParts([][]performance.NoteEvent{decodeUnison(lines, chords)}), nil
+		return nameParts([][]performance.NoteEvent{decodeUnison(lines, chords)})
 	}
 	partCount := countDistinct(chords, func(state int) int { return state })
 	lines = removeDoublings(reduceLines(lines, partCount))
-	discountUnisons(lines)
 	var eventsByPart [][]performance.NoteEvent
 	for _, line := range lines {
 		eventsByPart = append(eventsByPart, line.decodeEvents())
 	}
-	return nameParts(eventsByPart), nil
+	return nameParts(eventsByPart)
 }
 
 // DetectMelody returns the sung melody of samples, or the top line where nobody sings.

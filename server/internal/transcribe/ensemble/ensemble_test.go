@@ -41,7 +41,7 @@ func TestSixteenFootPedalDoesNotLowerTheBass(t *testing.T) {
 	synth.Mix(samples, playOrgan(piece), 0)
 	synth.Mix(samples, pedal, 0)
 
-	assert.Equal(t, cadence[synth.Bass], slices.Compact(detectPartPitches(t, samples)[score.Bass]))
+	assert.Equal(t, nameVoices(cadence), detectPartPitches(t, samples))
 }
 
 func TestMissingVoicesAreNotInvented(t *testing.T) {
@@ -74,7 +74,10 @@ func TestEventsFollowASinkingChoir(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Len(t, parts, synth.VoiceCount)
-	assert.Empty(t, listMissedNotes(piece.Lines[synth.Soprano], parts[synth.Soprano].Events))
+	for voice, part := range parts {
+		assert.Empty(t, listMissedNotes(piece.Lines[voice], part.Events), "part %s", part.Name)
+		assert.Len(t, part.Events, len(piece.Lines[voice]), "part %s", part.Name)
+	}
 }
 
 func TestNoiseLowersConfidence(t *testing.T) {
@@ -97,8 +100,8 @@ func TestMostOfASungMelodyIsFoundBelowTheAccompanimentsTopLine(t *testing.T) {
 	melody, err := DetectMelody(t.Context(), samples)
 
 	require.NoError(t, err)
-	assert.Less(t, len(listMissedNotes(song.Lines[synth.Soprano], melody.Events)), len(tune)/2)
-	assert.Less(t, slices.Max(roundPitches(melody.Events)), 71)
+	assert.LessOrEqual(t, len(listMissedNotes(song.Lines[synth.Soprano], melody.Events)), 1)
+	assert.Subset(t, tune, roundPitches(removeScoops(melody.Events)))
 }
 
 func TestInstrumentalIntroductionIsLeftOutOfASungMelody(t *testing.T) {
@@ -109,7 +112,7 @@ func TestInstrumentalIntroductionIsLeftOutOfASungMelody(t *testing.T) {
 	melody, err := DetectMelody(t.Context(), slices.Concat(introduction, singPiece(createPiece(voicePitches{tune}, 0.8), 1)))
 
 	require.NoError(t, err)
-	require.NotEmpty(t, melody.Events)
+	require.Equal(t, tune, roundPitches(removeScoops(melody.Events)))
 	assert.InDelta(t, introductionSec+marginSec, melody.Events[0].OnsetSec, 0.1)
 }
 

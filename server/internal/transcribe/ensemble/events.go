@@ -7,13 +7,7 @@ import (
 	"dohray/server/internal/transcribe/performance"
 )
 
-const (
-	// A held pitch is split into repeated notes at onsets of at least this probability. It is low
-	// because the rhythm decoder joins a doubtful repeat again if it is off the beat.
-	minRepeatProbability = 0.15
-	minRepeatFrameCount  = 5
-	minNoteFrameCount    = 3
-)
+const minNoteFrameCount = 3
 
 // segment is the frames from start up to end, which have one state.
 type segment struct {
@@ -21,15 +15,17 @@ type segment struct {
 }
 
 func (line line) decodeEvents() []performance.NoteEvent {
+	path := line.absorbScoops(line.decodePath())
+	repeatProbabilities := line.estimateRepeats(path)
 	var events []performance.NoteEvent
-	for _, held := range listSegments(line.absorbScoops(line.decodePath())) {
+	for _, held := range listSegments(path) {
 		if held.state == line.getRestState() {
 			continue
 		}
-		for index, note := range line.splitAtOnsets(held) {
+		for index, note := range splitAtRepeats(held, repeatProbabilities) {
 			event := line.createEvent(note)
 			if index > 0 {
-				event.FalseOnsetProbability = 1 - line.getOnsetProbability(note.start, note.state)
+				event.FalseOnsetProbability = 1 - repeatProbabilities[note.start]
 			}
 			events = append(events, event)
 		}
@@ -58,25 +54,6 @@ func listSegments(path []int) []segment {
 		segments[len(segments)-1].end = frame + 1
 	}
 	return segments
-}
-
-// splitAtOnsets splits at the likeliest onset, and then each half in the same way.
-func (line line) splitAtOnsets(held segment) []segment {
-	bestFrame, bestProbability := 0, 0.0
-	for frame := held.start + minRepeatFrameCount; frame <= held.end-minRepeatFrameCount; frame++ {
-		if probability := line.getOnsetProbability(frame, held.state); probability > bestProbability {
-			bestFrame, bestProbability = frame, probability
-		}
-	}
-	if bestProbability < minRepeatProbability {
-		return []segment{held}
-	}
-	return append(line.splitAtOnsets(segment{held.start, bestFrame, held.state}), line.splitAtOnsets(segment{bestFrame, held.end, held.state})...)
-}
-
-// getOnsetProbability averages the two frames that the network marks at an onset.
-func (line line) getOnsetProbability(frame, state int) float64 {
-	return float64(line.estimates[frame].Onset[state]+line.estimates[frame+1].Onset[state]) / 2
 }
 
 func (line line) createEvent(note segment) performance.NoteEvent {

@@ -60,6 +60,12 @@ func roundPitches(events []performance.NoteEvent) []int {
 	return pitches
 }
 
+// removeScoops drops the brief events that a soloist's glide into a note can give.
+func removeScoops(events []performance.NoteEvent) []performance.NoteEvent {
+	const maxScoopSec = 0.15
+	return slices.DeleteFunc(slices.Clone(events), func(event performance.NoteEvent) bool { return event.DurationSec() < maxScoopSec })
+}
+
 func detectPartPitches(t *testing.T, samples []float32) map[score.PartName][]int {
 	parts, err := DetectParts(t.Context(), samples)
 	require.NoError(t, err)

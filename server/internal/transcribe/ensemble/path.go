@@ -20,6 +20,8 @@ const (
 
 const minProbability = 1e-4
 
+var maxCost = computeCost(0)
+
 // line holds the network's estimates for one monophonic line. A state of a frame is an index of
 // network.Estimate.Pitch: a pitch, or the rest.
 type line struct {
@@ -34,19 +36,14 @@ func (line line) getRestState() int {
 
 // decodePath returns the state of each frame on the cheapest path, by the Viterbi algorithm.
 func (line line) decodePath() []int {
-	restState := line.getRestState()
-	costs := make([]float64, restState+1)
+	costs := make([]float64, line.getRestState()+1)
 	predecessors := make([][]uint8, len(line.estimates))
 	for frame, estimate := range line.estimates {
 		predecessors[frame] = make([]uint8, len(costs))
 		bestState := floats.MinIdx(costs)
 		bestCost := costs[bestState]
 		for state := range costs {
-			startCost, frameCost := restStartCost, computeCost(estimate.Pitch[restState])
-			if state != restState {
-				probability, _ := measureNote(estimate, state)
-				startCost, frameCost = noteStartCost+onsetWeight*computeCost(estimate.Onset[state]), computeCost(probability)
-			}
+			startCost, frameCost := computeStateCosts(estimate, state)
 			predecessors[frame][state] = uint8(state)
 			if bestCost+startCost < costs[state] {
 				costs[state], predecessors[frame][state] = bestCost+startCost, uint8(bestState)
@@ -61,6 +58,20 @@ func (line line) decodePath() []int {
 		state = int(predecessors[frame][state])
 	}
 	return path
+}
+
+// computeStateCosts returns the costs of entering state in a frame, and of being in it.
+func computeStateCosts(estimate network.Estimate, state int) (startCost, frameCost float64) {
+	switch {
+	case state == len(estimate.Onset):
+		return restStartCost, computeCost(estimate.Pitch[state])
+	case estimate.Pitch[state] < minProbability:
+		// Most states are impossible, and their logarithms would take most of the time.
+		return maxCost, maxCost
+	default:
+		probability, _ := measureNote(estimate, state)
+		return noteStartCost + onsetWeight*computeCost(estimate.Onset[state]), computeCost(probability)
+	}
 }
 
 // measureNote returns the probability of the note at a pitch state, and its fractional pitch

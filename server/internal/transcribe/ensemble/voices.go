@@ -11,12 +11,10 @@ import (
 const (
 	// A recording has N parts if this share of its sounding frames has N different pitches.
 	minChordShare = 0.35
-	// A line that is in unison or octaves with another for this share of its frames doubles it.
-	minDoublingShare = 0.6
+	// A line doubles another if this share of its moves are parallel unisons or octaves.
+	minParallelShare = 0.45
 	// An omitted line that is certain of a pitch multiplies its odds by about this factor.
 	reinforcementGain = 10.0
-	// A line loses this share of its probability at a pitch of which another line is certain.
-	unisonDiscount = 0.75
 )
 
 // listChords returns the pitch states of each frame in which a line sounds.
@@ -104,7 +102,7 @@ func reinforceEstimate(estimate, omitted network.Estimate) network.Estimate {
 	for state := range estimate.Deviation {
 		estimate.Pitch[state] *= float32(1 + reinforcementGain*float64(omitted.Pitch[state]))
 	}
-	normaliseSum(estimate.Pitch)
+	f32.Scale(estimate.Pitch, estimate.Pitch, 1/f32.Sum(estimate.Pitch))
 	return estimate
 }
 
@@ -121,44 +119,20 @@ func removeDoublings(lines []line) []line {
 	return independent
 }
 
-// isDoubling reports whether path moves with higherPath. One shared pitch is only a chord.
+// isDoubling reports whether path moves with higherPath. Pitches that both merely hold are a chord.
 func isDoubling(path, higherPath []int, restState int) bool {
-	var soundingCount, doublingCount float64
-	doubledStates := map[int]bool{}
-	for frame, state := range path {
-		if state == restState {
-			continue
-		}
-		soundingCount++
-		if higherPath[frame] != restState && getPitchClass(higherPath[frame]) == getPitchClass(state) {
-			doublingCount++
-			doubledStates[state] = true
+	notes := slices.DeleteFunc(listSegments(path), func(note segment) bool { return note.state == restState })
+	notes = slices.CompactFunc(notes, func(first, second segment) bool { return first.state == second.state })
+	isDoubled := func(note segment) bool {
+		higherState := higherPath[(note.start+note.end)/2]
+		return higherState != restState && getPitchClass(higherState) == getPitchClass(note.state)
+	}
+	var moveCount, parallelCount float64
+	for index := 1; index < len(notes); index++ {
+		moveCount++
+		if isDoubled(notes[index-1]) && isDoubled(notes[index]) {
+			parallelCount++
 		}
 	}
-	return doublingCount > minDoublingShare*soundingCount && len(doubledStates) > 1
-}
-
-// discountUnisons lowers, in place, each line's probability at the pitches that another line
-// claims more strongly. The network otherwise writes a faint voice in unison with a loud one.
-func discountUnisons(lines []line) {
-	for frame := range lines[0].estimates {
-		for state := range lines[0].getRestState() {
-			var strongest float32
-			for _, line := range lines {
-				strongest = max(strongest, line.estimates[frame].Pitch[state])
-			}
-			for _, line := range lines {
-				if pitch := line.estimates[frame].Pitch; pitch[state] < strongest {
-					pitch[state] *= 1 - float32(unisonDiscount)*strongest
-				}
-			}
-		}
-		for _, line := range lines {
-			normaliseSum(line.estimates[frame].Pitch)
-		}
-	}
-}
-
-func normaliseSum(probabilities []float32) {
-	f32.Scale(probabilities, probabilities, 1/f32.Sum(probabilities))
+	return parallelCount > minParallelShare*moveCount
 }
