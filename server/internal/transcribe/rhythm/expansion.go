@@ -39,10 +39,7 @@ type expansion struct {
 
 func (search *search) startExpansion(parent *hypothesis, interval *interval) expansion {
 	logRelativeTempo := math.Log(60 / (parent.State.clock.stepSec * quarterSteps) / search.expectedTempoBPM)
-	baseCost := parent.Cost + search.costPerNote + tempoCostPerNote*computeTempoCost(logRelativeTempo)
-	if parent.State.levelsLengths {
-		baseCost += levellingCostPerNote
-	}
+	baseCost := parent.Cost + search.computeCostPerNote(&parent.State, logRelativeTempo)
 	return expansion{
 		style:          search.style,
 		beam:           search.beam,

@@ -13,10 +13,11 @@ const (
 	wideBeamCount    = 40
 	beamCostMargin   = 8.5
 
-	// Mistimed and false onsets fit 6/8, and to a lesser degree 3/4, by chance. Every note in 6/8
-	// pays the first cost. Every note in either pays the second times the mean doubt about the onsets.
-	compoundCostPerNote = 0.08
-	doubtCostPerNote    = 0.4
+	// Mistimed and false onsets fit 6/8, 3/4 and the fine grid of a fast tempo by chance, so every
+	// note pays for those. The last two costs are multiplied by the result of measureNoise.
+	compoundCostPerNote  = 0.08
+	shortBarCostPerNoise = 0.4
+	logTempoCostPerNoise = 1.0
 
 	// Tempos count quarter notes per minute.
 	minTempoBPM        = 40
@@ -40,7 +41,7 @@ type search struct {
 	beam             *beam.Search[state]
 	hypotheses       []*hypothesis
 	expectedTempoBPM float64
-	costPerNote      float64
+	noise            float64
 }
 
 func startSearch(style *style, onsets []Onset, expectedTempoBPM float64) *search {
@@ -48,7 +49,7 @@ func startSearch(style *style, onsets []Onset, expectedTempoBPM float64) *search
 		style:            style,
 		beam:             beam.NewSearch[state](openingBeamWidth, beamCostMargin),
 		expectedTempoBPM: expectedTempoBPM,
-		costPerNote:      computeCostPerNote(style.metre, onsets),
+		noise:            measureNoise(onsets),
 	}
 	for tempo := float64(minTempoBPM); tempo <= maxTempoBPM; tempo *= openingTempoStep {
 		for position, openingCost := range style.openingCosts {
@@ -68,16 +69,27 @@ func startSearch(style *style, onsets []Onset, expectedTempoBPM float64) *search
 	return search
 }
 
-func computeCostPerNote(metre metre, onsets []Onset) float64 {
-	if metre == quadruple {
-		return 0
-	}
-	cost := 0.0
+// measureNoise returns almost 0 when only a few onsets are doubtful, and 1 when every one is as
+// likely to be spurious as real.
+func measureNoise(onsets []Onset) float64 {
+	sum := 0.0
 	for _, onset := range onsets {
-		cost += doubtCostPerNote * min(onset.SpuriousProbability, 1-onset.SpuriousProbability) / float64(len(onsets))
+		sum += min(onset.SpuriousProbability, 1-onset.SpuriousProbability)
 	}
-	if metre == compound {
+	return square(2 * sum / float64(len(onsets)))
+}
+
+// computeCostPerNote returns the cost of the next note after current, whatever its length.
+func (search *search) computeCostPerNote(current *state, logRelativeTempo float64) float64 {
+	cost := tempoCostPerNote*computeTempoCost(logRelativeTempo) + logTempoCostPerNoise*search.noise*logRelativeTempo
+	if search.style.metre != quadruple {
+		cost += shortBarCostPerNoise * search.noise
+	}
+	if search.style.metre == compound {
 		cost += compoundCostPerNote
+	}
+	if current.levelsLengths {
+		cost += levellingCostPerNote
 	}
 	return cost
 }
