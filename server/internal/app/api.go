@@ -5,7 +5,6 @@ import (
 	"errors"
 	"log/slog"
 	"net/http"
-	"runtime"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -19,13 +18,8 @@ const (
 	shutdownTimeout = 20 * time.Second
 )
 
-// heapBallastBytes spaces out garbage collections, which start when the heap has
-// doubled. The API's live heap is so small that a few dozen sheets would double it.
-const heapBallastBytes = 32 << 20
-
 // ServeAPI serves handler until ctx is cancelled, and then lets requests finish.
 func (a *App) ServeAPI(ctx context.Context, handler http.Handler) error {
-	defer runtime.KeepAlive(make([]byte, heapBallastBytes))
 	server := &http.Server{
 		Addr:              a.settings.ListenAddress,
 		Handler:           handler,
