@@ -163,7 +163,8 @@ export async function setAirplaneMode(
       route.fulfill({ response: await route.fetch() }),
     );
   } else {
-    await page.unroute('/**');
+    // `unroute` would fail the test if a file is still being served.
+    await page.unrouteAll({ behavior: 'wait' });
   }
   await page.context().setOffline(isEnabled);
 }
