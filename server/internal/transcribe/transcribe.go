@@ -89,7 +89,8 @@ func AnalyseSamples(ctx context.Context, samples []float32, options Options) (Re
 	if options.MatchHymn != nil {
 		words = cmp.Or(words, options.MatchHymn(parts[0].Events))
 	}
-	melody := lyrics.NewMelody(notation.CreateScore(parts), parts[0].Events)
+	candidates := performance.ExpandHalves(parts)
+	melody := lyrics.NewMelody(notation.CreateScore(candidates), candidates[0].Events)
 	written := setWords(ctx, melody, words, samples, options)
 	written.LyricsLang = cmp.Or(options.LyricsLang, defaultLyricsLang)
 	if err := options.finishStage(ctx, writtenProgress); err != nil {

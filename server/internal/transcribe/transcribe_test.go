@@ -52,6 +52,12 @@ func TestRecordingIsWrittenInItsKey(t *testing.T) {
 	assert.Equal(t, majorSolfa, formatSolfa(result.Score))
 }
 
+func TestSixteenthAmongLongNotesIsWritten(t *testing.T) {
+	samples := singer.SingCarefully("C4 D4 E4*3/4~ F4/4 G4 A4 F4 G4*2, F4 E4 D4*3/4~ E4/4 D4 C4*4,", 85)
+
+	assert.Equal(t, "d r m f s l f s f m r m r d", formatSolfa(analyse(t, samples, transcribe.Options{})))
+}
+
 func TestMinorMelodyHasLahAsTonicAndSeAsLeadingNote(t *testing.T) {
 	samples := singer.SingCarefully("A3 B3 C4 D4 E4 F4 E4*2, D4 C4 B3 A3 B3 G#3 A3*2", 96)
 

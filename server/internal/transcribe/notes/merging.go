@@ -21,6 +21,12 @@ const (
 	minClearOnset     = 0.3
 	// Segments this many frames apart, or fewer, can be one note.
 	maxGapFrameCount = 5
+	// A removed boundary may still be a real sixteenth or triplet when both sides are this long
+	// and it has this probability apart from their shortness.
+	minHalfFrameCount  = 6
+	minHalfProbability = 0.18
+	// A first side under this share of the second is taken for a scoop.
+	minFirstHalfShare = 0.5
 )
 
 // mergeWeakSegments removes the least supported boundary until every remaining one is more
@@ -91,9 +97,17 @@ func joinSegments(frames []frame, first, second segment) segment {
 	isBrief := first.countFrames() <= min(maxConsonantFrameCount, second.countFrames())
 	if isBrief && frames[second.start].getSyllableProbability() > frames[first.start].getSyllableProbability() {
 		joined.start = second.start
+	} else if mayBeTwoNotes(frames, first, second) {
+		joined.halves = []segment{first, second}
 	}
 	joined.midiPitch = measurePitch(frames[joined.start:joined.end])
 	return joined
+}
+
+func mayBeTwoNotes(frames []frame, first, second segment) bool {
+	return min(first.countFrames(), second.countFrames()) >= minHalfFrameCount &&
+		float64(first.countFrames()) >= minFirstHalfShare*float64(second.countFrames()) &&
+		assessBoundary(frames, first, second, minHalfFrameCount) > minHalfProbability
 }
 
 func (frame frame) getSyllableProbability() float32 {

@@ -21,6 +21,9 @@ func Detect(samples []float32) []performance.NoteEvent {
 	track, features := ComputeFeatures(samples)
 	events := findNotes(joinFrames(track, features, getNetwork().predict(features)))
 	addVowels(events, features)
+	for _, event := range events {
+		addVowels(event.Halves, features)
+	}
 	return events
 }
 
@@ -37,21 +40,37 @@ func createEvents(frames []frame, segments []segment) []performance.NoteEvent {
 	var events []performance.NoteEvent
 	previousStart := 0
 	for index, segment := range segments {
-		onsetSec := locateOnset(frames, previousStart, segment)
+		events = append(events, createEvent(frames, previousStart, segment))
 		if index > 0 {
-			events[index-1].OffsetSec = min(events[index-1].OffsetSec, onsetSec)
+			events[index-1].OffsetSec = min(events[index-1].OffsetSec, events[index].OnsetSec)
 		}
-		events = append(events, performance.NoteEvent{
-			OnsetSec:              onsetSec,
-			OffsetSec:             float64(segment.end) * pitch.FrameSec,
-			MIDIPitch:             segment.midiPitch,
-			Confidence:            segment.confidence,
-			FalseOnsetProbability: 1 - segment.confidence,
-			MelismaProbability:    float64(frames[segment.start].melisma),
-		})
 		previousStart = segment.start
 	}
+	for index, segment := range segments {
+		if segment.halves != nil {
+			events[index].Halves = splitEvent(frames, events[index], segment.halves)
+		}
+	}
 	return events
+}
+
+func createEvent(frames []frame, previousStart int, segment segment) performance.NoteEvent {
+	return performance.NoteEvent{
+		OnsetSec:              locateOnset(frames, previousStart, segment),
+		OffsetSec:             float64(segment.end) * pitch.FrameSec,
+		MIDIPitch:             segment.midiPitch,
+		Confidence:            segment.confidence,
+		FalseOnsetProbability: 1 - segment.confidence,
+		MelismaProbability:    float64(frames[segment.start].melisma),
+	}
+}
+
+// splitEvent returns two events that together span whole.
+func splitEvent(frames []frame, whole performance.NoteEvent, halves []segment) []performance.NoteEvent {
+	first, second := whole, createEvent(frames, halves[0].start, halves[1])
+	first.OffsetSec, first.MIDIPitch = second.OnsetSec, halves[0].midiPitch
+	second.OffsetSec = whole.OffsetSec
+	return []performance.NoteEvent{first, second}
 }
 
 func joinFrames(track []pitch.Frame, features, outputs []float32) []frame {

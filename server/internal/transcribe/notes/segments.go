@@ -20,6 +20,8 @@ type segment struct {
 	midiPitch  float64
 	// confidence is the probability that a new note begins at start.
 	confidence float64
+	// halves holds the two segments that were last joined into this one, if each could be a note.
+	halves []segment
 }
 
 func (segment segment) countFrames() int {

@@ -19,6 +19,8 @@ type NoteEvent struct {
 	MelismaProbability float64 `json:"-"`
 	// Vowel is zero when the detector does not measure it.
 	Vowel Vowel `json:"-"`
+	// Halves is nil, or the two notes that this one may really be.
+	Halves []NoteEvent `json:"-"`
 }
 
 // Vowel holds a note's levels in wide bands from 400 Hz to 3.8 kHz, in decibels above their mean.
@@ -33,4 +35,21 @@ func (event NoteEvent) DurationSec() float64 {
 type Part struct {
 	Name   score.PartName
 	Events []NoteEvent
+}
+
+// ExpandHalves returns parts with every event replaced by its Halves, if it has them.
+// The rhythm decoder joins again those that fit no rhythm.
+func ExpandHalves(parts []Part) []Part {
+	expanded := make([]Part, len(parts))
+	for index, part := range parts {
+		var events []NoteEvent
+		for _, event := range part.Events {
+			if event.Halves == nil {
+				events = append(events, event)
+			}
+			events = append(events, event.Halves...)
+		}
+		expanded[index] = Part{Name: part.Name, Events: events}
+	}
+	return expanded
 }
