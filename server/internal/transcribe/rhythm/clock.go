@@ -9,7 +9,7 @@ const (
 	// lengthErrorRatio stretches one note, and so shifts every later onset.
 	lengthErrorRatio = 0.085
 	// tempoChangeRatio is the relative change of tempo over one second.
-	tempoChangeRatio = 0.008
+	tempoChangeRatio = 0.012
 	// openingTempoErrorRatio is the uncertainty of each opening tempo that the search tries.
 	openingTempoErrorRatio = 0.12
 )

@@ -21,7 +21,7 @@ const (
 
 	// A fermata adds about fermataSec to a cadence.
 	fermataSec         = 0.85
-	fermataSpreadSec   = 0.5
+	fermataSpreadSec   = 0.36
 	fermataProbability = 0.04
 
 	// A cadence repeats habitShare of the earlier cadences' excess with this probability.

@@ -11,7 +11,7 @@ const (
 	openingBeamWidth = 80
 	laterBeamWidth   = 30
 	wideBeamCount    = 40
-	beamCostMargin   = 8.5
+	beamCostMargin   = 9.0
 
 	// Mistimed and false onsets fit 6/8, 3/4 and the fine grid of a fast tempo by chance, so every
 	// note pays for those. The last two costs are multiplied by the result of measureNoise.
