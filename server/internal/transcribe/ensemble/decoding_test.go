@@ -70,6 +70,15 @@ func TestOneWrongFrameDoesNotBreakANote(t *testing.T) {
 	assert.Equal(t, []int{60}, roundPitches(held.decodeEvents()))
 }
 
+func TestFaintNoteIsPreferredToASlightlyLikelierRest(t *testing.T) {
+	faint := createLine(62, 60, 64)
+	for _, estimate := range faint.estimates[noteFrameCount:][:noteFrameCount] {
+		estimate.Pitch[60-lowestPitch], estimate.Pitch[faint.getRestState()] = 0.45, 0.55
+	}
+
+	assert.Equal(t, []int{62, 60, 64}, roundPitches(faint.decodeEvents()))
+}
+
 func TestNoteBetweenSemitonesKeepsItsFractionalPitchAndConfidence(t *testing.T) {
 	between := createUncertainLine(map[int]float32{60: 0.5, 61: 0.5})
 	for _, estimate := range between.estimates {

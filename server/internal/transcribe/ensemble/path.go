@@ -12,8 +12,10 @@ import (
 const (
 	noteStartCost = 1.5
 	// onsetWeight scales the additional cost of starting a note where no onset is heard.
-	onsetWeight   = 2.0
+	onsetWeight   = 3.0
 	restStartCost = 2.0
+	// Each frame of a rest costs this much more, because the network takes faint notes for rests.
+	restFrameCost = 0.5
 	// Adjacent pitches whose deviations point this close together describe the same note.
 	sameNoteSemitones = 0.5
 )
@@ -64,7 +66,7 @@ func (line line) decodePath() []int {
 func computeStateCosts(estimate network.Estimate, state int) (startCost, frameCost float64) {
 	switch {
 	case state == len(estimate.Onset):
-		return restStartCost, computeCost(estimate.Pitch[state])
+		return restStartCost, restFrameCost + computeCost(estimate.Pitch[state])
 	case estimate.Pitch[state] < minProbability:
 		// Most states are impossible, and their logarithms would take most of the time.
 		return maxCost, maxCost

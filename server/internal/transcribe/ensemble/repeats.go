@@ -20,9 +20,11 @@ const (
 	// Weaker peaks are not examined.
 	minPeakProbability = 0.02
 	// This is under one half because the rhythm decoder joins a doubtful repeat again if it is off the beat.
-	minRepeatProbability = 0.35
+	minRepeatProbability = 0.45
 	// A sixteenth note at 117 beats a minute.
 	minRepeatFrameCount = 4
+	// A new pitch can start this many frames early, on a voiced consonant. Its vowel is no repeat.
+	consonantFrameCount = 4
 )
 
 // The network marks an onset in two frames, and spreads it over more when its time is uncertain.
@@ -44,7 +46,7 @@ func (line line) estimateRepeats(path []int) []float64 {
 		if held.end == len(path) || path[held.end] == line.getRestState() {
 			bias += phraseEndBias
 		}
-		for frame := held.start + minRepeatFrameCount; frame <= held.end-minRepeatFrameCount; frame++ {
+		for frame := held.start + consonantFrameCount + 1; frame <= held.end-minRepeatFrameCount; frame++ {
 			if peaks[frame] >= max(minPeakProbability, peaks[frame-1], peaks[frame+1]) {
 				logOdds := bias + strengthWeight*computeLogOdds(strengths[frame]) + recurrenceWeight*computeLogOdds(matcher.predictStrength(frame))
 				probabilities[frame] = 1 / (1 + math.Exp(-logOdds))

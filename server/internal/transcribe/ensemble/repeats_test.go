@@ -27,6 +27,13 @@ func TestUncertainRepeatIsMarkedAsDoubtful(t *testing.T) {
 	assert.Greater(t, events[1].FalseOnsetProbability, events[2].FalseOnsetProbability)
 }
 
+func TestVowelAfterAConsonantAtTheSamePitchIsNoRepeat(t *testing.T) {
+	sung := createLine(60, 62, 64)
+	sung.setOnset(1, 0.8, 0.8, 0, 0, 1, 1)
+
+	assert.Equal(t, []int{60, 62, 64}, roundPitches(sung.decodeEvents()))
+}
+
 func TestFaintRepeatIsKeptWhereOtherBarsHaveAnOnset(t *testing.T) {
 	pitches := slices.Repeat([]int{60, 60, 62, 64}, 6)
 	repeated := createLine(pitches...)
