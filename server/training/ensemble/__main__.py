@@ -23,10 +23,16 @@ class Task(NamedTuple):
     line_count: int
     example_count: int
     step_count: int
+    learning_rate: float = 4e-3
+    base: str | None = None
+    """An earlier task whose network this one trains further, on the examples of both."""
 
 
 TASKS = {
     "parts": Task(line_count=4, example_count=5000, step_count=18000),
+    "motets": Task(
+        line_count=4, example_count=2000, step_count=3000, learning_rate=1.5e-3, base="parts"
+    ),
     "melody": Task(line_count=2, example_count=2500, step_count=7000),
 }
 
@@ -40,7 +46,7 @@ def parse_arguments() -> argparse.Namespace:
     return parser.parse_args()
 
 
-def generate_dataset(name: str, arguments: argparse.Namespace) -> Dataset:
+def generate_examples(name: str, arguments: argparse.Namespace) -> Path:
     path = BUILD_DIRECTORY / f"{name}.bin"
     flags = {
         "task": name,
@@ -54,7 +60,25 @@ def generate_dataset(name: str, arguments: argparse.Namespace) -> Dataset:
     command = ["go", "run", "./training/ensemble/generate"]
     command += [f"-{flag}={value}" for flag, value in flags.items()]
     subprocess.run(command, cwd=SERVER_DIRECTORY, check=True)
-    return Dataset([path], TASKS[name].line_count, arguments.seed)
+    return path
+
+
+def run_task(name: str, arguments: argparse.Namespace) -> None:
+    task = TASKS[name]
+    example_paths = [generate_examples(name, arguments)]
+    torch.manual_seed(arguments.seed)
+    network = EnsembleNetwork(task.line_count)
+    if task.base:
+        network.load_state_dict(torch.load(BUILD_DIRECTORY / f"{task.base}.pt"))
+        example_paths.append(BUILD_DIRECTORY / f"{task.base}.bin")
+    dataset = Dataset(example_paths, task.line_count, arguments.seed)
+    checkpoint_path = BUILD_DIRECTORY / f"{name}.pt"
+    train_network(network, dataset, task.step_count, task.learning_rate, checkpoint_path)
+
+    file_name = f"{task.base or name}.json.gz"
+    export_network(network, NETWORK_DIRECTORY / file_name)
+    features = dataset.sample_batch(1, PARITY_FRAME_COUNT).features[0]
+    export_parity_case(network, features, NETWORK_DIRECTORY / "testdata" / file_name)
 
 
 def main() -> None:
@@ -65,13 +89,7 @@ def main() -> None:
     BUILD_DIRECTORY.mkdir(exist_ok=True)
 
     for name in arguments.tasks:
-        dataset = generate_dataset(name, arguments)
-        torch.manual_seed(arguments.seed)
-        network = EnsembleNetwork(TASKS[name].line_count)
-        train_network(network, dataset, TASKS[name].step_count, BUILD_DIRECTORY / f"{name}.pt")
-        export_network(network, NETWORK_DIRECTORY / f"{name}.json.gz")
-        features = dataset.sample_batch(1, PARITY_FRAME_COUNT).features[0]
-        export_parity_case(network, features, NETWORK_DIRECTORY / f"testdata/{name}.json.gz")
+        run_task(name, arguments)
 
 
 if __name__ == "__main__":

@@ -15,7 +15,6 @@ BATCH_EXAMPLE_COUNT = 8
 # Excerpts lengthen during training: short ones teach pitch cheaply, and long ones teach context.
 FIRST_GROUP_COUNT = 16
 LAST_GROUP_COUNT = 48
-LEARNING_RATE = 4e-3
 WEIGHT_DECAY = 0.03
 MAX_GRADIENT_NORM = 2.0
 WARM_UP_STEP_COUNT = 50
@@ -27,7 +26,11 @@ logger = logging.getLogger(__name__)
 
 
 def train_network(
-    network: EnsembleNetwork, dataset: Dataset, step_count: int, checkpoint_path: Path
+    network: EnsembleNetwork,
+    dataset: Dataset,
+    step_count: int,
+    learning_rate: float,
+    checkpoint_path: Path,
 ) -> None:
     optimiser = Soap(network.parameters(), WEIGHT_DECAY)
     mean_losses: defaultdict[str, float] = defaultdict(float)
@@ -40,7 +43,7 @@ def train_network(
         torch.autograd.backward([LOSS_WEIGHTS[name] * loss for name, loss in losses.items()])
         torch.nn.utils.clip_grad_norm_(network.parameters(), MAX_GRADIENT_NORM)
         rate_factor = min(1, step / WARM_UP_STEP_COUNT, (1 - progress) / DECAY_FRACTION)
-        optimiser.update_parameters(rate_factor * LEARNING_RATE)
+        optimiser.update_parameters(rate_factor * learning_rate)
 
         for name, loss in losses.items():
             mean_losses[name] += loss.item() / CHECKPOINT_STEP_COUNT

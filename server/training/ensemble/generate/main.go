@@ -19,7 +19,7 @@ import (
 )
 
 var (
-	task            = flag.String("task", "parts", `"parts" or "melody"`)
+	task            = flag.String("task", "parts", `"parts", "motets" or "melody"`)
 	exampleCount    = flag.Int("example-count", 1000, "number of 8-second examples")
 	seed            = flag.Uint64("seed", 1, "seed of every random choice")
 	hymnsPath       = flag.String("hymns", corpus.DefaultPath, "compiled hymn collection")
@@ -37,7 +37,7 @@ func main() {
 }
 
 func generateTrainingSet(ctx context.Context) error {
-	arrange, isKnown := map[string]arranger{"parts": arrangePartsScene, "melody": arrangeMelodyScene}[*task]
+	arrange, isKnown := map[string]arranger{"parts": arrangePartsScene, "motets": arrangeMotetScene, "melody": arrangeMelodyScene}[*task]
 	if !isKnown {
 		return fmt.Errorf("unknown task %q", *task)
 	}
