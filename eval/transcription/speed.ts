@@ -18,6 +18,7 @@ const FORMATS = [
   { name: 'WAV 44.1 kHz', extension: 'wav', sampleRate: 44100 },
   { name: 'M4A 44.1 kHz', extension: 'm4a', sampleRate: 44100 },
   { name: 'FLAC 22.05 kHz', extension: 'flac', sampleRate: 22050 },
+  { name: 'WAV 16 kHz', extension: 'wav', sampleRate: 16000 },
 ];
 
 interface Usage {
