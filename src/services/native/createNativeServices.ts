@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { Services, Settings } from '../services';
 import { createNativeAudio } from './audio';
 import { createNativeBilling } from './billing';
@@ -32,8 +33,8 @@ export function createNativeServices({
     ...settings,
     audio: createNativeAudio(),
     billing: createNativeBilling(),
-    // React Native's networking module does so on both platforms.
-    canCompressRequests: true,
+    // The iOS module looks for the header by a capitalised name, which fetch lower-cases.
+    canCompressRequests: Platform.OS === 'android',
     clipboard: createNativeClipboard(),
     crashReporter: createNativeCrashReporter(sentryDsn),
     deepLinks: createNativeDeepLinks(),
